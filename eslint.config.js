@@ -1,0 +1,53 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import tseslint from 'typescript-eslint';
+
+const TESTS = ['**/test/**', 'e2e/**'];
+
+/** Imports run one way, so each layer names the layers above it. */
+const forbidImports = (files, above) => ({
+  files,
+  rules: { 'no-restricted-imports': ['error', { patterns: above }] },
+});
+
+export default defineConfig(
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    '.data/',
+    '.cache/',
+    'test-results/',
+    'mobile/android/',
+    'mobile/ios/',
+  ]),
+  js.configs.recommended,
+  tseslint.configs.strict,
+  { languageOptions: { globals: globals.node }, rules: { eqeqeq: ['error', 'smart'] } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: [...TESTS, '**/*.config.ts'],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/switch-exhaustiveness-check': [
+        'error',
+        { considerDefaultExhaustiveForUnions: true },
+      ],
+    },
+  },
+  { files: ['mobile/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
+  // Metro, Babel and Jest load their settings as CommonJS, and Metro finds assets by `require`.
+  { files: ['mobile/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  {
+    files: TESTS,
+    languageOptions: { globals: { ...globals.jest, ...globals.browser } },
+    rules: { '@typescript-eslint/no-non-null-assertion': 'off' },
+  },
+  forbidImports(['mobile/lib/**'], ['@/components/*', '@/app/*']),
+  forbidImports(['mobile/components/**'], ['@/app/*']),
+  forbidImports(['api/src/services/**'], ['**/routes/*', '**/commands/*']),
+  forbidImports(['api/src/database/**'], ['**/routes/*', '**/services/*', '**/commands/*']),
+);

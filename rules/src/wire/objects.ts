@@ -1,0 +1,197 @@
+import { z } from 'zod';
+import { REFUSAL_STATUS, type RefusalCode } from '../refusals';
+
+const id = z.string();
+const time = z.iso.datetime();
+const cents = z.int();
+
+export const roleSchema = z.enum(['clerk', 'manager']);
+export const cardKindSchema = z.enum(['gift', 'loyalty', 'both']);
+export const cardStateSchema = z.enum(['inactive', 'active', 'frozen']);
+const cardOperationSchema = z.enum(['sell', 'load', 'redeem', 'visit', 'rewardRedeem']);
+export const transactionTypeSchema = z.enum([...cardOperationSchema.options, 'void']);
+const refusalCodeSchema = z.enum(Object.keys(REFUSAL_STATUS) as RefusalCode[]);
+
+export const refusalSchema = z.object({ code: refusalCodeSchema, message: z.string() });
+
+export const merchantSchema = z.object({
+  id,
+  code: z.string(),
+  name: z.string(),
+  status: z.enum(['active', 'suspended']),
+  currency: z.string(),
+  minLoad: cents,
+  maxLoad: cents,
+  maxBalance: cents,
+  voidWindowMinutes: z.int(),
+  pointsPerDollar: z.number(),
+});
+
+export const storeSchema = z.object({
+  id,
+  merchantId: id,
+  code: z.string(),
+  name: z.string(),
+  timezone: z.string(),
+  active: z.boolean(),
+});
+
+export const staffUserSchema = z.object({
+  id,
+  merchantId: id,
+  userCode: z.string(),
+  displayName: z.string(),
+  role: roleSchema,
+  storeIds: z.array(id),
+  disabled: z.boolean(),
+});
+
+export const rewardSchema = z.object({
+  id,
+  merchantId: id,
+  name: z.string(),
+  pointCost: z.int(),
+  active: z.boolean(),
+});
+
+export const productSchema = z.object({ id, merchantId: id, sku: z.string(), name: z.string() });
+
+export const programSchema = merchantSchema.extend({
+  cardPrefixes: z.array(z.string()),
+  rewards: z.array(rewardSchema),
+  products: z.array(productSchema),
+});
+
+export const transactionSchema = z.object({
+  id,
+  reference: z.string().describe('A short form of the id, for receipts.'),
+  merchantId: id,
+  storeId: id,
+  shiftId: id,
+  userId: id,
+  userName: z.string(),
+  deviceId: z.string(),
+  type: transactionTypeSchema,
+  cardLast4: z.string(),
+  amount: cents,
+  amountDue: cents.nullable().describe('The whole bill, when a redeem named it.'),
+  pointsDelta: z.int(),
+  balanceAfter: cents,
+  pointsAfter: z.int(),
+  batchId: id.nullable(),
+  voidsTxnId: id.nullable(),
+  voidsType: cardOperationSchema.nullable(),
+  fromEarlierShift: z.boolean().describe('A void whose original is on a closed shift.'),
+  voidedBy: id.nullable(),
+  reason: z.string().nullable(),
+  rewardName: z.string().nullable(),
+  items: z.array(z.object({ productId: id, name: z.string(), qty: z.int() })),
+  createdAt: time,
+  clientRef: z.string(),
+});
+
+export const cardSchema = z.object({
+  number: z.string(),
+  merchantId: id,
+  kind: cardKindSchema,
+  state: cardStateSchema,
+  balance: cents,
+  points: z.int(),
+  accountId: id.nullable(),
+  activatedAt: time.nullable(),
+});
+
+export const guestAccountSchema = z.object({
+  id,
+  phoneLast4: z.string(),
+  cards: z.array(cardSchema),
+});
+
+const tallySchema = z.object({ count: z.int(), amount: cents });
+const tallies = {
+  sell: tallySchema,
+  load: tallySchema,
+  redeem: tallySchema,
+  visit: tallySchema,
+  rewardRedeem: tallySchema,
+};
+
+export const shiftTotalsSchema = z.object({
+  ...tallies,
+  void: z.object({ count: z.int(), ...tallies }),
+  netSales: cents,
+  netRedeems: cents,
+  liabilityChange: cents,
+});
+
+export const shiftSchema = z.object({
+  id,
+  storeId: id,
+  userId: id,
+  userName: z.string().describe('Who opened it.'),
+  deviceId: z.string(),
+  openedAt: time,
+  closedAt: time.nullable(),
+  closedByName: z.string().nullable(),
+  state: z.enum(['open', 'closed']),
+  posGiftSales: cents.nullable(),
+  posGiftRedeems: cents.nullable(),
+  variance: cents.nullable(),
+  totals: shiftTotalsSchema,
+});
+
+/** One card's fate in a batch, a preview or a batch's void. */
+export const cardResultSchema = z.object({
+  cardLast4: z.string(),
+  ok: z.boolean(),
+  code: refusalCodeSchema.optional(),
+  message: z.string().optional(),
+});
+
+export const batchPreviewSchema = z.object({
+  cardCount: z.int(),
+  total: cents,
+  results: z.array(cardResultSchema),
+});
+
+export const batchSchema = batchPreviewSchema.extend({
+  id,
+  reference: z.string(),
+  storeId: id,
+  shiftId: id,
+  userName: z.string(),
+  amountEach: cents,
+  state: z.enum(['pending', 'done', 'partial']),
+  createdAt: time,
+});
+
+/** `cardCount` and `total` count the cards that were voided. */
+export const batchVoidSchema = batchPreviewSchema.extend({
+  batchId: id,
+  reference: z.string().describe("The batch's reference."),
+  storeId: id,
+  userName: z.string(),
+  reason: z.string(),
+  createdAt: time,
+});
+
+export type Role = z.infer<typeof roleSchema>;
+export type CardKind = z.infer<typeof cardKindSchema>;
+export type CardState = z.infer<typeof cardStateSchema>;
+export type TransactionType = z.infer<typeof transactionTypeSchema>;
+export type Merchant = z.infer<typeof merchantSchema>;
+export type Store = z.infer<typeof storeSchema>;
+export type StaffUser = z.infer<typeof staffUserSchema>;
+export type Reward = z.infer<typeof rewardSchema>;
+export type Product = z.infer<typeof productSchema>;
+export type Program = z.infer<typeof programSchema>;
+export type Transaction = z.infer<typeof transactionSchema>;
+export type Card = z.infer<typeof cardSchema>;
+export type GuestAccount = z.infer<typeof guestAccountSchema>;
+export type Tally = z.infer<typeof tallySchema>;
+export type ShiftTotals = z.infer<typeof shiftTotalsSchema>;
+export type Shift = z.infer<typeof shiftSchema>;
+export type CardResult = z.infer<typeof cardResultSchema>;
+export type BatchPreview = z.infer<typeof batchPreviewSchema>;
+export type Batch = z.infer<typeof batchSchema>;
+export type BatchVoid = z.infer<typeof batchVoidSchema>;
