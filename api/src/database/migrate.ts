@@ -1,0 +1,27 @@
+import { Migrator, sql, type Migration } from 'kysely';
+import type { Database } from './connection';
+import { PROGRAM_SCHEMA } from './migrations/0001-program';
+import { LEDGER_SCHEMA } from './migrations/0002-ledger';
+import { SIGN_IN_SCHEMA } from './migrations/0003-sign-in';
+
+function script(text: string): Migration {
+  return { up: async (database) => void (await sql.raw(text).execute(database)) };
+}
+
+/** Run in name order. A released migration is never edited: add the next one. */
+const MIGRATIONS: Record<string, Migration> = {
+  '0001-program': script(PROGRAM_SCHEMA),
+  '0002-ledger': script(LEDGER_SCHEMA),
+  '0003-sign-in': script(SIGN_IN_SCHEMA),
+};
+
+/**
+ * Brings the schema up to date in one transaction, under a lock that makes other processes wait.
+ * Returns the names of the migrations that this call ran.
+ */
+export async function migrate(database: Database): Promise<string[]> {
+  const provider = { getMigrations: async () => MIGRATIONS };
+  const { error, results = [] } = await new Migrator({ db: database, provider }).migrateToLatest();
+  if (error) throw error;
+  return results.map((result) => result.migrationName);
+}
