@@ -1,4 +1,5 @@
 export * from './cardChanges';
+export * from './cardInput';
 export * from './cardNumber';
 export * from './cardRange';
 export * from './money';
