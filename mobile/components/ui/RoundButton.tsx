@@ -1,0 +1,24 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { palette } from '@/lib/theme';
+import { Touchable } from './Touchable';
+
+interface Props {
+  icon: LucideIcon;
+  label: string;
+  onPress: () => void;
+  disabled?: boolean;
+}
+
+export function RoundButton({ icon: Icon, label, onPress, disabled }: Props): ReactElement {
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      disabled={disabled}
+      className={`h-12 w-12 items-center justify-center rounded-full ${disabled ? 'bg-well' : 'bg-accent-tint'}`}
+    >
+      <Icon color={disabled ? palette['line-strong'] : palette.accent} size={22} />
+    </Touchable>
+  );
+}

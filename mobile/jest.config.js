@@ -1,0 +1,18 @@
+// Without this, Expo swaps in a fetch that cannot reach the stand-in server.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/*.test.ts?(x)'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/nativeModules.js'],
+  resolver: 'react-native-worklets/jest/resolver',
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    '\\.css$': '<rootDir>/test/support/stylesheet.js',
+    '^lucide-react-native/icons/(.*)$':
+      '<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
+});
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };

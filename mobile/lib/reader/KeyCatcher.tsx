@@ -1,0 +1,90 @@
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { TextInput } from 'react-native';
+import { keyStream } from './keyStream';
+
+const REFOCUS_MS = 200;
+
+/** Mounted fields, newest last. A sheet is a window of its own, and brings its own. */
+const fields: TextInput[] = [];
+
+interface FieldProps {
+  onFocus: () => void;
+  /** The field holds keys that have been judged, and should be replaced. */
+  onSpent: () => void;
+}
+
+function CatchingField({ onFocus, onSpent }: FieldProps): ReactElement {
+  const input = useRef<TextInput>(null);
+  const heard = useRef('');
+
+  useEffect(() => {
+    const field = input.current;
+    if (!field) return undefined;
+    fields.push(field);
+    return () => void fields.splice(fields.indexOf(field), 1);
+  }, []);
+
+  useEffect(() => {
+    const tend = (): void => {
+      const field = input.current;
+      if (!field || fields.at(-1) !== field) return;
+      const personIsTyping =
+        TextInput.State.currentlyFocusedInput() && !fields.some((other) => other.isFocused());
+      if (!personIsTyping && !field.isFocused()) field.focus();
+      if (heard.current !== '' && keyStream.isQuiet()) onSpent();
+    };
+    tend();
+    const timer = setInterval(tend, REFOCUS_MS);
+    return () => clearInterval(timer);
+  }, [onSpent]);
+
+  function hear(text: string): void {
+    if (text.length < heard.current.length) keyStream.erase();
+    for (const key of text.slice(heard.current.length)) {
+      if (key === '\t') keyStream.terminate('tab');
+      else keyStream.type(key);
+    }
+    heard.current = text;
+  }
+
+  return (
+    <TextInput
+      ref={input}
+      testID="key-catcher"
+      aria-hidden
+      caretHidden
+      autoCorrect={false}
+      autoCapitalize="none"
+      autoComplete="off"
+      showSoftInputOnFocus={false}
+      submitBehavior="submit"
+      className="absolute h-px w-px opacity-0"
+      onFocus={onFocus}
+      onChangeText={hear}
+      onKeyPress={({ nativeEvent }) => {
+        if (nativeEvent.key === 'Backspace' && heard.current === '') keyStream.erase();
+      }}
+      onSubmitEditing={() => keyStream.terminate('enter') || keyStream.enterAlone()}
+    />
+  );
+}
+
+/**
+ * A tablet gives a reader's keys only to a focused field, so an unseen one keeps the focus.
+ * Android drops a clear() that lags behind typing, so a used field is replaced instead, and
+ * stays until its successor has the focus: no key falls between them.
+ */
+export function KeyCatcher(): ReactElement {
+  const [serials, setSerials] = useState([0]);
+  return (
+    <>
+      {serials.map((serial) => (
+        <CatchingField
+          key={serial}
+          onFocus={() => setSerials((all) => all.filter((other) => other >= serial))}
+          onSpent={() => setSerials([serial, serial + 1])}
+        />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import { keyStream } from './keyStream';
+
+const TERMINATORS: Record<string, 'enter' | 'tab' | undefined> = { Enter: 'enter', Tab: 'tab' };
+
+function inTextField(event: Event): boolean {
+  return event.target instanceof HTMLInputElement || event.target instanceof HTMLTextAreaElement;
+}
+
+/** The character that a key stands for in a scan; null for keys that belong to the browser. */
+function characterOf(event: KeyboardEvent, inBurst: boolean): string | null {
+  // On some layouts a track's separator falls on a dead key.
+  if (event.key === 'Dead') return '´';
+  if (event.key.length > 1 || event.metaKey) return null;
+  // Readers send control characters as Ctrl with a key; Ctrl with Alt is AltGr on Windows.
+  if (event.ctrlKey && !event.altKey) {
+    return inBurst ? String.fromCharCode(event.key.toUpperCase().charCodeAt(0) & 0x1f) : null;
+  }
+  return event.key === ' ' && !inBurst ? null : event.key;
+}
+
+/** Returns whether the key stream took the key. */
+function route(event: KeyboardEvent): boolean {
+  const terminator = TERMINATORS[event.key];
+  if (terminator) {
+    if (keyStream.terminate(terminator)) return true;
+    if (terminator === 'enter' && event.target === document.body) keyStream.enterAlone();
+    return false;
+  }
+  if (event.key === 'Backspace') {
+    keyStream.erase();
+    return true;
+  }
+  const character = characterOf(event, keyStream.pending.getState().text !== '');
+  if (character === null) return false;
+  // Otherwise a later Enter would press whichever button was last touched.
+  if (document.activeElement instanceof HTMLElement) document.activeElement.blur();
+  keyStream.type(character);
+  return true;
+}
+
+let keyTaken = false;
+
+function swallow(event: Event): void {
+  event.preventDefault();
+  event.stopImmediatePropagation();
+}
+
+// Listening in the capture phase keeps a scan's keys from ever reaching a focused button.
+window.addEventListener(
+  'keydown',
+  (event) => {
+    keyTaken = !inTextField(event) && route(event);
+    if (keyTaken) swallow(event);
+  },
+  true,
+);
+window.addEventListener('keyup', (event) => keyTaken && swallow(event), true);
+window.addEventListener('paste', (event) => {
+  if (!inTextField(event)) keyStream.paste(event.clipboardData?.getData('text') ?? '');
+});
+
+/** The web hears keys on the window, so there is nothing to draw. */
+export function KeyCatcher(): null {
+  return null;
+}

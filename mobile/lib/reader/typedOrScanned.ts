@@ -1,0 +1,30 @@
+import { readCardInput } from '@giftcards/rules';
+import type { Burst } from './keyStream';
+
+/** Whether `text` could be a person typing an amount of at most `wholeDigits` digits. */
+export function couldBeAmount(text: string, wholeDigits: number): boolean {
+  return /^[-$]?[\d.,]{0,15}$/.test(text) && !new RegExp(`\\d{${wholeDigits + 1}}`).test(text);
+}
+
+/** Even a four-digit shelf code is a scan when it comes at a reader's speed with its Enter. */
+export function isShortScan({ text, ending, machineFast }: Burst): boolean {
+  return machineFast && ending === 'enter' && /^\d{4,}$/.test(text);
+}
+
+/** The digits in `text` if it holds only what a person types in a number; else null. */
+export function typedDigits(text: string): string | null {
+  return /^[\d\s().+-]*$/.test(text) ? text.replace(/\D/g, '') : null;
+}
+
+/** Whether `text` holds a card of any issuer, or a stripe. */
+export function holdsCard(text: string): boolean {
+  const reading = readCardInput(text, []);
+  return (
+    /[%;].*\d{12}.*\?/.test(text) || ('refuse' in reading && reading.refuse === 'not_in_program')
+  );
+}
+
+/** Whether keys that arrived together in a text field were a scan: a card, or a product's code. */
+export function isScanInText(text: string): boolean {
+  return /\d{8}|^[%;]E\?/.test(text) || holdsCard(text);
+}

@@ -1,0 +1,20 @@
+// Stand-ins for the parts of a tablet that Node lacks.
+require('react-native-gesture-handler/jestSetup');
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('expo-secure-store', () => {
+  const keychain = (globalThis.keychain ??= new Map());
+  return {
+    getItemAsync: async (key) => keychain.get(key) ?? null,
+    setItemAsync: async (key, value) => void keychain.set(key, value),
+    deleteItemAsync: async (key) => void keychain.delete(key),
+  };
+});
+jest.mock('expo-crypto', () => ({
+  getRandomValues: (bytes) => require('node:crypto').getRandomValues(bytes),
+}));
