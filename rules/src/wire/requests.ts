@@ -19,7 +19,7 @@ export function textField(maxLength: number): z.ZodString {
     .regex(/\S/, 'must not be blank');
 }
 
-function wholeNumber(min: number, max: number, unit = ''): z.ZodInt {
+export function wholeNumber(min: number, max: number, unit = ''): z.ZodInt {
   const error = `must be a whole number${unit} from ${min} to ${max}`;
   return z.int(error).min(min, error).max(max, error);
 }

@@ -1,0 +1,113 @@
+import { groupThousands, stepCardNumber, type CardKind } from '@giftcards/rules';
+import { sql, type RawBuilder } from 'kysely';
+import type { Row } from '../database/tables';
+import { counted, type Applying } from './applyEntries';
+import { ProgramRefused, refuseIfAny, type Problem } from './operatorError';
+import { spanFitsPrefixes, spanOf, spansOverlap, type CardSpan } from './programFileChecks';
+import type { ProgramFile } from './programFileSchema';
+
+const CARDS_PER_STATEMENT = 25_000;
+
+type WantedRange = ProgramFile['cardRanges'][number];
+type StoredRange = Row<'card_ranges'> & CardSpan & { merchantCode: string };
+
+/** Loyalty-only cards are never sold, so they are issued active. */
+function issuedAs(kind: CardKind): RawBuilder<unknown> {
+  const active = kind === 'loyalty';
+  return sql`${kind}::card_kind, ${active ? 'active' : 'inactive'}::card_state,
+    case when ${active}::boolean then now() end`;
+}
+
+/** A range is known by its first card. */
+function isSameRange(stored: StoredRange, merchantId: string, wanted: WantedRange): boolean {
+  return stored.merchant_id === merchantId && stored.first === wanted.first;
+}
+
+function clashes(program: ProgramFile, merchantId: string, stored: StoredRange[]): Problem[] {
+  const problems: Problem[] = [];
+  for (const [at, wanted] of program.cardRanges.entries()) {
+    const span = spanOf(wanted);
+    for (const other of stored.filter((each) => spansOverlap(span, each))) {
+      if (!isSameRange(other, merchantId, wanted)) {
+        const message = `overlaps ${other.merchantCode}'s range ${other.first} to ${other.last}`;
+        problems.push({ path: ['cardRanges', at], message });
+      } else if (wanted.count < other.card_count) {
+        const message = `is below the ${other.card_count} already issued; a range can only grow`;
+        problems.push({ path: ['cardRanges', at, 'count'], message });
+      }
+    }
+  }
+  for (const issued of stored.filter((each) => each.merchant_id === merchantId)) {
+    if (spanFitsPrefixes(issued, program.merchant.cardPrefixes)) continue;
+    const message = `no longer covers the issued cards ${issued.first} to ${issued.last}`;
+    problems.push({ path: ['merchant', 'cardPrefixes'], message });
+  }
+  return problems;
+}
+
+async function changeKind(
+  { database, merchantId, changes }: Applying,
+  stored: StoredRange,
+  kind: CardKind,
+  at: number,
+): Promise<void> {
+  const { numAffectedRows } = await sql`
+    update cards set (kind, state, activated_at) = (${issuedAs(kind)})
+    where merchant_id = ${merchantId} and number between ${stored.first} and ${stored.last}
+      and length(number) = ${stored.first.length} and revision = 0`.execute(database);
+  if (Number(numAffectedRows) !== stored.card_count) {
+    const message = `cannot change from "${stored.kind}": cards of this range have held money or points`;
+    throw new ProgramRefused([{ path: ['cardRanges', at, 'kind'], message }]);
+  }
+  changes.push(`Changed the cards from ${stored.first}: kind "${stored.kind}" → "${kind}"`);
+}
+
+async function issueCards(
+  { database, merchantId, changes, onProgress }: Applying,
+  { first, count, kind }: WantedRange,
+  alreadyIssued: number,
+): Promise<void> {
+  for (let done = alreadyIssued; done < count; done += CARDS_PER_STATEMENT) {
+    if (done > alreadyIssued) {
+      onProgress(`Issuing cards: ${groupThousands(String(done))} of ${counted(count, 'card')}`);
+    }
+    const length = Math.min(CARDS_PER_STATEMENT, count - done);
+    const numbers = Array.from({ length }, (_, step) => stepCardNumber(first, done + step));
+    await sql`
+      insert into cards (merchant_id, number, kind, state, activated_at)
+      select ${merchantId}, string_to_table(${numbers.join()}, ','), ${issuedAs(kind)}
+    `.execute(database);
+  }
+  const span = `${stepCardNumber(first, alreadyIssued)} to ${stepCardNumber(first, count - 1)}`;
+  changes.push(`Added ${counted(count - alreadyIssued, 'card')} of kind "${kind}", ${span}`);
+}
+
+export async function applyCardRanges(applying: Applying, program: ProgramFile): Promise<void> {
+  const { database, merchantId } = applying;
+  const everyRange = await database
+    .selectFrom('card_ranges')
+    .innerJoin('merchants', 'merchants.id', 'card_ranges.merchant_id')
+    .selectAll('card_ranges')
+    .select(['first_number as first', 'last_number as last', 'merchants.code as merchantCode'])
+    .execute();
+  refuseIfAny(clashes(program, merchantId, everyRange));
+
+  for (const [at, wanted] of program.cardRanges.entries()) {
+    const stored = everyRange.find((each) => isSameRange(each, merchantId, wanted));
+    if (stored?.kind === wanted.kind && stored.card_count === wanted.count) continue;
+    if (stored && stored.kind !== wanted.kind) await changeKind(applying, stored, wanted.kind, at);
+    const alreadyIssued = stored?.card_count ?? 0;
+    if (alreadyIssued < wanted.count) await issueCards(applying, wanted, alreadyIssued);
+
+    const extent = {
+      last_number: spanOf(wanted).last,
+      card_count: wanted.count,
+      kind: wanted.kind,
+    };
+    await database
+      .insertInto('card_ranges')
+      .values({ merchant_id: merchantId, first_number: wanted.first, ...extent })
+      .onConflict((clash) => clash.columns(['merchant_id', 'first_number']).doUpdateSet(extent))
+      .execute();
+  }
+}

@@ -1,0 +1,141 @@
+import {
+  cardKindSchema,
+  MAX_AMOUNT,
+  MAX_CARD_DIGITS,
+  MAX_CODE_LENGTH,
+  MAX_POINT_RATE,
+  merchantSchema,
+  MIN_CARD_DIGITS,
+  passesLuhn,
+  passwordField,
+  POINT_RATE_DECIMALS,
+  readPhone,
+  roleSchema,
+  textField,
+  wholeNumber,
+} from '@giftcards/rules';
+import { z } from 'zod';
+
+const MAX_RANGE_CARDS = 5_000_000;
+const MAX_NAME_LENGTH = 100;
+const MAX_POINT_COST = 1_000_000_000;
+const MINUTES_IN_A_YEAR = 525_600;
+const MIN_PASSWORD_LENGTH = 8;
+
+function isTwoDecimalCurrency(currency: string): boolean {
+  if (!Intl.supportedValuesOf('currency').includes(currency)) return false;
+  const format = new Intl.NumberFormat('en-US', { style: 'currency', currency });
+  return format.resolvedOptions().maximumFractionDigits === 2;
+}
+
+/** Abbreviations such as "EST" are left out: they ignore summer time, or name several zones. */
+function isTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en-US', { timeZone });
+    return timeZone.includes('/') || timeZone === 'UTC';
+  } catch {
+    return false;
+  }
+}
+
+function oneOf<Options extends z.core.util.EnumLike>(
+  choices: z.ZodEnum<Options>,
+): z.ZodEnum<Options> {
+  return z.enum(choices.enum, `must be one of ${choices.options.join(', ')}`);
+}
+
+function entry<Shape extends z.ZodRawShape>(shape: Shape): z.ZodObject<Shape, z.core.$strict> {
+  return z.strictObject(shape, {
+    error: (issue) =>
+      issue.code === 'unrecognized_keys'
+        ? `is not a known field; the fields here are ${Object.keys(shape).join(', ')}`
+        : 'must be an object in { }',
+  });
+}
+
+function listOf<Item extends z.ZodType>(item: Item): z.ZodArray<Item> {
+  return z.array(item, 'must be a list in [ ]');
+}
+
+const code = textField(MAX_CODE_LENGTH).trim();
+const name = textField(MAX_NAME_LENGTH).trim();
+const cents = wholeNumber(1, MAX_AMOUNT, ' of cents');
+/** Left out, a switch keeps its stored value, so that no omission enables anyone. */
+const flag = z.boolean('must be true or false').optional();
+const digits = z.string('must be digits in quotes').overwrite((text) => text.replace(/[\s-]/g, ''));
+
+export const cardNumberText = digits
+  .regex(new RegExp(`^\\d{${MIN_CARD_DIGITS},${MAX_CARD_DIGITS}}$`), {
+    error: `must be ${MIN_CARD_DIGITS} to ${MAX_CARD_DIGITS} digits`,
+    abort: true,
+  })
+  .refine(passesLuhn, 'has a wrong check digit');
+
+export const newPassword = passwordField.min(
+  MIN_PASSWORD_LENGTH,
+  `must be at least ${MIN_PASSWORD_LENGTH} characters`,
+);
+
+const rateRule = `must be a number from 0 to ${MAX_POINT_RATE}, with at most ${POINT_RATE_DECIMALS} decimals`;
+
+const merchant = entry({
+  code,
+  name,
+  status: oneOf(merchantSchema.shape.status).optional(),
+  currency: code
+    .toUpperCase()
+    .refine(isTwoDecimalCurrency, 'must be a currency with two decimals, such as USD'),
+  minLoad: cents,
+  maxLoad: cents,
+  maxBalance: cents,
+  voidWindowMinutes: wholeNumber(0, MINUTES_IN_A_YEAR, ' of minutes'),
+  pointsPerDollar: z
+    .number(rateRule)
+    .refine(
+      (rate) =>
+        rate >= 0 && rate <= MAX_POINT_RATE && Number(rate.toFixed(POINT_RATE_DECIMALS)) === rate,
+      rateRule,
+    ),
+  cardPrefixes: listOf(digits.regex(/^\d{4,15}$/, 'must be 4 to 15 digits')).min(
+    1,
+    'must hold at least one prefix',
+  ),
+});
+
+const timezone = code.refine(isTimeZone, 'is not a known time zone, such as America/Chicago');
+
+const phone = z
+  .string('must be a phone number in quotes')
+  .transform(readPhone)
+  .pipe(z.string('must be ten North American digits'));
+
+export const programFileSchema = entry({
+  merchant,
+  stores: listOf(entry({ code, name, timezone, active: flag })).default([]),
+  staff: listOf(
+    entry({
+      userCode: code,
+      displayName: name,
+      role: oneOf(roleSchema),
+      stores: listOf(code),
+      disabled: flag,
+      password: newPassword.optional(),
+    }),
+  ).default([]),
+  cardRanges: listOf(
+    entry({
+      first: cardNumberText,
+      count: wholeNumber(1, MAX_RANGE_CARDS),
+      kind: oneOf(cardKindSchema),
+    }),
+  ).default([]),
+  rewards: listOf(
+    entry({ code, name, pointCost: wholeNumber(1, MAX_POINT_COST), active: flag }),
+  ).default([]),
+  products: listOf(entry({ sku: code, name })).default([]),
+  guests: listOf(entry({ phone, cardNumbers: listOf(cardNumberText) })).default([]),
+});
+
+/** A program file as an operator writes it. */
+export type ProgramDraft = z.input<typeof programFileSchema>;
+export type ProgramFile = z.output<typeof programFileSchema>;

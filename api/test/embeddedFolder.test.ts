@@ -1,0 +1,82 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import fs from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { holdsDatabase, openEmbeddedFolder } from '../src/database/embeddedFolder';
+import { FolderInUseError } from '../src/database/embeddedLock';
+
+const WRITER = fileURLToPath(new URL('fixtures/embeddedWriter.ts', import.meta.url));
+const PATIENCE = { timeout: 90_000, interval: 5 };
+const scratch = fs.mkdtempSync(join(tmpdir(), 'giftcards-embedded-'));
+afterAll(() => fs.rmSync(scratch, { recursive: true, force: true }));
+
+function startWriter(...args: string[]) {
+  const child = spawn(process.execPath, ['--import', 'tsx', WRITER, ...args]);
+  const writer = { out: '', err: '', ended: once(child, 'close'), kill: () => child.kill(9) };
+  child.stdout.on('data', (text) => (writer.out += text));
+  child.stderr.on('data', (text) => (writer.err += text));
+  onTestFinished(() => void writer.kill());
+  return writer;
+}
+
+async function open(folder: string) {
+  const opened = await openEmbeddedFolder(folder);
+  onTestFinished(opened.close);
+  return opened.pglite;
+}
+
+describe('the embedded database', { timeout: 180_000 }, () => {
+  test('syncs its log to disk before it acknowledges each commit', async () => {
+    const folder = join(scratch, 'synced');
+    const pglite = await open(folder);
+    await pglite.exec('create table entries (n int)');
+    const log = join(folder, 'database', 'pg_wal');
+    const logFiles = fs.readdirSync(log).map((name) => fs.statSync(join(log, name)).ino);
+    const fsync = vi.spyOn(fs, 'fsyncSync');
+    onTestFinished(() => fsync.mockRestore());
+
+    for (let n = 0; n < 20; n++) {
+      fsync.mockClear();
+      await pglite.query('insert into entries values ($1)', [n]);
+      expect(fsync).toHaveBeenCalledOnce();
+      expect(logFiles).toContain(fs.fstatSync(fsync.mock.calls[0]![0]).ino);
+    }
+  });
+
+  test('refuses a second process, and after a crash opens with every acknowledged commit', async () => {
+    const folder = join(scratch, 'crashed');
+    const writer = startWriter(folder);
+    await vi.waitFor(() => expect(writer.out).toContain('\n50\n'), PATIENCE);
+    await expect(openEmbeddedFolder(folder)).rejects.toThrow(FolderInUseError);
+
+    writer.kill();
+    await writer.ended;
+    const acknowledged = writer.out.trim().split('\n').length;
+    const pglite = await open(folder);
+    const { rows } = await pglite.query('select n from entries where n <= $1', [acknowledged]);
+    expect(rows).toHaveLength(acknowledged);
+  });
+
+  test('starts afresh after a crash in the middle of its creation', async () => {
+    const folder = join(scratch, 'half-made');
+    const writer = startWriter(folder);
+    const firstFiles = join(folder, 'database.new', 'base');
+    await vi.waitFor(() => expect(fs.existsSync(firstFiles)).toBe(true), PATIENCE);
+    writer.kill();
+    await writer.ended;
+    expect(holdsDatabase(folder)).toBe(false);
+
+    const pglite = await open(folder);
+    expect((await pglite.query('select 1 as one')).rows).toEqual([{ one: 1 }]);
+  });
+
+  test('acknowledges nothing and stops when the disk cannot sync', async () => {
+    const writer = startWriter(join(scratch, 'failing'), 'failing-disk');
+    expect(await writer.ended).toEqual([1, null]);
+    expect(writer.out).toBe('');
+    expect(writer.err).toContain('The embedded database stopped');
+  });
+});
