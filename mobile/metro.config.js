@@ -3,6 +3,9 @@ const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
 
+// The web's barcode decoder.
+config.resolver.assetExts.push('wasm');
+
 // zod's index pulls in its messages for some fifty languages, none of which the app shows.
 config.resolver.resolveRequest = (context, name, platform) =>
   /[\\/]zod[\\/]/.test(context.originModulePath) && /locales\/index\.c?js$/.test(name)

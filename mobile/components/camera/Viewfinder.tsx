@@ -1,0 +1,50 @@
+import { useIsFocused } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useFacing } from '@/lib/camera/facing';
+import type { CameraFault } from '@/lib/camera/feed';
+import { useCameraAccess } from '@/lib/camera/useCameraAccess';
+import { useIsForeground } from '@/lib/camera/useIsForeground';
+import { CameraHindrance } from './CameraHindrance';
+import { LiveView } from './LiveView';
+
+interface Props {
+  prefixes: readonly string[];
+  onCard: (number: string) => void;
+  onTypeInstead: () => void;
+  /** Takes card after card without a pause, and several at once. */
+  continuous?: boolean;
+}
+
+function CameraOrHindrance({ onTypeInstead, continuous = false, ...rest }: Props): ReactElement {
+  const { status, obstacle } = useCameraAccess();
+  const { facing } = useFacing();
+  const [fault, setFault] = useState<CameraFault | null>(null);
+
+  if (status === 'unknown') return <View className="flex-1 bg-ink" />;
+  const hindrance = obstacle ?? (status === 'granted' ? fault : status);
+  if (hindrance) {
+    return (
+      <CameraHindrance
+        hindrance={hindrance}
+        onRetry={() => setFault(null)}
+        onTypeInstead={onTypeInstead}
+      />
+    );
+  }
+  // The key closes one camera before the other opens.
+  return (
+    <LiveView key={facing} facing={facing} continuous={continuous} onFault={setFault} {...rest} />
+  );
+}
+
+/** Reads cards with the camera, which it holds only while its screen is in front. */
+export function Viewfinder(props: Props): ReactElement {
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  return (
+    <View className="flex-1 overflow-hidden rounded-2xl bg-canvas">
+      {isFocused && isForeground && <CameraOrHindrance {...props} />}
+    </View>
+  );
+}

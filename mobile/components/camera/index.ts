@@ -1,0 +1,3 @@
+export { useCameraAccess, type CameraAccess } from '@/lib/camera/useCameraAccess';
+export type { CameraAccessStatus } from '@/lib/camera/permission';
+export { Viewfinder } from './Viewfinder';

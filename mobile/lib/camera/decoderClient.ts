@@ -1,0 +1,46 @@
+import type { DecoderReply, DecoderRequest } from './decoder/worker';
+import type { SeenCode } from './feed';
+
+/** Long enough to fetch the decoder over poor Wi-Fi. */
+const PATIENCE_MS = 20_000;
+
+/** One worker outlives the viewfinder, so that coming back to it costs nothing. */
+let running: Promise<Worker> | null = null;
+
+/** Any failure discards the worker, so that the next start is a fresh one. */
+function request(worker: Worker, message: DecoderRequest): Promise<SeenCode[]> {
+  const { port1, port2 } = new MessageChannel();
+  return new Promise((resolve, reject) => {
+    const settle = (reply: DecoderReply): void => {
+      clearTimeout(timer);
+      port1.close();
+      if ('codes' in reply) return resolve(reply.codes);
+      worker.terminate();
+      running = null;
+      reject(new Error(reply.failure));
+    };
+    const timer = setTimeout(() => settle({ failure: 'The decoder did not answer' }), PATIENCE_MS);
+    worker.onerror = () => settle({ failure: 'The decoder did not load' });
+    port1.onmessage = ({ data }: MessageEvent<DecoderReply>) => settle(data);
+    worker.postMessage(message, 'frame' in message ? [port2, message.frame] : [port2]);
+  });
+}
+
+async function launch(): Promise<Worker> {
+  // Metro bundles the worker and the WebAssembly apart from the app, under hashed names.
+  const worker = new Worker(new URL('./decoder/worker', window.location.href));
+  const wasmPath: string = require('zxing-wasm/reader/zxing_reader.wasm');
+  await request(worker, { wasmUrl: new URL(wasmPath, window.location.href).href });
+  return worker;
+}
+
+export function startDecoder(): Promise<Worker> {
+  return (running ??= launch());
+}
+
+export async function decodeInWorker(
+  frame: ImageBitmap,
+  prefixes: readonly string[],
+): Promise<SeenCode[]> {
+  return request(await startDecoder(), { frame, prefixes });
+}

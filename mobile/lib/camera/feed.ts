@@ -1,0 +1,27 @@
+import type { CameraType } from 'expo-camera';
+
+/** A barcode as a decoder reports it. */
+export interface SeenCode {
+  text: string;
+  /** In the decoder's own spelling. */
+  symbology: string;
+}
+
+export type CameraFault = 'noCamera' | 'insecure' | 'notStarted' | 'noDecoder';
+
+export interface CameraAbilities {
+  hasTorch: boolean;
+  canFlip: boolean;
+}
+
+/** What the tablet's and the browser's `CameraFeed` both take. */
+export interface CameraFeedProps {
+  facing: CameraType;
+  torch: boolean;
+  prefixes: readonly string[];
+  /** Codes in view can be reported from now on. */
+  onLooking: (abilities: CameraAbilities) => void;
+  /** The codes of one frame. */
+  onCodes: (codes: SeenCode[]) => void;
+  onFault: (fault: CameraFault) => void;
+}

@@ -1,0 +1,3 @@
+export async function playSound(asset: number | string): Promise<void> {
+  await new Audio(String(asset)).play();
+}
