@@ -1,0 +1,52 @@
+import type { CardStanding } from '@giftcards/rules';
+import type { Row } from './tables';
+
+/** A ledger row before it is booked. */
+export type LedgerEntry = Omit<Row<'transactions'>, 'seq' | 'balance_after' | 'points_after'>;
+export type BookedEntry = Omit<Row<'transactions'>, 'seq'>;
+export type LedgerRow = BookedEntry & { voided_by: string | null };
+
+export const ENTRY_COLUMNS = [
+  'merchant_id',
+  'id',
+  'store_id',
+  'shift_id',
+  'user_id',
+  'user_name',
+  'device_id',
+  'client_ref',
+  'created_at',
+  'type',
+  'card_number',
+  'amount',
+  'amount_due',
+  'points_delta',
+  'batch_id',
+  'voids_txn_id',
+  'voids_type',
+  'from_earlier_shift',
+  'reason',
+  'reward_id',
+  'reward_name',
+  'items',
+] as const satisfies (keyof LedgerEntry)[];
+
+/** SQL for the id of the void of the transaction called `alias`, or null. */
+export function voidOf(alias: string): string {
+  return `(select v.id from transactions v
+    where v.merchant_id = ${alias}.merchant_id and v.voids_txn_id = ${alias}.id)`;
+}
+
+/** SQL for a `LedgerRow`, from `transactions t`. */
+export const LEDGER_ROW = `${ENTRY_COLUMNS.map((column) => `t.${column}`).join(', ')},
+  t.balance_after, t.points_after, ${voidOf('t')} as voided_by`;
+
+/** SQL for the state that the rules and the tablet see, from `cards c`. */
+export const CARD_STATE = `case when c.frozen then 'frozen' else c.state::text end`;
+
+export type SeenCard = CardStanding & { revision: number };
+
+/** SQL for a `SeenCard`, or null, from `cards c`. */
+export const SEEN_CARD = `case when c.number is not null then json_build_object(
+  'kind', c.kind, 'state', ${CARD_STATE}, 'balance', c.balance, 'points', c.points,
+  'revision', c.revision) end`;

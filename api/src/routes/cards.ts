@@ -1,0 +1,31 @@
+import { accountsQuery, accountsReply, cardNumberField, cardReply } from '@giftcards/rules';
+import { z } from 'zod';
+import { guardedEndpoint } from '../http/endpoint';
+import { describeCard, findAccounts } from '../services/cardLookups';
+
+export const cardRoutes = [
+  guardedEndpoint(
+    {
+      method: 'GET',
+      path: '/cards/:number',
+      access: 'staff',
+      summary: 'A card with its latest transactions and visits',
+      params: z.object({ number: cardNumberField }),
+      reply: cardReply,
+    },
+    ({ database }, { merchantId }, { params }) => describeCard(database, { merchantId, ...params }),
+  ),
+  guardedEndpoint(
+    {
+      method: 'GET',
+      path: '/accounts',
+      access: 'staff',
+      summary: 'The guest accounts of a phone number, with their cards',
+      query: accountsQuery,
+      reply: accountsReply,
+    },
+    async ({ database }, { merchantId }, { query }) => ({
+      accounts: await findAccounts(database, merchantId, query.phone),
+    }),
+  ),
+];

@@ -1,0 +1,135 @@
+import { allow, CARD_NOT_IN_PROGRAM, deny, judgeChange } from '@giftcards/rules';
+import type { Batch, BatchPreview, BatchPreviewRequest, BatchRequest } from '@giftcards/rules';
+import type { CardResult, Verdict } from '@giftcards/rules';
+import { bookMany, holdOpenShifts, seeCards } from '../database/bookMany';
+import type { Booking } from '../database/bookOne';
+import type { Database } from '../database/connection';
+import type { Row } from '../database/tables';
+import { judgeTill, NO_OPEN_SHIFT, requireOwnStore } from './access';
+import type { Caller } from './caller';
+import type { Context } from './context';
+import { newEntry } from './entries';
+import { keepSuccess } from './firstResults';
+import { asId, referenceOf, timeOrderedId } from './ids';
+import { notFound, orRefuse, Refused } from './refused';
+
+export interface CardVerdict<Value> {
+  number: string;
+  verdict: Verdict<Value>;
+}
+
+export function summarize(verdicts: CardVerdict<unknown>[], amountEach: number): BatchPreview {
+  const results = verdicts.map(({ number, verdict }): CardResult => ({
+    cardLast4: number.slice(-4),
+    ok: verdict.ok,
+    ...(!verdict.ok && verdict.refusal),
+  }));
+  const cardCount = results.filter((result) => result.ok).length;
+  return { cardCount, total: cardCount * amountEach, results };
+}
+
+async function judgeSales(
+  database: Database,
+  caller: Caller,
+  { cardNumbers, amountEach }: BatchPreviewRequest,
+  options: { lock: boolean },
+): Promise<CardVerdict<Omit<Booking, 'entry'>>[]> {
+  const numbers = [...new Set(cardNumbers)];
+  const cards = await seeCards(database, caller.merchantId, numbers, options);
+  return numbers.map((number) => {
+    const card = cards.get(number);
+    if (!card) return { number, verdict: deny(CARD_NOT_IN_PROGRAM) };
+    const sale = judgeChange(caller.terms, card, { type: 'sell', amount: amountEach });
+    return { number, verdict: sale.ok ? allow({ card, effect: sale.value }) : sale };
+  });
+}
+
+export async function previewBatch(
+  database: Database,
+  caller: Caller,
+  request: BatchPreviewRequest,
+): Promise<BatchPreview> {
+  const verdicts = await judgeSales(database, caller, request, { lock: false });
+  return summarize(verdicts, request.amountEach);
+}
+
+function toBatch(row: Row<'batches'>): Batch {
+  return {
+    id: row.id,
+    reference: referenceOf(row.id),
+    storeId: row.store_id,
+    shiftId: row.shift_id,
+    userName: row.user_name,
+    amountEach: row.amount_each,
+    cardCount: row.card_count,
+    total: row.card_count * row.amount_each,
+    state: row.state,
+    results: row.results,
+    createdAt: row.created_at.toISOString(),
+  };
+}
+
+export function sellBatch(
+  { database, clock }: Context,
+  caller: Caller,
+  request: BatchRequest,
+): Promise<Batch> {
+  const { merchantId } = caller;
+  const { clientRef, amountEach } = request;
+  const till = orRefuse(judgeTill(caller, request.shiftId));
+
+  return database.transaction().execute(async (transaction) => {
+    const held = await holdOpenShifts(transaction, merchantId, [till.shiftId]);
+    if (held.length === 0) throw new Refused(NO_OPEN_SHIFT);
+    const verdicts = await judgeSales(transaction, caller, request, { lock: true });
+    const { cardCount, results } = summarize(verdicts, amountEach);
+    const now = clock();
+    const batch: Row<'batches'> = {
+      merchant_id: merchantId,
+      id: timeOrderedId(now),
+      store_id: till.storeId,
+      shift_id: till.shiftId,
+      user_id: caller.userId,
+      user_name: caller.userName,
+      amount_each: amountEach,
+      card_count: cardCount,
+      state: cardCount === results.length ? 'done' : 'partial',
+      results,
+      created_at: now,
+    };
+    const sale = { type: 'sell', amount: amountEach, points_delta: 0, batch_id: batch.id } as const;
+    const bookings = verdicts.flatMap(({ number, verdict }) => {
+      if (!verdict.ok) return [];
+      const entry = newEntry({ caller, till, clientRef, now }, { ...sale, card_number: number });
+      return { ...verdict.value, entry };
+    });
+
+    await transaction
+      .insertInto('batches')
+      .values({ ...batch, results: JSON.stringify(results) })
+      .execute();
+    await bookMany(transaction, bookings);
+    return keepSuccess({ database: transaction, clock }, { merchantId, clientRef }, toBatch(batch));
+  });
+}
+
+export async function findBatch(database: Database, caller: Caller, id: string): Promise<Batch> {
+  const row = await database
+    .selectFrom('batches')
+    .selectAll()
+    .where('merchant_id', '=', caller.merchantId)
+    .where('id', '=', asId(id))
+    .executeTakeFirst();
+  if (!row) throw notFound('batch');
+  return toBatch(row);
+}
+
+export async function describeBatch(
+  database: Database,
+  caller: Caller,
+  id: string,
+): Promise<Batch> {
+  const batch = await findBatch(database, caller, id);
+  await requireOwnStore(database, caller, batch.storeId);
+  return batch;
+}

@@ -1,0 +1,68 @@
+import { CARD_NOT_IN_PROGRAM, readPhone } from '@giftcards/rules';
+import type { Card, CardReply, GuestAccount, Transaction } from '@giftcards/rules';
+import type { Database } from '../database/connection';
+import { CARD_STATE, LEDGER_ROW, type LedgerRow } from '../database/ledgerRows';
+import { statement } from '../database/statement';
+import { toTransaction } from './entries';
+import { invalidField, Refused } from './refused';
+
+const RECENT_COUNT = 5;
+
+type CardRow = Omit<Card, 'activatedAt'> & { activatedAt: Date | null };
+
+interface CardKey {
+  merchantId: string;
+  number: string;
+}
+
+const CARD_ROW = `c.number, c.merchant_id as "merchantId", c.kind, ${CARD_STATE} as state,
+  c.balance, c.points, c.account_id as "accountId", c.activated_at as "activatedAt"`;
+
+const readCard = statement<CardKey, CardRow>(
+  `select ${CARD_ROW} from cards c where c.merchant_id = $merchantId and c.number = $number`,
+);
+
+const latest = (list: string, filter: string): string => `(
+  select '${list}' as list, t.seq, ${LEDGER_ROW} from transactions t
+  where t.merchant_id = $merchantId and t.card_number = $number ${filter}
+  order by t.seq desc limit ${RECENT_COUNT})`;
+
+const readRecent = statement<CardKey, LedgerRow & { list: string }>(
+  `${latest('all', '')} union all ${latest('visits', "and t.type = 'visit'")} order by seq desc`,
+);
+
+const readAccountCards = statement<
+  { merchantId: string; phone: string },
+  { id: string } & (CardRow | { number: null })
+>(`
+  select a.id, ${CARD_ROW} from guest_accounts a
+  left join cards c on c.merchant_id = $merchantId and c.account_id = a.id
+  where a.merchant_id = $merchantId and a.phone = $phone
+  order by c.number`);
+
+function toCard(row: CardRow): Card {
+  const { number, merchantId, kind, state, balance, points, accountId } = row;
+  const activatedAt = row.activatedAt?.toISOString() ?? null;
+  return { number, merchantId, kind, state, balance, points, accountId, activatedAt };
+}
+
+export async function describeCard(database: Database, key: CardKey): Promise<CardReply> {
+  const [[card], rows] = await Promise.all([readCard(database, key), readRecent(database, key)]);
+  if (!card) throw new Refused(CARD_NOT_IN_PROGRAM);
+  const listed = (list: string): Transaction[] =>
+    rows.filter((row) => row.list === list).map((row) => toTransaction(row, row.voided_by));
+  return { ...toCard(card), recent: listed('all'), recentVisits: listed('visits') };
+}
+
+/** A merchant has one account for a phone number, with any number of cards. */
+export async function findAccounts(
+  database: Database,
+  merchantId: string,
+  typedPhone: string,
+): Promise<GuestAccount[]> {
+  const phone = readPhone(typedPhone);
+  if (!phone) throw new Refused(invalidField('phone', 'must be ten North American digits'));
+  const rows = await readAccountCards(database, { merchantId, phone });
+  const cards = rows.flatMap((row) => (row.number === null ? [] : toCard(row)));
+  return rows[0] ? [{ id: rows[0].id, phoneLast4: phone.slice(-4), cards }] : [];
+}

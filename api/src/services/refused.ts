@@ -1,0 +1,31 @@
+import { REFUSAL_STATUS, type Refusal, type Verdict } from '@giftcards/rules';
+
+/** Thrown to answer a request with a refusal. It rolls back any transaction on its way out. */
+export class Refused extends Error {
+  readonly status: number;
+
+  constructor(
+    readonly refusal: Refusal,
+    readonly retryAfterSeconds?: number,
+  ) {
+    super(refusal.message);
+    this.status = REFUSAL_STATUS[refusal.code];
+  }
+}
+
+export function orRefuse<Value>(verdict: Verdict<Value>): Value {
+  if (!verdict.ok) throw new Refused(verdict.refusal);
+  return verdict.value;
+}
+
+export function notFound(thing: string): Refused {
+  return new Refused({ code: 'not_found', message: `This ${thing} was not found.` });
+}
+
+export function forbidden(message: string): Refusal {
+  return { code: 'forbidden', message };
+}
+
+export function invalidField(field: string, problem: string): Refusal {
+  return { code: 'invalid_request', message: `${field} ${problem}.` };
+}
