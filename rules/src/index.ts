@@ -7,6 +7,7 @@ export * from './phone';
 export * from './points';
 export * from './privacy';
 export * from './refusals';
+export * from './shiftAge';
 export * from './shiftTotals';
 export * from './variance';
 export * from './voids';

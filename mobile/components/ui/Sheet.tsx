@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyCatcher } from '@/lib/reader/KeyCatcher';
 import { useKeyTarget } from '@/lib/reader/useKeyTarget';
 import { useFormFactor, type Tone } from '@/lib/theme';
+import { useKeepEndInView } from '@/lib/theme/useKeepEndInView';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { IconDisc } from './IconDisc';
@@ -27,6 +28,7 @@ export function Sheet(props: Props): ReactElement {
   const { phone } = useFormFactor();
   const insets = useSafeAreaInsets();
   const animation = useReducedMotion() ? 'none' : 'fade';
+  const scroller = useKeepEndInView();
   // Scans end here, rather than on the screen underneath.
   useKeyTarget({});
   return (
@@ -39,6 +41,7 @@ export function Sheet(props: Props): ReactElement {
     >
       <KeyboardAvoidingView behavior="padding" className="flex-1 bg-scrim">
         <ScrollView
+          ref={scroller}
           keyboardShouldPersistTaps="handled"
           contentContainerClassName={`grow items-center px-3 ${phone ? 'justify-end' : 'justify-center'}`}
           contentContainerStyle={{ paddingTop: insets.top + 12, paddingBottom: insets.bottom + 12 }}

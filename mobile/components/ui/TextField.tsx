@@ -27,6 +27,8 @@ export function TextField({ label, error, trailing, ...input }: Props): ReactEle
           aria-invalid={error !== undefined}
           placeholderTextColor={palette['ink-muted']}
           autoCorrect={false}
+          submitBehavior="submit"
+          blurOnSubmit={false}
           className="min-h-14 min-w-0 flex-1 px-4 font-plain text-body text-ink web:outline-none"
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}

@@ -16,15 +16,18 @@ export function typedDigits(text: string): string | null {
   return /^[\d\s().+-]*$/.test(text) ? text.replace(/\D/g, '') : null;
 }
 
-/** Whether `text` holds a card of any issuer, or a stripe. */
-export function holdsCard(text: string): boolean {
-  const reading = readCardInput(text, []);
-  return (
-    /[%;].*\d{12}.*\?/.test(text) || ('refuse' in reading && reading.refuse === 'not_in_program')
-  );
+/** Whether `text` starts a magnetic stripe's track, good or failed. No password looks like one. */
+export function holdsStripe(text: string): boolean {
+  return /^(%B|;)\d{12}|^[%;]E\?[;+]/i.test(text);
 }
 
-/** Whether keys that arrived together in a text field were a scan: a card, or a product's code. */
-export function isScanInText(text: string): boolean {
-  return /\d{8}|^[%;]E\?/.test(text) || holdsCard(text);
+/** Whether `text` holds a card of any issuer. */
+export function holdsCard(text: string): boolean {
+  const reading = readCardInput(text, []);
+  return holdsStripe(text) || ('refuse' in reading && reading.refuse === 'not_in_program');
+}
+
+/** Whether keys that arrived together in a text field were a card, or a product's code. */
+export function holdsScan(text: string): boolean {
+  return /\d{8}|^[%;]E\?/i.test(text) || holdsCard(text);
 }

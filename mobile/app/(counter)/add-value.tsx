@@ -1,0 +1,1 @@
+export { AddValueScreen as default } from '@/components/cards/CardActionScreen';

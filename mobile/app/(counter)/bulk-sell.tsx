@@ -1,0 +1,1 @@
+export { BulkSellScreen as default } from '@/components/bulk/BulkSellScreen';

@@ -1,0 +1,1 @@
+export { StoreShiftsScreen as default } from '@/components/shift/StoreShiftsScreen';

@@ -1,0 +1,1 @@
+export { ReaderTestScreen as default } from '@/components/settings/ReaderTestScreen';

@@ -1,0 +1,1 @@
+export { StoreSelectScreen as default } from '@/components/shift/StoreSelectScreen';

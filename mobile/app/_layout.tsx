@@ -1,0 +1,2 @@
+export { AppRoot as default } from '@/components/shell/AppRoot';
+export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';

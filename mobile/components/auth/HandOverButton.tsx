@@ -1,0 +1,39 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton, Sheet } from '@/components/ui';
+import { useTill } from '@/lib/session/till';
+import { SignInForm } from './SignInForm';
+
+/** Signs someone in over the current screen, so that they land on the action in hand. */
+export function HandOverButton({ renewing = false }: { renewing?: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const { merchant, user } = useTill().identity;
+  const [asking, setAsking] = useState(false);
+  const close = (): void => setAsking(false);
+  const purpose = renewing ? 'renew' : 'handOver';
+  return (
+    <>
+      <ActionButton
+        look={renewing ? 'outlined' : 'tinted'}
+        icon={ShieldCheck}
+        label={t(`${purpose}.button`)}
+        onPress={() => setAsking(true)}
+      />
+      {asking && (
+        <Sheet
+          icon={ShieldCheck}
+          title={t(`${purpose}.title`)}
+          advice={t(`${purpose}.advice`)}
+          onCancel={close}
+        >
+          <SignInForm
+            merchantCode={merchant.code}
+            userCode={renewing ? user.userCode : ''}
+            onSignedIn={close}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import type { Transaction } from '@giftcards/rules';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TransactionRow } from '@/components/history/TransactionRow';
+import { AppText, Panel } from '@/components/ui';
+
+const SHOWN = 5;
+
+function openTransaction({ id }: Transaction): void {
+  router.push({ pathname: '/transaction', params: { id } });
+}
+
+export function RecentActivity({
+  title,
+  transactions,
+}: {
+  title: string;
+  transactions: Transaction[];
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Panel flush className="grow">
+      <AppText role="heading" aria-level={2} strong className="px-5 py-3">
+        {title}
+      </AppText>
+      {transactions.length === 0 && (
+        <AppText colour="ink-muted" className="px-5 pb-4">
+          {t('card.noRecent')}
+        </AppText>
+      )}
+      {transactions.slice(0, SHOWN).map((transaction) => (
+        <TransactionRow key={transaction.id} transaction={transaction} onOpen={openTransaction} />
+      ))}
+    </Panel>
+  );
+}

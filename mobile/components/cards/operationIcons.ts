@@ -1,0 +1,13 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CirclePlus from 'lucide-react-native/icons/circle-plus';
+import Gift from 'lucide-react-native/icons/gift';
+import Star from 'lucide-react-native/icons/star';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { CardAction } from '@/lib/entry/entry';
+
+export const OPERATION_ICONS: Record<CardAction, LucideIcon> = {
+  sell: Gift,
+  load: CirclePlus,
+  redeem: Wallet,
+  loyalty: Star,
+};

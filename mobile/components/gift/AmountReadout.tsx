@@ -1,0 +1,24 @@
+import { currencySign, groupThousands } from '@giftcards/rules';
+import type { ReactElement } from 'react';
+import { Readout } from '@/components/ui';
+import { useTill } from '@/lib/session/till';
+
+interface Props {
+  label: string;
+  /** As typed so far. */
+  text: string;
+  large?: boolean;
+  active?: boolean;
+  faulty?: boolean;
+}
+
+/** Shows "25" as $25 with a faint .00, so that nobody takes it for 25 cents. */
+export function AmountReadout({ text, ...rest }: Props): ReactElement {
+  const sign = currencySign(useTill().program.currency);
+  const [, minus, whole = '', cents = ''] = /^(-?)\$?(\d*)(.*)$/.exec(text) ?? [];
+  const lead = (minus ? '−' : '') + sign;
+  if (whole + cents === '')
+    return <Readout {...rest} text={minus ? '−' : ''} ghost={`${sign}0.00`} />;
+  const ghost = /^(\.\d?)?$/.test(cents) ? '.00'.slice(cents.length) : '';
+  return <Readout {...rest} text={lead + groupThousands(whole || '0') + cents} ghost={ghost} />;
+}

@@ -1,0 +1,58 @@
+import { balanceChangeOf, maskCard, type Transaction } from '@giftcards/rules';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, Tag, Touchable } from '@/components/ui';
+import { useMoney, useStoreTime } from '@/lib/display';
+import { movesPoints, showPointsChange, transactionTitle } from '@/lib/print/receiptSlips';
+
+interface Props {
+  transaction: Transaction;
+  chosen?: boolean;
+  height?: number;
+  onOpen: (transaction: Transaction) => void;
+}
+
+export const TransactionRow = memo(function TransactionRow({
+  transaction,
+  chosen = false,
+  height,
+  onOpen,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const money = useMoney();
+  const time = useStoreTime(transaction.storeId);
+  const voided = transaction.voidedBy !== null;
+  const figure = movesPoints(transaction)
+    ? showPointsChange(transaction.pointsDelta)
+    : money(balanceChangeOf(transaction), { plus: true });
+  return (
+    <Touchable
+      testID="transaction-row"
+      onPress={() => onOpen(transaction)}
+      style={{ height }}
+      className={`min-h-16 flex-row items-center gap-3 border-t border-line px-5 web:focus-visible:-outline-offset-4 ${chosen ? 'bg-accent-tint' : 'bg-paper'}`}
+    >
+      <View className="flex-1">
+        <AppText strong numberOfLines={1}>
+          {transactionTitle(transaction)}
+        </AppText>
+        <AppText
+          size="small"
+          colour="ink-muted"
+          numberOfLines={1}
+        >{`${maskCard(transaction.cardLast4)} · ${time(transaction.createdAt)}`}</AppText>
+      </View>
+      {voided && <Tag tone="danger" label={t('slip.markVoided')} />}
+      {transaction.fromEarlierShift && <Tag tone="caution" label={t('history.earlierShift')} />}
+      <AppText
+        size="lead"
+        strong
+        colour={voided ? 'ink-muted' : 'ink'}
+        className={voided ? 'line-through' : ''}
+      >
+        {figure}
+      </AppText>
+    </Touchable>
+  );
+});

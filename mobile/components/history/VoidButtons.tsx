@@ -1,0 +1,136 @@
+import {
+  maskCard,
+  voidDeadline,
+  voidObstacle,
+  type Batch,
+  type Refusal,
+  type Role,
+  type Transaction,
+  type VoidTarget,
+} from '@giftcards/rules';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { HandOverButton } from '@/components/auth/HandOverButton';
+import { ActionButton, Notice } from '@/components/ui';
+import { changes, type Booking, type Change } from '@/lib/api/calls';
+import { useServerNow } from '@/lib/api/serverClock';
+import { useMoney, useStoreTime } from '@/lib/display';
+import { transactionTitle } from '@/lib/print/receiptSlips';
+import { useTill } from '@/lib/session/till';
+import { useChange } from '@/lib/writes/useChange';
+import { VoidSheet } from './VoidSheet';
+
+interface Props {
+  label: string;
+  title: string;
+  summary: string;
+  target: VoidTarget;
+  /** Why not, beyond what the tablet can work out from `target`. */
+  otherObstacle: string | null;
+  managersOnly?: string;
+  toChange: (shiftId: string, reason: string) => Change<Booking>;
+}
+
+/** Void, or the reason why not, with a hand-over where a manager could. */
+function VoidControl(props: Props): ReactElement {
+  const { t } = useTranslation();
+  const { identity, shift, program } = useTill();
+  const time = useStoreTime();
+  const change = useChange();
+  const now = new Date(useServerNow(5000));
+  const [asking, setAsking] = useState(false);
+  const { voidWindowMinutes } = program;
+
+  function obstacleFor(role: Role): string | null {
+    if (!shift) return t('void.needsShift');
+    const voider = { role, shiftId: shift.id, storeId: shift.storeId, voidWindowMinutes, now };
+    return (
+      voidObstacle(props.target, voider)?.message ??
+      (role === 'clerk' ? props.managersOnly : null) ??
+      null
+    );
+  }
+
+  const ownObstacle = obstacleFor(identity.role);
+  const obstacle = ownObstacle ?? change.blocked ?? props.otherObstacle;
+  const deadline = time(voidDeadline(props.target.createdAt, voidWindowMinutes).getTime(), 'time');
+
+  function confirm(reason: string): void {
+    setAsking(false);
+    if (shift) void change.submit(props.toChange(shift.id, reason));
+  }
+
+  return (
+    <>
+      {change.refusal !== null ? (
+        <Notice text={change.refusal} />
+      ) : (
+        obstacle !== null && <Notice tone="neutral" text={obstacle} />
+      )}
+      {ownObstacle !== null && obstacleFor('manager') === null ? (
+        <HandOverButton />
+      ) : (
+        <ActionButton
+          look="outlined"
+          icon={Undo2}
+          label={props.label}
+          disabled={obstacle !== null}
+          busy={change.busy}
+          onPress={() => setAsking(true)}
+        />
+      )}
+      {asking && (
+        <VoidSheet
+          title={props.title}
+          summary={`${props.summary}\n${t('void.until', { time: deadline })}`}
+          onConfirm={confirm}
+          onCancel={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function VoidButton({
+  transaction,
+  serverRefusal,
+}: {
+  transaction: Transaction;
+  serverRefusal?: Refusal | null;
+}): ReactElement {
+  const { t } = useTranslation();
+  const money = useMoney();
+  const { id, amount, cardLast4, rewardName } = transaction;
+  return (
+    <VoidControl
+      label={t('void.button')}
+      title={t('void.title')}
+      summary={[
+        transactionTitle(transaction),
+        rewardName ?? money(amount),
+        maskCard(cardLast4),
+      ].join(' · ')}
+      target={transaction}
+      otherObstacle={serverRefusal?.message ?? null}
+      toChange={(shiftId, reason) =>
+        changes.transact({ type: 'void', shiftId, voidsTxnId: id, reason })
+      }
+    />
+  );
+}
+
+export function VoidBatchButton({ batch }: { batch: Batch }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <VoidControl
+      label={t('void.batchButton')}
+      title={t('void.batchTitle')}
+      summary={t('void.batchAdvice')}
+      target={{ ...batch, type: 'sell', amount: batch.amountEach, pointsDelta: 0, voidedBy: null }}
+      otherObstacle={null}
+      managersOnly={t('void.batchManagersOnly')}
+      toChange={(shiftId, reason) => changes.voidBatch(batch.id, { shiftId, reason })}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import { MAX_REASON_LENGTH, scrubNumbers } from '@giftcards/rules';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ActionButton, AppText, Chip, Sheet, TextField } from '@/components/ui';
+import { holdsScan } from '@/lib/reader/typedOrScanned';
+import { useScanProofText } from '@/lib/reader/useScanProofText';
+
+const USUAL_REASONS = ['amount', 'card', 'mind', 'payment'] as const;
+
+interface Props {
+  title: string;
+  summary: string;
+  onConfirm: (reason: string) => void;
+  onCancel: () => void;
+}
+
+export function VoidSheet({ title, summary, onConfirm, onCancel }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [usual, setUsual] = useState('');
+  const typed = useScanProofText('', holdsScan);
+  // Digits typed slowly enough to pass for a person's still never leave the tablet whole.
+  const own = scrubNumbers(typed.value.replace(/\s+/g, ' ').trim());
+  const reason = [usual, own].filter(Boolean).join(': ').slice(0, MAX_REASON_LENGTH);
+  return (
+    <Sheet icon={Undo2} tone="danger" title={title} advice={summary} onCancel={onCancel}>
+      <View className="flex-row flex-wrap gap-2">
+        {USUAL_REASONS.map((key) => t(`void.reasons.${key}`)).map((label) => (
+          <Chip
+            key={label}
+            className="grow basis-2/5"
+            label={label}
+            chosen={label === usual}
+            onPress={() => setUsual(label === usual ? '' : label)}
+          />
+        ))}
+      </View>
+      <TextField
+        label={t('void.other')}
+        error={typed.droppedScan ? t('void.scanIgnored') : undefined}
+        maxLength={MAX_REASON_LENGTH - 40}
+        value={typed.value}
+        onChangeText={typed.onChangeText}
+      />
+      <AppText size="small" colour="ink-muted" className="text-center">
+        {reason === '' ? t('void.needsReason') : t('void.reasonIs', { reason })}
+      </AppText>
+      <ActionButton
+        large
+        look="danger"
+        label={t('void.confirm')}
+        disabled={reason === ''}
+        onPress={() => onConfirm(reason)}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,76 @@
+import Printer from 'lucide-react-native/icons/printer';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton, Sheet } from '@/components/ui';
+import { printSlip } from '@/lib/print/printer';
+import { asReprint } from '@/lib/print/receiptSlips';
+import type { Slip } from '@/lib/print/slip';
+
+interface Props {
+  slip: Slip;
+  /** The original has been offered already, so every copy is marked. */
+  reprint?: boolean;
+  /** Prints once without being pressed. */
+  atOnce?: boolean;
+  label?: string;
+  className?: string;
+}
+
+/** Prints, and offers a retry or a skip if nothing came out. It never touches a transaction. */
+export function PrintButton({
+  slip,
+  reprint = false,
+  atOnce = false,
+  label,
+  className,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const [status, setStatus] = useState<'idle' | 'printing' | 'failed'>('idle');
+  const [printed, setPrinted] = useState(false);
+  const isCopy = reprint || printed;
+
+  function send(): void {
+    printSlip(isCopy ? asReprint(slip) : slip).then(
+      () => {
+        setPrinted(true);
+        setStatus('idle');
+      },
+      () => setStatus('failed'),
+    );
+  }
+
+  function print(): void {
+    setStatus('printing');
+    send();
+  }
+
+  const sendUnasked = useEffectEvent(send);
+  useEffect(() => {
+    if (atOnce) sendUnasked();
+  }, [atOnce]);
+
+  return (
+    <>
+      <ActionButton
+        look="outlined"
+        icon={Printer}
+        label={label ?? t(isCopy ? 'print.reprint' : 'print.print')}
+        busy={status === 'printing'}
+        className={className}
+        onPress={print}
+      />
+      {status === 'failed' && (
+        <Sheet
+          icon={Printer}
+          tone="caution"
+          title={t('print.failed')}
+          advice={t('print.failedAdvice')}
+          cancelLabel={t('print.skip')}
+          onCancel={() => setStatus('idle')}
+        >
+          <ActionButton label={t('print.retry')} onPress={print} />
+        </Sheet>
+      )}
+    </>
+  );
+}

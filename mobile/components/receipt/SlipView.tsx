@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText, FactLine, Tag } from '@/components/ui';
+import type { Slip } from '@/lib/print/slip';
+
+/** A slip on screen, line for line as it prints. */
+export function SlipView({ slip }: { slip: Slip }): ReactElement {
+  return (
+    <View role="article" aria-label={slip.title} className="w-full max-w-xl self-center">
+      <View className="items-center gap-1 pb-3">
+        <AppText role="heading" aria-level={2} size="lead" strong className="text-center">
+          {slip.title}
+        </AppText>
+        <AppText
+          size="small"
+          colour="ink-muted"
+          className="text-center"
+        >{`${slip.heading} · ${slip.subheading}`}</AppText>
+        {slip.marks.length > 0 && (
+          <View className="flex-row flex-wrap justify-center gap-2">
+            {slip.marks.map((mark) => (
+              <Tag key={mark} tone="caution" label={mark} />
+            ))}
+          </View>
+        )}
+      </View>
+      {slip.sections.map(({ title, lines }, section) => (
+        <View key={section} className="border-t border-line py-2">
+          {title !== undefined && (
+            <AppText strong className="py-0.5">
+              {title}
+            </AppText>
+          )}
+          {lines.map((line, at) => (
+            <FactLine key={at} {...line} />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,66 @@
+import { isOverlongShift } from '@giftcards/rules';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import Clock from 'lucide-react-native/icons/clock';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { HandOverButton } from '@/components/auth/HandOverButton';
+import { Notice, RoundButton } from '@/components/ui';
+import { useOnline } from '@/lib/api/connection';
+import { useServerNow } from '@/lib/api/serverClock';
+import { useStoreTime } from '@/lib/display';
+import { useTill } from '@/lib/session/till';
+import { dismissNews, isInDoubt, useWrites } from '@/lib/writes/counterWriter';
+
+const WARN_MINUTES = 10;
+
+/** What holds whichever screen is showing. */
+export function Banners(): ReactElement {
+  const { t } = useTranslation();
+  const { identity, shift, checkedAt } = useTill();
+  const online = useOnline();
+  const time = useStoreTime();
+  const inDoubt = useWrites(isInDoubt);
+  const news = useWrites((writes) => writes.news);
+  const now = useServerNow(15_000);
+  const minutesLeft = differenceInMinutes(identity.expiresAt, now, { roundingMethod: 'ceil' });
+  return (
+    <>
+      {!online && (
+        <Notice
+          banner
+          tone="caution"
+          icon={WifiOff}
+          text={t('banners.offline')}
+          advice={t('banners.offlineAdvice', { time: time(checkedAt) })}
+        />
+      )}
+      {inDoubt && <Notice banner text={t('writes.checking')} advice={t('writes.checkingAdvice')} />}
+      {news !== null && (
+        <Notice banner tone="caution" text={news}>
+          <RoundButton icon={X} label={t('common.dismiss')} onPress={dismissNews} />
+        </Notice>
+      )}
+      {minutesLeft <= WARN_MINUTES && (
+        <Notice
+          banner
+          tone="caution"
+          icon={Clock}
+          text={t('banners.expiring', { count: Math.max(1, minutesLeft) })}
+        >
+          <HandOverButton renewing />
+        </Notice>
+      )}
+      {shift && isOverlongShift(shift, now) && (
+        <Notice
+          banner
+          tone="caution"
+          icon={Clock}
+          text={t('banners.longShift')}
+          advice={t('banners.longShiftAdvice')}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,109 @@
+import { reconcileShift, type PosFigures, type Shift } from '@giftcards/rules';
+import Diff from 'lucide-react-native/icons/diff';
+import Lock from 'lucide-react-native/icons/lock';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AmountReadout } from '@/components/gift/AmountReadout';
+import { ActionButton, Keypad, Notice, RoundButton, Sheet, Touchable } from '@/components/ui';
+import { changes } from '@/lib/api/calls';
+import { useAmountDraft, type AmountDraft } from '@/lib/entry/useAmountDraft';
+import { useChange } from '@/lib/writes/useChange';
+import { VarianceNotice } from './VarianceNotice';
+
+const LINES = ['posSales', 'posRedeems'] as const;
+type Line = (typeof LINES)[number];
+
+const centsOf = ({ reading }: AmountDraft): number | null =>
+  'cents' in reading ? reading.cents : null;
+
+interface Props {
+  shift: Shift;
+  buttons: (figures: PosFigures) => ReactNode;
+  onClosing: (print: boolean) => void;
+}
+
+/** The register's totals, the variance, and Close shift. */
+export function Reconciliation({ shift, buttons, onClosing }: Props): ReactElement {
+  const { t } = useTranslation();
+  const change = useChange();
+  const [line, setLine] = useState<Line>('posSales');
+  const [scanIgnored, setScanIgnored] = useState(false);
+  const [asking, setAsking] = useState(false);
+  const shared = {
+    signed: true,
+    onScan: () => setScanIgnored(true),
+    onEnter: () => setLine('posRedeems'),
+    onEdit: () => setScanIgnored(false),
+  };
+  const drafts = {
+    posSales: useAmountDraft({ ...shared, enabled: line === 'posSales' }),
+    posRedeems: useAmountDraft({ ...shared, enabled: line === 'posRedeems' }),
+  };
+  const figures = {
+    posGiftSales: centsOf(drafts.posSales),
+    posGiftRedeems: centsOf(drafts.posRedeems),
+  };
+  const [typo] = Object.values(drafts).flatMap(({ reading }) =>
+    'problem' in reading && reading.problem !== 'empty'
+      ? [t(`amount.problem.${reading.problem}`)]
+      : [],
+  );
+  const obstacle = typo ?? change.blocked;
+  const problem = obstacle ?? change.refusal;
+
+  function close(print: boolean): void {
+    setAsking(false);
+    onClosing(print);
+    void change.submit(changes.closeShift(shift.id, figures));
+  }
+
+  function field(name: Line): ReactElement {
+    const label = t(`report.${name}`);
+    return (
+      <View key={name} className="flex-row items-center gap-2">
+        <Touchable
+          className="flex-1 rounded-xl"
+          aria-label={label}
+          onPress={() => drafts[line].whenSettled(() => setLine(name))}
+        >
+          <AmountReadout label={label} text={drafts[name].text} active={name === line} />
+        </Touchable>
+        <RoundButton
+          icon={Diff}
+          label={t('report.flipSign', { line: label })}
+          onPress={drafts[name].flipSign}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <>
+      {LINES.map(field)}
+      <Keypad {...drafts[line].keys} cornerFace="." cornerName={t('keypad.point')} />
+      {scanIgnored && <Notice tone="caution" text={t('amount.scanIgnored')} />}
+      {problem !== null && <Notice text={problem} />}
+      {typo === undefined && <VarianceNotice totals={shift.totals} figures={figures} />}
+      {buttons(figures)}
+      <ActionButton
+        label={t('shift.close')}
+        disabled={obstacle !== null || !reconcileShift(shift.totals, figures).ok}
+        busy={change.busy}
+        onPress={() => drafts[line].whenSettled(() => setAsking(true))}
+      />
+      {asking && (
+        <Sheet
+          icon={Lock}
+          title={t('report.closeTitle')}
+          advice={t('report.closeAdvice')}
+          onCancel={() => setAsking(false)}
+        >
+          <VarianceNotice totals={shift.totals} figures={figures} />
+          <ActionButton large label={t('report.closeAndPrint')} onPress={() => close(true)} />
+          <ActionButton look="tinted" label={t('report.closeOnly')} onPress={() => close(false)} />
+        </Sheet>
+      )}
+    </>
+  );
+}

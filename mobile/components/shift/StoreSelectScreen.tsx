@@ -1,0 +1,56 @@
+import type { Store } from '@giftcards/rules';
+import { router } from 'expo-router';
+import StoreIcon from 'lucide-react-native/icons/store';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Page } from '@/components/shell/Page';
+import { ActionButton, ListRow, Notice, Placeholder, Tag } from '@/components/ui';
+import { useStores } from '@/lib/reads/queries';
+import { useChosenStore, useTill } from '@/lib/session/till';
+import { usePreferences } from '@/lib/storage/preferences';
+
+export function StoreSelectScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { identity, shift, shiftElsewhere } = useTill();
+  const stores = useStores(identity.stores).data ?? identity.stores;
+  const chosen = useChosenStore();
+  const isManager = identity.role === 'manager';
+  const canChoose = (store: Store): boolean =>
+    shift ? store.id === shift.storeId : shiftElsewhere === null && (store.active || isManager);
+
+  function choose(store: Store): void {
+    usePreferences.setState({ storeId: store.id });
+    router.dismissTo('/shift');
+  }
+
+  return (
+    <Page title={t('stores.title')} landing={!chosen}>
+      <View className="w-full max-w-xl grow gap-3 self-center py-4">
+        {shiftElsewhere !== null && <Notice tone="caution" text={shiftElsewhere} />}
+        {shift && <Notice tone="neutral" text={t('stores.locked')} />}
+        {stores.length === 0 && (
+          <Placeholder icon={StoreIcon} title={t('stores.none')} advice={t('stores.noneAdvice')} />
+        )}
+        {stores.map((store) => (
+          <ListRow
+            key={store.id}
+            title={store.name}
+            disabled={!canChoose(store)}
+            onPress={() => choose(store)}
+          >
+            {store.id === chosen?.id && <Tag tone="accent" label={t('stores.current')} />}
+            {!store.active && <Tag tone="caution" label={t('stores.inactive')} />}
+          </ListRow>
+        ))}
+        {shiftElsewhere !== null && isManager && (
+          <ActionButton
+            look="outlined"
+            label={t('shift.all')}
+            onPress={() => router.push('/shifts')}
+          />
+        )}
+      </View>
+    </Page>
+  );
+}

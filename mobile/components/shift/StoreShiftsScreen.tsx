@@ -1,0 +1,87 @@
+import { isOverlongShift, type Shift } from '@giftcards/rules';
+import { router, useLocalSearchParams } from 'expo-router';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+import { Loaded } from '@/components/shell/Loaded';
+import { Page } from '@/components/shell/Page';
+import { ChipStrip, ListRow, Placeholder, Tag } from '@/components/ui';
+import { serverNow } from '@/lib/api/serverClock';
+import { useMoney, useStoreTime } from '@/lib/display';
+import { useShiftList } from '@/lib/reads/queries';
+import { useChosenStore, useTill } from '@/lib/session/till';
+import { deviceId } from '@/lib/storage/device';
+
+function ShiftTag({ shift }: { shift: Shift }): ReactElement {
+  const { t } = useTranslation();
+  const money = useMoney();
+  if (isOverlongShift(shift, serverNow()))
+    return <Tag tone="caution" label={t('shifts.overdue')} />;
+  if (shift.state === 'open') return <Tag tone="good" label={t('shifts.open')} />;
+  // Two differences can cancel out in the variance, so each line is compared.
+  const balanced = shift.variance === 0 && shift.posGiftSales === shift.totals.netSales;
+  if (balanced) return <Tag label={t('shifts.closed')} />;
+  return (
+    <Tag
+      tone="danger"
+      label={t('report.differs', { variance: money(shift.variance ?? 0, { plus: true }) })}
+    />
+  );
+}
+
+function ShiftList({ storeId }: { storeId: string }): ReactElement {
+  const { t } = useTranslation();
+  const time = useStoreTime(storeId);
+  const read = useShiftList(storeId);
+  return (
+    <Loaded read={read}>
+      {(shifts) => (
+        <FlatList
+          data={shifts}
+          keyExtractor={(shift) => shift.id}
+          onEndReached={read.loadMore}
+          contentContainerClassName="grow gap-2 p-1"
+          ListEmptyComponent={
+            <Placeholder icon={Clock} title={t('shifts.none')} advice={t('shifts.noneAdvice')} />
+          }
+          renderItem={({ item: shift }) => (
+            <ListRow
+              title={time(shift.openedAt)}
+              detail={`${shift.userName} · ${t(shift.deviceId === deviceId() ? 'shifts.thisTablet' : 'shifts.otherTablet')}`}
+              onPress={() => router.push({ pathname: '/report', params: { shiftId: shift.id } })}
+            >
+              <ShiftTag shift={shift} />
+            </ListRow>
+          )}
+        />
+      )}
+    </Loaded>
+  );
+}
+
+export function StoreShiftsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { stores } = useTill().identity;
+  const chosen = useChosenStore() ?? stores[0];
+  const { storeId = chosen?.id } = useLocalSearchParams<{ storeId?: string }>();
+  return (
+    <Page fixed title={t('shifts.title')}>
+      <View className="w-full max-w-3xl flex-1 gap-3 self-center">
+        {stores.length > 1 && (
+          <ChipStrip
+            label={t('settings.store')}
+            options={stores.map((store) => ({ value: store.id, label: store.name }))}
+            value={storeId}
+            onChange={(id) => router.setParams({ storeId: id })}
+          />
+        )}
+        {storeId === undefined ? (
+          <Placeholder icon={Clock} title={t('stores.none')} advice={t('stores.noneAdvice')} />
+        ) : (
+          <ShiftList storeId={storeId} />
+        )}
+      </View>
+    </Page>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Chip } from './Chip';
+
+interface Props<Value> {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+}
+
+/** One choice out of more than fit in a row. */
+export function ChipStrip<Value>({ label, options, value, onChange }: Props<Value>): ReactElement {
+  return (
+    <View role="group" aria-label={label} className="-m-1">
+      <ScrollView horizontal contentContainerClassName="grow gap-2 p-1">
+        {options.map((option) => (
+          <Chip
+            key={String(option.value)}
+            className="min-w-16 grow"
+            label={option.label}
+            chosen={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useFormFactor } from '@/lib/theme';
+import { AppText } from './AppText';
+
+interface Props {
+  label: string;
+  text: string;
+  /** Drawn faintly after `text`: a hint, or the cents still to be typed. */
+  ghost?: string;
+  /** For amounts. */
+  large?: boolean;
+  active?: boolean;
+  faulty?: boolean;
+}
+
+/** Shows what the keypad has entered. It is no text field, so it never raises the keyboard. */
+export function Readout({
+  label,
+  text,
+  ghost = '',
+  large,
+  active = true,
+  faulty,
+}: Props): ReactElement {
+  const { phone } = useFormFactor();
+  const size = large ? 'figure' : phone ? 'lead' : 'title';
+  const border = faulty ? 'border-danger' : active ? 'border-accent-bright' : 'border-line';
+  return (
+    <View
+      className={`justify-center rounded-xl border-2 bg-paper px-4 ${phone ? 'py-1' : 'py-2'} ${border}`}
+    >
+      <AppText size="small" colour="ink-muted" numberOfLines={1}>
+        {label}
+      </AppText>
+      <AppText
+        role="status"
+        aria-label={`${label}: ${text}${ghost}`}
+        size={size}
+        strong
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {text}
+        <AppText size={size} colour="ink-muted">
+          {ghost}
+        </AppText>
+      </AppText>
+    </View>
+  );
+}

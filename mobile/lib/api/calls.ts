@@ -1,0 +1,75 @@
+import * as wire from '@giftcards/rules';
+import { z } from 'zod';
+import type { Call } from './http';
+
+type Unreferenced<Request> = Request extends unknown ? Omit<Request, 'clientRef'> : never;
+
+/** A change, which the writer gives its `clientRef`. */
+export interface Change<Value> extends Call<Value> {
+  body: object;
+}
+
+export type TransactionDraft = Unreferenced<wire.TransactionRequest>;
+
+const part = encodeURIComponent;
+
+function query(path: string, fields: Record<string, string | null | undefined>): string {
+  const pairs = Object.entries(fields).flatMap(([name, value]) =>
+    value ? `${name}=${part(value)}` : [],
+  );
+  return `${path}?${pairs.join('&')}`;
+}
+
+const get = <Value>(path: string, schema: z.ZodType<Value>): Call<Value> => ({ path, schema });
+const post = <Value>(path: string, body: object, schema: z.ZodType<Value>): Change<Value> => ({
+  path,
+  body,
+  schema,
+});
+
+/** Every route that the app calls, apart from changes. */
+export const calls = {
+  health: () => get('/health', z.object({})),
+  signIn: (body: wire.SignInRequest) => post('/auth/sign-in', body, wire.signInReply),
+  signOut: () => post('/auth/sign-out', {}, z.unknown()),
+  identity: () => get('/auth/session', wire.identityReply),
+  stores: () => get('/stores', wire.storesReply),
+  program: () => get('/program', wire.programSchema),
+  currentShift: () => get('/shifts/current', wire.currentShiftReply),
+  shift: (id: string) => get(`/shifts/${part(id)}`, wire.shiftSchema),
+  shifts: (storeId: string, cursor: string | null) =>
+    get(query('/shifts', { storeId, cursor }), wire.shiftPageReply),
+  card: (number: string) => get(`/cards/${number}`, wire.cardReply),
+  accounts: (phone: string) => get(query('/accounts', { phone }), wire.accountsReply),
+  transaction: (id: string) => get(`/transactions/${part(id)}`, wire.transactionReply),
+  transactions: (shiftId: string, type: wire.TransactionType | null, cursor: string | null) =>
+    get(query('/transactions', { shiftId, type, cursor }), wire.transactionPageReply),
+  batch: (id: string) => get(`/batches/${part(id)}`, wire.batchSchema),
+  batchPreview: (body: wire.BatchPreviewRequest) =>
+    post('/batches/preview', body, wire.batchPreviewSchema),
+  settle: (clientRef: string) => post(`/requests/${clientRef}/settle`, {}, wire.settleReply),
+};
+
+/** What a change came to. Its shape tells its kind, as the tablet keeps nothing of the request. */
+export const bookingSchema = z.union([
+  wire.transactionSchema.transform((transaction) => ({
+    kind: 'transaction' as const,
+    transaction,
+  })),
+  wire.batchSchema.transform((batch) => ({ kind: 'batch' as const, batch })),
+  wire.batchVoidSchema.transform((batchVoid) => ({ kind: 'batchVoid' as const, batchVoid })),
+  wire.shiftSchema.transform((shift) => ({ kind: 'shift' as const, shift })),
+]);
+
+export type Booking = z.infer<typeof bookingSchema>;
+
+export const changes = {
+  openShift: (body: Unreferenced<wire.OpenShiftRequest>) =>
+    post('/shifts/open', body, bookingSchema),
+  closeShift: (id: string, body: Unreferenced<wire.CloseShiftRequest>) =>
+    post(`/shifts/${part(id)}/close`, body, bookingSchema),
+  transact: (body: TransactionDraft) => post('/transactions', body, bookingSchema),
+  sellBatch: (body: Unreferenced<wire.BatchRequest>) => post('/batches', body, bookingSchema),
+  voidBatch: (id: string, body: Unreferenced<wire.BatchVoidRequest>) =>
+    post(`/batches/${part(id)}/void`, body, bookingSchema),
+};

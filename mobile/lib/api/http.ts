@@ -1,0 +1,71 @@
+import { refusalSchema, type Refusal } from '@giftcards/rules';
+import type { ZodType } from 'zod';
+
+export const REQUEST_TIMEOUT_MS = 5000;
+
+export interface Call<Value> {
+  path: string;
+  /** A call with a body is a POST. */
+  body?: object;
+  schema: ZodType<Value>;
+}
+
+export type Answer<Value> =
+  | { kind: 'ok'; value: Value }
+  | { kind: 'refused'; status: number; refusal: Refusal; retryAfterSeconds: number | null }
+  /** No reply, a 5xx, or one that is not the API's. The server may or may not have acted. */
+  | { kind: 'unknown' };
+
+export type Send = <Value>(call: Call<Value>) => Promise<Answer<Value>>;
+
+export interface Endpoint {
+  address: string;
+  token?: string;
+  timeoutMs?: number;
+  onServerTime?: (time: number) => void;
+}
+
+/** What a status and body mean, whether they came directly or from `settle`. */
+export function interpret<Value>(
+  status: number,
+  body: unknown,
+  schema: ZodType<Value>,
+  retryAfterSeconds: number | null = null,
+): Answer<Value> {
+  if (status === 200) {
+    const { success, data } = schema.safeParse(body);
+    return success ? { kind: 'ok', value: data } : { kind: 'unknown' };
+  }
+  const { data: refusal } = refusalSchema.safeParse(body);
+  if (!refusal || status >= 500) return { kind: 'unknown' };
+  return { kind: 'refused', status, refusal, retryAfterSeconds };
+}
+
+/** The app's one HTTP client. It never throws and never retries. */
+export async function exchange<Value>(
+  endpoint: Endpoint,
+  call: Call<Value>,
+): Promise<Answer<Value>> {
+  const abort = new AbortController();
+  const timer = setTimeout(() => abort.abort(), endpoint.timeoutMs ?? REQUEST_TIMEOUT_MS);
+  try {
+    const response = await fetch(endpoint.address + call.path, {
+      method: call.body ? 'POST' : 'GET',
+      headers: {
+        ...(call.body && { 'content-type': 'application/json' }),
+        ...(endpoint.token && { authorization: `Bearer ${endpoint.token}` }),
+      },
+      body: call.body && JSON.stringify(call.body),
+      signal: abort.signal,
+    });
+    const retryAfter = Number(response.headers.get('retry-after')) || null;
+    const answer = interpret(response.status, await response.json(), call.schema, retryAfter);
+    const serverTime = Date.parse(response.headers.get('date') ?? '');
+    if (answer.kind !== 'unknown' && serverTime) endpoint.onServerTime?.(serverTime);
+    return answer;
+  } catch {
+    return { kind: 'unknown' };
+  } finally {
+    clearTimeout(timer);
+  }
+}

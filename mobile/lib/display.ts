@@ -1,0 +1,40 @@
+import { showMoney, type Store } from '@giftcards/rules';
+import { useChosenStore, useTill, type Till } from './session/till';
+
+const STYLES = {
+  time: { hour: 'numeric', minute: '2-digit' },
+  moment: { month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' },
+  full: { year: 'numeric', month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+const formats = new Map<string, Intl.DateTimeFormat>();
+
+export type TimeStyle = keyof typeof STYLES;
+
+/** A time as the store's clock shows it, whatever the tablet's zone. */
+export function showTime(time: string | number, style: TimeStyle, timeZone?: string): string {
+  const key = `${style} ${timeZone}`;
+  const format =
+    formats.get(key) ?? new Intl.DateTimeFormat('en-US', { ...STYLES[style], timeZone });
+  formats.set(key, format);
+  return format.format(new Date(time));
+}
+
+export function storeOf(till: Till, storeId: string): Store | undefined {
+  return till.identity.stores.find((store) => store.id === storeId);
+}
+
+/** Times at `storeId`, or else at the tablet's store. */
+export function useStoreTime(
+  storeId?: string,
+): (time: string | number, style?: TimeStyle) => string {
+  const till = useTill();
+  const chosen = useChosenStore();
+  const store = (storeId ? storeOf(till, storeId) : null) ?? chosen;
+  return (time, style = 'moment') => showTime(time, style, store?.timezone);
+}
+
+export function useMoney(): (cents: number, options?: { plus: boolean }) => string {
+  const { currency } = useTill().program;
+  return (cents, options) => showMoney(cents, currency, options);
+}

@@ -1,0 +1,86 @@
+import {
+  reconcileShift,
+  showMoney,
+  type CardOperation,
+  type PosFigures,
+  type Shift,
+  type Tally,
+} from '@giftcards/rules';
+import { showTime, storeOf } from '../display';
+import { i18n } from '../i18n';
+import type { Till } from '../session/till';
+import { letterhead } from './receiptSlips';
+import { present, type Slip, type SlipLine, type SlipSection } from './slip';
+
+const { t } = i18n;
+const OPERATIONS: CardOperation[] = ['sell', 'load', 'redeem', 'visit', 'rewardRedeem'];
+
+/** The two parts are flagged on their own, since −$20 and +$20 add up to nothing. */
+function reconciliation(shift: Shift, figures: PosFigures, currency: string): SlipSection | false {
+  const verdict = reconcileShift(shift.totals, figures);
+  if (!verdict.ok) return false;
+  const { posGiftSales, posGiftRedeems, salesVariance, redeemsVariance, variance } = verdict.value;
+  const difference = (label: string, cents: number): SlipLine => ({
+    label,
+    value: showMoney(cents, currency, { plus: true }),
+    flagged: cents !== 0,
+  });
+  return {
+    title: t('report.reconciliation'),
+    lines: [
+      { label: t('report.posSales'), value: showMoney(posGiftSales, currency) },
+      difference(t('report.salesVariance'), salesVariance),
+      { label: t('report.posRedeems'), value: showMoney(posGiftRedeems, currency) },
+      difference(t('report.redeemsVariance'), redeemsVariance),
+      { ...difference(t('report.variance'), variance), strong: true },
+    ],
+  };
+}
+
+/** `figures` are the closed shift's own, those being typed, or null to leave reconciliation out. */
+export function reportSlip(till: Till, shift: Shift, figures: PosFigures | null): Slip {
+  const { currency } = till.program;
+  const { totals } = shift;
+  const money = (cents: number): string => showMoney(cents, currency);
+  const byWhom = (time: string, name: string | null): string =>
+    `${showTime(time, 'full', storeOf(till, shift.storeId)?.timezone)} · ${name}`;
+  const tallyLine = (type: CardOperation, { count, amount }: Tally): SlipLine => ({
+    label: `${t(`types.plural.${type}`)} (${count})`,
+    value: type === 'rewardRedeem' ? '–' : money(amount),
+  });
+  const undone = OPERATIONS.filter((type) => totals.void[type].count > 0);
+
+  return {
+    ...letterhead(till, shift.storeId),
+    title: t('report.slipTitle'),
+    marks: present([shift.state === 'open' && t('report.markOpen')]),
+    sections: present([
+      {
+        lines: present([
+          { label: t('report.opened'), value: byWhom(shift.openedAt, shift.userName) },
+          shift.closedAt !== null && {
+            label: t('report.closed'),
+            value: byWhom(shift.closedAt, shift.closedByName),
+          },
+        ]),
+      },
+      { lines: OPERATIONS.map((type) => tallyLine(type, totals[type])) },
+      {
+        title: `${t('types.plural.void')} (${totals.void.count})`,
+        lines: undone.map((type) => tallyLine(type, totals.void[type])),
+      },
+      {
+        lines: [
+          { label: t('report.netSales'), value: money(totals.netSales) },
+          { label: t('report.netRedeems'), value: money(totals.netRedeems) },
+          {
+            label: t('report.liability'),
+            value: showMoney(totals.liabilityChange, currency, { plus: true }),
+            strong: true,
+          },
+        ],
+      },
+      figures && reconciliation(shift, figures, currency),
+    ]),
+  };
+}

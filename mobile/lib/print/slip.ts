@@ -1,0 +1,26 @@
+export interface SlipLine {
+  label: string;
+  value: string;
+  strong?: boolean;
+  flagged?: boolean;
+}
+
+export interface SlipSection {
+  title?: string;
+  lines: SlipLine[];
+}
+
+/** A receipt or a report, as both the screen and the printer show it. */
+export interface Slip {
+  heading: string;
+  subheading: string;
+  title: string;
+  /** Stamps such as "Reprint" and "Voided". */
+  marks: string[];
+  sections: SlipSection[];
+}
+
+/** Drops the entries that a condition left out. */
+export function present<Item>(items: (Item | false | null)[]): Item[] {
+  return items.filter((item): item is Item => Boolean(item));
+}

@@ -1,0 +1,101 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {
+  dehydrate,
+  hydrate,
+  QueryClient,
+  type DehydratedState,
+  type InfiniteData,
+} from '@tanstack/react-query';
+import { noteServerTime, serverClockLead } from '../api/serverClock';
+import { useSession, type Till } from '../session/till';
+import { fingerprint } from '../storage/device';
+
+const STORAGE_KEY = 'cache';
+const FORMAT = 1;
+const SAVE_DELAY_MS = 500;
+const SAVED_READS = 60;
+const SAVED_PAGES = 2;
+const KEEP_MS = 12 * 60 * 60 * 1000;
+
+/** Reads only: a mutation would be paused offline and replayed, which is a queue. */
+export const readClient = new QueryClient({
+  defaultOptions: {
+    queries: { retry: false, gcTime: KEEP_MS, refetchOnWindowFocus: false },
+    hydrate: { queries: { gcTime: KEEP_MS } },
+  },
+});
+
+interface Snapshot {
+  format: number;
+  /** The fingerprint of the token that read all this. */
+  owner: string;
+  till: Till;
+  clockLead: number;
+  reads: DehydratedState;
+}
+
+function firstPages(data: unknown): unknown {
+  if (typeof data !== 'object' || data === null || !('pages' in data)) return data;
+  const { pages, pageParams } = data as InfiniteData<unknown>;
+  return { pages: pages.slice(0, SAVED_PAGES), pageParams: pageParams.slice(0, SAVED_PAGES) };
+}
+
+export async function saveCache(): Promise<void> {
+  const { token, till } = useSession.getState();
+  if (!token || !till) return AsyncStorage.removeItem(STORAGE_KEY);
+  const { queries } = dehydrate(readClient, {
+    // A read is stored only if it says so, which keeps full card numbers off the disk.
+    shouldDehydrateQuery: ({ meta, state }) => meta?.stored === true && state.data !== undefined,
+    serializeData: firstPages,
+  });
+  const newest = queries
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .slice(0, SAVED_READS)
+    .map((query) => ({
+      ...query,
+      // A copy whose refresh failed is still a good copy.
+      state: { ...query.state, status: 'success' as const, error: null, fetchFailureReason: null },
+    }));
+  const reads = { mutations: [], queries: newest };
+  const snapshot: Snapshot = {
+    format: FORMAT,
+    owner: fingerprint(token),
+    till,
+    clockLead: serverClockLead(),
+    reads,
+  };
+  return AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(snapshot));
+}
+
+/** Loads what this session saved before a restart, and returns its till; null if there is none. */
+export async function restoreCache(token: string): Promise<Till | null> {
+  const snapshot = JSON.parse(
+    (await AsyncStorage.getItem(STORAGE_KEY)) ?? 'null',
+  ) as Snapshot | null;
+  if (snapshot?.format !== FORMAT || snapshot.owner !== fingerprint(token)) return null;
+  noteServerTime(Date.now() + snapshot.clockLead);
+  hydrate(readClient, snapshot.reads);
+  return snapshot.till;
+}
+
+export function keepCacheSaved(onError: (error: unknown) => void): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const saveSoon = (): void => {
+    timer ??= setTimeout(() => {
+      timer = undefined;
+      saveCache().catch(onError);
+    }, SAVE_DELAY_MS);
+  };
+  const stops = [
+    useSession.subscribe(saveSoon),
+    readClient.getQueryCache().subscribe((event) => event.type === 'updated' && saveSoon()),
+    () => clearTimeout(timer),
+  ];
+  return () => stops.forEach((stop) => stop());
+}
+
+/** Drops every cached read, and keeps the session. */
+export function discardCache(): Promise<void> {
+  readClient.clear();
+  return saveCache();
+}

@@ -1,0 +1,26 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useAccess, useTill } from './till';
+
+/** The furthest that the person at the tablet can go toward Home. */
+export function useLanding(): '/' | '/shift' | '/stores' | '/sign-in' {
+  const { shift, store, signedIn } = useAccess();
+  return shift ? '/' : store ? '/shift' : signedIn ? '/stores' : '/sign-in';
+}
+
+export function useGoHome(): () => void {
+  const landing = useLanding();
+  return () => router.dismissTo(landing);
+}
+
+/** After a deep link there is no screen behind this one. */
+export function useGoBack(): () => void {
+  const goHome = useGoHome();
+  return () => (router.canGoBack() ? router.back() : goHome());
+}
+
+/** The shift named in the route, or else the tablet's own, which stays in view once closed. */
+export function useShiftInView(): string | undefined {
+  const [ownId] = useState(useTill().shift?.id);
+  return useLocalSearchParams<{ shiftId?: string }>().shiftId ?? ownId;
+}

@@ -1,0 +1,35 @@
+import { sha256 } from '@noble/hashes/sha2';
+import { bytesToHex } from '@noble/hashes/utils';
+import { getRandomValues } from 'expo-crypto';
+import { v4 } from 'uuid';
+import { vaults } from './vault';
+
+/** Neither Hermes nor a plain-HTTP page has `crypto.randomUUID`. */
+export function mintUuid(): string {
+  return v4({ random: getRandomValues(new Uint8Array(16)) });
+}
+
+async function readOrMint(key: string): Promise<string> {
+  const kept = await vaults.device.read(key);
+  if (kept !== null) return kept;
+  const minted = mintUuid();
+  await vaults.device.write(key, minted);
+  return minted;
+}
+
+let device = { id: '', salt: '' };
+
+export async function loadDevice(): Promise<void> {
+  const [id, salt] = await Promise.all([readOrMint('device.id'), readOrMint('device.salt')]);
+  device = { id, salt };
+}
+
+/** This tablet's name to the server. Its open shift hangs on it, so nothing ever clears it. */
+export function deviceId(): string {
+  return device.id;
+}
+
+/** Stands for a secret, such as a card number, in ordinary storage. */
+export function fingerprint(secret: string): string {
+  return bytesToHex(sha256(device.salt + secret));
+}

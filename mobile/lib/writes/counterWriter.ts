@@ -1,0 +1,135 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { router } from 'expo-router';
+import { create } from 'zustand';
+import type { Booking, Change } from '../api/calls';
+import { isOnline } from '../api/connection';
+import { reportProblem } from '../crash';
+import { i18n } from '../i18n';
+import { readShiftAhead, rememberShift } from '../reads/queries';
+import { readClient } from '../reads/readCache';
+import { sendAsUser } from '../session/session';
+import { currentTill, useSession } from '../session/till';
+import { noteShift, refreshTill } from '../session/tillSync';
+import { mintUuid } from '../storage/device';
+import { openJournal } from './journal';
+import { createWriter, type Outcome, type WritePhase, type Writer } from './writer';
+
+export interface Receipt {
+  serial: number;
+  booking: Exclude<Booking, { kind: 'shift' }>;
+  /** It answers a request that was interrupted, maybe before a restart or by another user. */
+  earlier: boolean;
+}
+
+interface WriteState {
+  phase: WritePhase;
+  receipt: Receipt | null;
+  /** News that no screen is waiting for, such as an interrupted request coming to nothing. */
+  news: string | null;
+}
+
+const AT_REST: WriteState = { phase: 'idle', receipt: null, news: null };
+
+export const useWrites = create<WriteState>(() => AT_REST);
+
+export const isInDoubt = ({ phase }: WriteState): boolean =>
+  phase === 'checking' || phase === 'settling';
+
+let writer: Writer | null = null;
+let receipts = 0;
+
+function show(booking: Booking, earlier: boolean): void {
+  if (booking.kind === 'shift') {
+    const { shift } = booking;
+    noteShift(shift);
+    rememberShift(shift);
+    // A close is made from its report, which stays on screen unless the app has restarted.
+    if (shift.state === 'open') router.dismissTo('/');
+    else if (earlier) router.push({ pathname: '/report', params: { shiftId: shift.id } });
+    acknowledge();
+  } else {
+    useWrites.setState({ receipt: { serial: ++receipts, booking, earlier } });
+    router.navigate('/receipt');
+  }
+}
+
+/** How a change ended, for the screen that asked for it. */
+export type Ending = { made: true } | { made: false; reason: string | null };
+
+const NO_WORD: Ending = { made: false, reason: null };
+
+function present(outcome: Outcome | null): Ending {
+  if (!outcome || outcome.kind === 'interrupted') return NO_WORD;
+  void readClient.invalidateQueries();
+  if (outcome.kind === 'booked') {
+    show(outcome.booking, outcome.earlier);
+    const { shift } = currentTill();
+    if (shift) readShiftAhead(shift.id);
+    return { made: true };
+  }
+  // A refusal means that something changed elsewhere: a balance, a limit, the shift.
+  void refreshTill(sendAsUser);
+  const reason = outcome.kind === 'refused' ? outcome.refusal.message : null;
+  if (outcome.earlier) {
+    useWrites.setState({ news: [i18n.t('writes.earlierCameToNothing'), reason].join(' ').trim() });
+    return NO_WORD;
+  }
+  acknowledge();
+  return { made: false, reason: reason ?? i18n.t('writes.cancelled') };
+}
+
+/** Says that the clerk has seen the last outcome, so that a restart need not show it again. */
+function acknowledge(): void {
+  writer?.acknowledge().catch(reportProblem);
+}
+
+/** Called as a receipt leaves the screen, unless a newer one has taken its place. */
+export function putAwayReceipt(receipt: Receipt): void {
+  if (useWrites.getState().receipt !== receipt) return;
+  useWrites.setState({ receipt: null });
+  acknowledge();
+}
+
+export function dismissNews(): void {
+  useWrites.setState({ news: null });
+  acknowledge();
+}
+
+/** Makes a change and leads to its receipt. */
+export async function makeChange(change: Change<Booking>): Promise<Ending> {
+  const active = writer;
+  if (!active) return NO_WORD;
+  if (!isOnline()) return { made: false, reason: i18n.t('writes.offline') };
+  useWrites.setState({ news: null });
+  let outcome;
+  try {
+    outcome = await active.submit(change);
+  } catch (error) {
+    reportProblem(error);
+    return { made: false, reason: i18n.t('writes.storageFailed') };
+  }
+  if (writer === active && useSession.getState().till) return present(outcome);
+  // The session is over. The next one finds any booking in the journal, and shows it.
+  if (outcome?.kind === 'refused') await active.acknowledge();
+  return NO_WORD;
+}
+
+/** Starts a session's writer, which first settles whatever an earlier one left in doubt. */
+export function startWriter(merchantId: string): () => void {
+  const session = new AbortController();
+  const { signal } = session;
+  const started = createWriter({
+    send: sendAsUser,
+    journal: openJournal(AsyncStorage, merchantId),
+    mintRef: mintUuid,
+    onPhase: (phase) => !signal.aborted && useWrites.setState({ phase }),
+    signal,
+  });
+  writer = started;
+  started.recover().then((outcome) => !signal.aborted && present(outcome), reportProblem);
+  return () => {
+    session.abort();
+    writer = null;
+    useWrites.setState(AT_REST);
+  };
+}
