@@ -1,7 +1,10 @@
 import { connectInMemory, type Database } from '../src/database/connection';
 import { migrate } from '../src/database/migrate';
 import type { LogOptions } from '../src/http/logging';
+import { serveWebApp } from '../src/http/webApp';
+import { serveWebApp } from '../src/http/webApp';
 import { applyProgram } from '../src/operator/applyProgram';
+import { setFrozen } from '../src/operator/issuedCards';
 import { buildServer } from '../src/server';
 import { installFaults } from './support/faults';
 import { sampleProgram, uniqueMerchant, type TestProgram } from './support/merchants';
@@ -32,19 +35,17 @@ export async function startStandIn(options: StandInOptions = {}) {
   const now = () => new Date(Date.now() + clockAheadMs);
   const app = buildServer({ database, clock: now, logger });
   const faults = installFaults(app);
+  if (options.webRoot) await serveWebApp(app, options.webRoot);
+  if (options.webRoot) await serveWebApp(app, options.webRoot);
   const url = await app.listen({ host: '127.0.0.1', port });
-
-  async function setFrozen(number: string, frozen: boolean) {
-    await database.updateTable('cards').set({ frozen }).where('number', '=', number).execute();
-  }
 
   return {
     url,
     database,
     ...faults,
     apply: (draft: unknown) => applyProgram(database, draft),
-    freeze: (number: string) => setFrozen(number, true),
-    unfreeze: (number: string) => setFrozen(number, false),
+    freeze: (number: string) => setFrozen({ database }, { number, frozen: true }),
+    unfreeze: (number: string) => setFrozen({ database }, { number, frozen: false }),
 
     /** Applies a `uniqueMerchant`, so that a test shares no data with any other. */
     async addMerchant(terms?: Partial<TestProgram['merchant']>) {

@@ -1,0 +1,167 @@
+import { expect } from '@playwright/test';
+import type { StandIn } from '../../api/test/standIn';
+import type { Counter } from './counter';
+
+export const SCREEN_SIZES = [
+  { width: 1180, height: 820 },
+  { width: 820, height: 1180 },
+  { width: 1280, height: 800 },
+  { width: 390, height: 844 },
+];
+
+/** A day at the counter that stops at every screen and its errors. */
+export async function tour(
+  counter: Counter,
+  server: StandIn,
+  look: (name: string) => Promise<void>,
+) {
+  const { merchant, page } = counter;
+  const { card } = merchant;
+  merchant.program.rewards.push({
+    code: 'dessert',
+    name: 'Dessert of the day',
+    pointCost: 120,
+    active: true,
+  });
+  merchant.program.products.push({ sku: 'SCONE', name: 'Blueberry scone' });
+  await server.apply(merchant.program);
+
+  async function stop(name: string, sign: string | RegExp) {
+    await counter.sees(sign);
+    await look(name);
+  }
+
+  await counter.visit();
+  await stop('sign-in', 'Merchant code');
+  await counter.field('Merchant code').fill(merchant.code);
+  await counter.enterLogin('clerk1', 'not-the-password');
+  await stop('sign-in-refused', 'Invalid credentials');
+  await counter.enterLogin('clerk1');
+  await stop('stores', 'Select store');
+  await counter.tap(/^Downtown/);
+  await stop('shift-none', 'No shift is open');
+  await counter.tap('Open shift');
+  await stop('home', 'Shift Report');
+  await counter.tap('History');
+  await stop('history-empty', 'No transactions yet');
+  await counter.tap('Back');
+  await counter.isHome();
+  await counter.scan(card(0).replace(/.$/, (digit) => String((Number(digit) + 1) % 10)));
+  await stop('card-mistake', 'has a mistake');
+
+  await counter.openCard(card(0));
+  await counter.keys('2');
+  await stop('sell-refused', 'Enter an amount from');
+  await counter.tap('$50');
+  await stop('sell', 'The card will hold');
+  await counter.confirm();
+  await stop('receipt', 'Ring up');
+  await counter.done();
+  await counter.transact('Add Value', card(0), '15');
+  await counter.tap('Void');
+  await counter.tap('Wrong amount');
+  await stop('void', 'Void this transaction?');
+  await counter.tap('Confirm void');
+  await stop('receipt-void', 'Void of added value');
+  await counter.done();
+
+  await counter.openCard(card(0));
+  await counter.keys('12.4');
+  await stop('balance', 'new balance');
+  await counter.tab('Loyalty');
+  await counter.tap('Record visit');
+  await counter.keys('63.9');
+  await counter.tap(/^Products/);
+  await counter.tap('Add one Latte, 12 oz');
+  await stop('products', 'Blueberry scone');
+  await counter.tap('Done');
+  await stop('visit', 'Earns 63 points');
+  await counter.confirm();
+  await stop('receipt-visit', 'Nothing to ring up');
+  await counter.tap('New transaction');
+  await stop('card-entry', "Present the guest's card");
+  await counter.tab('Phone lookup');
+  await counter.keys('2025550');
+  await stop('phone', 'Phone number');
+  await counter.keys('143');
+  await stop('phone-matches', 'Cards for');
+  await counter.openCard(card(0));
+  await page.getByRole('radio', { name: /Free coffee/ }).click();
+  await stop('loyalty', '57 points short');
+  await counter.tap('Back');
+
+  await counter.tap('Redeem');
+  await counter.isOn('Redeem');
+  await counter.openCard(card(0));
+  await counter.keys('62');
+  await stop('redeem-short', 'remaining to collect');
+  await counter.confirm(/^Redeem full balance/);
+  await stop('receipt-remainder', 'Pay the rest');
+  await counter.done();
+  await server.freeze(card(1));
+  await counter.openCard(card(1));
+  await stop('card-frozen', 'Card frozen');
+  await counter.tap('Another card');
+
+  await counter.tap('Bulk Sell');
+  await stop('bulk-empty', 'No cards yet');
+  await counter.tab('First and last');
+  await counter.scan(card(0));
+  await counter.scan(card(9));
+  await stop('bulk-cards', '2 cannot be sold');
+  await counter.tap('Enter amount');
+  await counter.tap('$25');
+  await stop('bulk-amount', '8 cards × $25.00');
+  await counter.confirm();
+  await stop('receipt-bulk', 'Not sold (2)');
+  await counter.done();
+
+  await counter.openCard(card(20));
+  await counter.tap('$25');
+  const held = server.fault(
+    { path: '/transactions', method: 'POST', times: Infinity },
+    { kind: 'dropReply' },
+  );
+  await counter.tap(/^Confirm/);
+  await stop('checking', 'Checking status…');
+  await held.release();
+  await counter.done();
+
+  await counter.tap('History');
+  await stop('history', 'Gift card sale');
+  await counter.rows.filter({ hasText: 'Redemption' }).click();
+  await stop('history-detail', 'Card balance');
+  await counter.visit();
+  await counter.isHome();
+  await page.context().setOffline(true);
+  await counter.scan(card(20));
+  await stop('offline', 'Connection required');
+  await page.context().setOffline(false);
+  await expect(counter.text('Offline')).toBeHidden();
+  await counter.tap('Another card');
+
+  await counter.tap('Settings');
+  await stop('settings', 'Device ID');
+  await counter.tap('Reader test');
+  await counter.isOn('Reader test');
+  await counter.scan(`;${card(3)}=4912101?`);
+  await stop('reader-test', 'Read as card');
+  await counter.visit('/shift');
+  await stop('shift-open', 'Net redemptions');
+  await counter.visit('/report');
+  await stop('report-clerk', 'A manager closes the shift');
+  await counter.tap('Hand over to a manager');
+  await stop('hand-over', 'Manager sign-in');
+  await counter.enterLogin('manager1');
+  await counter.keys('270');
+  await counter.tap('POS gift redemptions');
+  await counter.keys('50');
+  await stop('report', 'Variance −$5.00');
+  await counter.tap('Close shift');
+  await stop('report-closing', 'Close this shift?');
+  await counter.tap('Close and print');
+  await stop('report-closed', 'Shift closed');
+  await counter.tap('Done');
+  await counter.tap('Store shifts');
+  await stop('shifts', 'this tablet');
+}
