@@ -78,6 +78,8 @@ async function issueCards(
       select ${merchantId}, string_to_table(${numbers.join()}, ','), ${issuedAs(kind)}
     `.execute(database);
   }
+  // The planner's figures would otherwise describe a far smaller table.
+  if (count - alreadyIssued > CARDS_PER_STATEMENT) await sql`analyze cards`.execute(database);
   const span = `${stepCardNumber(first, alreadyIssued)} to ${stepCardNumber(first, count - 1)}`;
   changes.push(`Added ${counted(count - alreadyIssued, 'card')} of kind "${kind}", ${span}`);
 }

@@ -1,5 +1,18 @@
+import { scrubNumbers } from '@giftcards/rules';
+import { FolderInUseError } from '../database/embeddedLock';
+import { DatabaseUnavailable } from '../database/errors';
+
 /** A refusal whose message is written for the operator, and shown without a stack. */
 export class OperatorError extends Error {}
+
+/** What to print: the message where it says enough, as for a missing file; otherwise the stack. */
+export function describeFailure(error: unknown): string {
+  if (!(error instanceof Error)) return scrubNumbers(String(error));
+  const expected = [OperatorError, FolderInUseError, DatabaseUnavailable];
+  if (expected.some((kind) => error instanceof kind) || 'syscall' in error) return error.message;
+  // `severity` marks PostgreSQL's own errors, such as a wrong password in DATABASE_URL.
+  return scrubNumbers('severity' in error ? `PostgreSQL says: ${error.message}` : `${error.stack}`);
+}
 
 export interface Problem {
   /** The place in the program file, such as `['staff', 2, 'role']`. */

@@ -1,6 +1,6 @@
 import { readFile, stat } from 'node:fs/promises';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
-import jsonc, { type Node, type ParseError } from 'jsonc-parser';
+import * as jsonc from 'jsonc-parser';
 import {
   OperatorError,
   ProgramRefused,
@@ -36,8 +36,8 @@ export async function readProgramSource(fileName: string): Promise<ProgramSource
   throw refusal([`${placeOf(source, undecoded)}: this is not UTF-8. Save the file as UTF-8.`]);
 }
 
-function parseSource(source: ProgramSource): Node {
-  const errors: ParseError[] = [];
+function parseSource(source: ProgramSource): jsonc.Node {
+  const errors: jsonc.ParseError[] = [];
   const tree = jsonc.parseTree(source.text, errors, { allowTrailingComma: true });
   const [first] = errors;
   if (tree && !first) return tree;
@@ -47,7 +47,7 @@ function parseSource(source: ProgramSource): Node {
 }
 
 /** JSON lets a field be given twice, and would drop the first without a word. */
-function repeatedFields(node: Node): Problem[] {
+function repeatedFields(node: jsonc.Node): Problem[] {
   const children = node.children ?? [];
   const names = node.type === 'object' ? children.map((field) => field.children?.[0]?.value) : [];
   const repeated = names.filter((name, at) => names.indexOf(name) < at);
@@ -61,7 +61,7 @@ function repeatedFields(node: Node): Problem[] {
 }
 
 /** A missing field has no place of its own, so the entry around it stands in. */
-function offsetOf(tree: Node, path: Problem['path']): number {
+function offsetOf(tree: jsonc.Node, path: Problem['path']): number {
   return jsonc.findNodeAtLocation(tree, path)?.offset ?? offsetOf(tree, path.slice(0, -1));
 }
 

@@ -16,7 +16,7 @@ import {
 } from '@giftcards/rules';
 import { z } from 'zod';
 
-const MAX_RANGE_CARDS = 5_000_000;
+export const MAX_RANGE_CARDS = 5_000_000;
 const MAX_NAME_LENGTH = 100;
 const MAX_POINT_COST = 1_000_000_000;
 const MINUTES_IN_A_YEAR = 525_600;

@@ -1,0 +1,50 @@
+#!/usr/bin/env node
+import { Command, CommanderError } from 'commander';
+import { version } from '../../package.json';
+import { applyCommand } from './commands/apply';
+import { backupCommand } from './commands/backup';
+import { cardsCommand } from './commands/cards';
+import { demoCommand } from './commands/demo';
+import { freezeCommand, unfreezeCommand } from './commands/freeze';
+import { passwordCommand } from './commands/password';
+import { reportCommand } from './commands/report';
+import { serveCommand } from './commands/serve';
+import { dataOption } from './commands/settings';
+import { verifyCommand } from './commands/verify';
+import { describeFailure } from './operator/operatorError';
+
+const EXIT = { failed: 1, wrongUsage: 2 };
+
+const program = new Command('giftcards')
+  .description('Gift and loyalty cards for merchants with many locations.')
+  .version(version)
+  .addOption(dataOption())
+  .configureHelp({ showGlobalOptions: true })
+  .showHelpAfterError('Add --help to see how it is used.')
+  .exitOverride();
+
+for (const command of [
+  demoCommand,
+  serveCommand,
+  applyCommand,
+  passwordCommand,
+  freezeCommand,
+  unfreezeCommand,
+  verifyCommand,
+  cardsCommand,
+  reportCommand,
+  backupCommand,
+]) {
+  program.addCommand(command.copyInheritedSettings(program));
+}
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (error instanceof CommanderError) {
+    process.exitCode = error.exitCode && EXIT.wrongUsage;
+  } else {
+    console.error(describeFailure(error));
+    process.exitCode = EXIT.failed;
+  }
+}

@@ -1,0 +1,77 @@
+import { existsSync } from 'node:fs';
+import type { AddressInfo } from 'node:net';
+import { fileURLToPath } from 'node:url';
+import type { FastifyInstance } from 'fastify';
+import { connectPostgres, type Database } from '../database/connection';
+import { keepEmbeddedTidy } from '../database/embeddedUpkeep';
+import { serveWebApp } from '../http/webApp';
+import { openLedger, type LedgerHome, type OpenLedger } from '../operator/ledgerHome';
+import { OperatorError } from '../operator/operatorError';
+import { offerRelay } from '../operator/taskRelay';
+import { buildServer } from '../server';
+import { progress } from './terminal';
+
+/** The build puts the web app beside the bundled command. */
+const WEB_FOLDER = fileURLToPath(new URL('web', import.meta.url));
+const DRAIN_MS = 25_000;
+
+export interface ServerPlan {
+  home: LedgerHome;
+  host: string;
+  port: number;
+  logLevel: string;
+  /** Runs before the first request is taken. */
+  prepare?: (app: FastifyInstance, database: Database) => Promise<void>;
+  announce: (port: number, database: Database) => Promise<void>;
+}
+
+async function openForServing(home: LedgerHome): Promise<OpenLedger> {
+  const ledger = await openLedger(home, progress);
+  if ('folder' in home) return ledger;
+  // Migrations may take their time; answers to tablets may not.
+  await ledger.close();
+  const database = connectPostgres(home.url, { serving: true });
+  return { database, close: () => database.destroy() };
+}
+
+async function listen(app: FastifyInstance, { host, port }: ServerPlan): Promise<number> {
+  try {
+    await app.listen({ host, port });
+    return (app.server.address() as AddressInfo).port;
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
+    throw new OperatorError(`Port ${port} is in use. Choose another with --port.`);
+  }
+}
+
+/** A repeated signal changes nothing: npm passes on the Ctrl+C that the terminal has also sent. */
+function stopAsked(): Promise<void> {
+  return new Promise((resolve) => {
+    for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => resolve());
+  });
+}
+
+/** Serves until asked to stop, then finishes the requests in hand and closes the database. */
+export async function runServer(plan: ServerPlan): Promise<void> {
+  const { home } = plan;
+  const { database, close } = await openForServing(home);
+  const stopping = stopAsked();
+  const app = buildServer({ database, logger: { level: plan.logLevel } });
+  const closers: (() => Promise<void>)[] = [() => app.close()];
+  try {
+    if (existsSync(WEB_FOLDER)) await serveWebApp(app, WEB_FOLDER);
+    else console.error('The web app is not built, so only the API is served.');
+    await plan.prepare?.(app, database);
+    if ('folder' in home) {
+      closers.push(keepEmbeddedTidy(database, (err) => app.log.warn({ err }, 'not tidied')));
+      closers.push(await offerRelay(home.folder, database));
+    }
+    await plan.announce(await listen(app, plan), database);
+    await stopping;
+  } finally {
+    // A client that never finishes its request must not keep the database open for good.
+    setTimeout(() => app.server.closeAllConnections(), DRAIN_MS).unref();
+    await Promise.all(closers.map((each) => each()));
+    await close();
+  }
+}

@@ -1,0 +1,26 @@
+const PROGRESS_EVERY_MS = 1000;
+
+let lastProgress = { subject: '', at: 0 };
+
+/** Results go to standard output, so that they can be piped. */
+export function say(...lines: string[]): void {
+  console.log(lines.join('\n'));
+}
+
+/** Notes go to standard error. Those that differ only after a colon show once a second. */
+export function progress(note: string): void {
+  const [subject = ''] = note.split(': ');
+  if (subject === lastProgress.subject && Date.now() < lastProgress.at + PROGRESS_EVERY_MS) return;
+  lastProgress = { subject, at: Date.now() };
+  console.error(`${note}…`);
+}
+
+/** Indented lines with their columns lined up. */
+export function aligned(rows: string[][]): string[] {
+  const widthOf = (column: number): number =>
+    Math.max(...rows.map((row) => row[column]?.length ?? 0));
+  const widths = rows[0]?.map((_, column) => widthOf(column)) ?? [];
+  return rows.map((row) =>
+    `  ${row.map((cell, at) => cell.padEnd(widths[at] ?? 0)).join('   ')}`.trimEnd(),
+  );
+}

@@ -1,0 +1,54 @@
+import { maskCard } from '@giftcards/rules';
+import { sql } from 'kysely';
+import { OperatorError } from './operatorError';
+import type { TaskContext } from './taskContext';
+
+function neverIssued(number: string): OperatorError {
+  return new OperatorError(`No merchant has the card ${maskCard(number.slice(-4))}.`);
+}
+
+export interface FrozenOutcome {
+  merchantCode: string;
+  currency: string;
+  state: string;
+  balance: number;
+  points: number;
+  changed: boolean;
+}
+
+/** `frozen` is kept apart from the card's state, so unfreezing has nothing to restore. */
+export async function setFrozen(
+  { database }: Pick<TaskContext, 'database'>,
+  { number, frozen }: { number: string; frozen: boolean },
+): Promise<FrozenOutcome> {
+  const { numUpdatedRows } = await database
+    .updateTable('cards')
+    .set({ frozen })
+    .where('number', '=', number)
+    .where('frozen', '<>', frozen)
+    .executeTakeFirstOrThrow();
+  const card = await database
+    .selectFrom('cards')
+    .innerJoin('merchants', 'merchants.id', 'cards.merchant_id')
+    .select(['code as merchantCode', 'currency', 'state', 'balance', 'points'])
+    .where('number', '=', number)
+    .executeTakeFirst();
+  if (!card) throw neverIssued(number);
+  return { ...card, changed: numUpdatedRows > 0 };
+}
+
+/** How many cards its range holds from `number` on, itself included. */
+export async function cardsFrom(
+  { database }: TaskContext,
+  { number }: { number: string },
+): Promise<number> {
+  const range = await database
+    .selectFrom('card_ranges')
+    .select('last_number as last')
+    .where('first_number', '<=', number)
+    .where('last_number', '>=', number)
+    .where(sql`length(first_number)`, '=', number.length)
+    .executeTakeFirst();
+  if (!range) throw neverIssued(number);
+  return Number(BigInt(range.last.slice(0, -1)) - BigInt(number.slice(0, -1))) + 1;
+}

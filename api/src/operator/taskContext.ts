@@ -1,0 +1,19 @@
+import { foldCode } from '@giftcards/rules';
+import type { Database } from '../database/connection';
+import type { Row } from '../database/tables';
+import { OperatorError } from './operatorError';
+
+export interface TaskContext {
+  database: Database;
+  onProgress: (note: string) => void;
+}
+
+export async function merchantByCode(database: Database, code: string): Promise<Row<'merchants'>> {
+  const merchant = await database
+    .selectFrom('merchants')
+    .selectAll()
+    .where('code_key', '=', foldCode(code))
+    .executeTakeFirst();
+  if (!merchant) throw new OperatorError(`There is no merchant "${code}".`);
+  return merchant;
+}
