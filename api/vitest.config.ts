@@ -1,5 +1,5 @@
 import { defineConfig } from 'vitest/config';
-import { findPostgres, sayPostgresIsMissing } from './test/temporaryPostgres';
+import { findPostgres, sayPostgresIsMissing } from './test/temporaryPostgres.ts';
 
 const shared = { root: import.meta.dirname, testTimeout: 60_000, hookTimeout: 60_000 };
 

@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import Fastify, { LogController, type FastifyInstance, type FastifyReply } from 'fastify';
 import type { Database } from './database/connection';
 import type { ServerContext } from './http/endpoint';
@@ -7,7 +8,7 @@ import { loggerSettings, routeOf, type LogOptions } from './http/logging';
 import { scheduleUpkeep } from './http/upkeep';
 import { ENDPOINTS } from './routes';
 import type { Clock } from './services/context';
-import { Refused } from './services/refused';
+import { invalidField, Refused } from './services/refused';
 import { createSignInQueue } from './services/signInQueue';
 
 export interface ServerOptions {
@@ -21,10 +22,13 @@ export interface ServerOptions {
 function acceptOnlyJson(app: FastifyInstance): void {
   const parse = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();
-  app.addContentTypeParser<string>(
+  app.addContentTypeParser<Buffer>(
     'application/json',
-    { parseAs: 'string' },
-    (request, body, done) => void parse(request, body || '{}', done),
+    { parseAs: 'buffer' },
+    (request, body, done) => {
+      if (isUtf8(body)) void parse(request, body.toString() || '{}', done);
+      else done(new Refused(invalidField('The body', 'must be UTF-8')));
+    },
   );
 }
 

@@ -2,7 +2,6 @@ import { connectInMemory, type Database } from '../src/database/connection';
 import { migrate } from '../src/database/migrate';
 import type { LogOptions } from '../src/http/logging';
 import { serveWebApp } from '../src/http/webApp';
-import { serveWebApp } from '../src/http/webApp';
 import { applyProgram } from '../src/operator/applyProgram';
 import { setFrozen } from '../src/operator/issuedCards';
 import { buildServer } from '../src/server';
@@ -35,7 +34,6 @@ export async function startStandIn(options: StandInOptions = {}) {
   const now = () => new Date(Date.now() + clockAheadMs);
   const app = buildServer({ database, clock: now, logger });
   const faults = installFaults(app);
-  if (options.webRoot) await serveWebApp(app, options.webRoot);
   if (options.webRoot) await serveWebApp(app, options.webRoot);
   const url = await app.listen({ host: '127.0.0.1', port });
 

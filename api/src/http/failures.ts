@@ -16,10 +16,6 @@ const FRAMEWORK_REFUSALS: Record<string, Refusal> = {
   },
   FST_ERR_CTP_INVALID_JSON_BODY: invalidField('The body', 'is not valid JSON'),
   FST_ERR_CTP_INVALID_MEDIA_TYPE: invalidField('Content-Type', 'must be application/json'),
-  FST_ERR_CTP_INVALID_CONTENT_LENGTH: invalidField(
-    'The body',
-    'must be UTF-8 of the stated length',
-  ),
   FST_ERR_BAD_URL: invalidField('The URL', 'is not validly encoded'),
   FST_ERR_MAX_PARAM_LENGTH: invalidField('The URL', 'has a part that is too long'),
 };
