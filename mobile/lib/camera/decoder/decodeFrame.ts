@@ -1,11 +1,55 @@
-import { readBarcodes } from 'zxing-wasm/reader';
+// By file, which keeps the rest of the rules and zod out of the worker's bundle.
+import { readCardInput } from '@giftcards/rules/src/cardInput';
 import type { SeenCode } from '../feed';
+import { AS_IT_IS, readPatch, RETOUCHED } from './gridCodes';
+import { readBlurredLines, readSharpLines } from './linearCodes';
+import { cutPatch, evenOut } from './patches';
+import { brightnessOf, type ColourPicture } from './picture';
+import { findBarRegions, findGridRegions } from './regions';
+import { sampleLines } from './scanLines';
+import { measureTiles } from './tiles';
+import { GRIDS, readWithZxing } from './zxing';
 
+const MOST_BAR_REGIONS = 3;
+const MOST_GRID_REGIONS = 2;
+
+/** Ways to read the frame, from the quickest to the slowest. Each starts only when asked for. */
+async function* attempts(
+  frame: ColourPicture,
+  isCard: (code: SeenCode) => boolean,
+): AsyncGenerator<SeenCode[]> {
+  const photo = brightnessOf(frame);
+  const tiles = measureTiles(photo);
+
+  const bars = findBarRegions(tiles)
+    .slice(0, MOST_BAR_REGIONS)
+    .map((region) => sampleLines(photo, region));
+  yield (await Promise.all(bars.map((lines) => readSharpLines(lines, isCard)))).flat();
+
+  const grids = findGridRegions(tiles)
+    .slice(0, MOST_GRID_REGIONS)
+    .map((region) => evenOut(cutPatch(photo, region)));
+  yield (await Promise.all(grids.map((patch) => readPatch(patch, AS_IT_IS)))).flat();
+
+  // A small code among busier things is in none of the likeliest regions.
+  if (grids[0]) yield await readWithZxing(frame, { formats: GRIDS });
+  if (bars[0]) yield await readBlurredLines(bars[0], isCard);
+  if (grids[0]) yield await readPatch(grids[0], RETOUCHED);
+}
+
+/**
+ * The barcodes in a camera frame. ZXing reads only what is level, sharp and dark on light, so
+ * each likely region is first straightened and cleaned. The search ends at a card of the program.
+ */
 export async function decodeFrame(
-  frame: ImageData,
+  frame: ColourPicture,
   prefixes: readonly string[],
 ): Promise<SeenCode[]> {
-  if (prefixes.length === 0) return [];
-  const results = await readBarcodes(frame, { textMode: 'Plain' });
-  return results.map(({ text, format }) => ({ text, symbology: format }));
+  const isCard = ({ text }: SeenCode): boolean => 'number' in readCardInput(text, prefixes);
+  const found = new Map<string, SeenCode>();
+  for await (const codes of attempts(frame, isCard)) {
+    for (const code of codes) found.set(code.text, code);
+    if (codes.some(isCard)) break;
+  }
+  return [...found.values()];
 }

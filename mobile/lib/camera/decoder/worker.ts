@@ -1,6 +1,6 @@
-import { prepareZXingModule } from 'zxing-wasm/reader';
 import type { SeenCode } from '../feed';
 import { decodeFrame } from './decodeFrame';
+import { loadZxing } from './zxing';
 
 export type DecoderRequest =
   { wasmUrl: string } | { frame: ImageBitmap; prefixes: readonly string[] };
@@ -20,9 +20,7 @@ function pixelsOf(frame: ImageBitmap): ImageData {
 
 async function serve(request: DecoderRequest): Promise<SeenCode[]> {
   if ('frame' in request) return decodeFrame(pixelsOf(request.frame), request.prefixes);
-  // Left alone, the library would fetch its WebAssembly from a CDN.
-  const overrides = { locateFile: () => request.wasmUrl };
-  await prepareZXingModule({ overrides, fireImmediately: true });
+  await loadZxing({ locateFile: () => request.wasmUrl });
   return [];
 }
 
