@@ -80,7 +80,7 @@ export async function startTemporaryPostgres(
   const owner = unprivileged();
   const folder = mkdtempSync(join(tmpdir(), 'giftcards-postgres-'));
   if (owner.uid && owner.gid) chownSync(folder, owner.uid, owner.gid);
-  const asOwner = { ...owner, cwd: folder, env: { LC_ALL: 'C' } };
+  const asOwner = { ...owner, cwd: folder, env: { ...process.env, LC_ALL: 'C' } };
   const password = randomBytes(16).toString('hex');
   writeFileSync(join(folder, 'password'), password);
   const initdb = '-D data -U postgres -E UTF8 -A scram-sha-256 --pwfile password --no-sync';
