@@ -5,8 +5,10 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { connectPglite } from '../src/database/connection';
 import { holdsDatabase, openEmbeddedFolder } from '../src/database/embeddedFolder';
 import { FolderInUseError } from '../src/database/embeddedLock';
+import { keepEmbeddedTidy } from '../src/database/embeddedUpkeep';
 
 const WRITER = fileURLToPath(new URL('fixtures/embeddedWriter.ts', import.meta.url));
 const PATIENCE = { timeout: 90_000, interval: 5 };
@@ -71,6 +73,27 @@ describe('the embedded database', { timeout: 180_000 }, () => {
 
     const pglite = await open(folder);
     expect((await pglite.query('select 1 as one')).rows).toEqual([{ one: 1 }]);
+  });
+
+  test('is checkpointed and vacuumed within an hour of serving', async () => {
+    const pglite = await open(join(scratch, 'tidied'));
+    await pglite.exec(
+      'create table entries as select generate_series(1, 9999); delete from entries',
+    );
+    const standing = `select pg_relation_size('entries') as size, checkpoint_lsn from pg_control_checkpoint()`;
+    const [before] = (await pglite.query(standing)).rows;
+
+    vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+    onTestFinished(() => void vi.useRealTimers());
+    const onError = vi.fn();
+    const stop = keepEmbeddedTidy(connectPglite(pglite), onError);
+    vi.advanceTimersByTime(3_600_000);
+    await stop();
+
+    const [after] = (await pglite.query(standing)).rows;
+    expect(onError).not.toHaveBeenCalled();
+    expect(after.size).toBe(0);
+    expect(after.checkpoint_lsn).not.toBe(before.checkpoint_lsn);
   });
 
   test('acknowledges nothing and stops when the disk cannot sync', async () => {

@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
-import { readdirSync, statSync } from 'node:fs';
-import { join } from 'node:path';
+import { readdirSync, realpathSync, statSync } from 'node:fs';
+import { dirname, join } from 'node:path';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { openLedger, type LedgerHome } from '../../src/operator/ledgerHome';
@@ -53,12 +53,12 @@ test('a backup taken while serving restores into PostgreSQL, where the shift goe
   const cluster = await startTemporaryPostgres();
   onTestFinished(cluster.close);
   const env = { DATABASE_URL: cluster.url };
+  const psql = join(dirname(realpathSync(cluster.program('initdb'))), 'psql');
   const restore = () =>
-    execFileSync(
-      cluster.program('psql'),
-      [cluster.url, '-X', '-v', 'ON_ERROR_STOP=1', '-qf', 'night.sql'],
-      { cwd, stdio: 'pipe' },
-    );
+    execFileSync(psql, [cluster.url, '-X', '-v', 'ON_ERROR_STOP=1', '-qf', 'night.sql'], {
+      cwd,
+      stdio: 'pipe',
+    });
   restore();
   expect(restore).toThrow('already exists');
   expect(await run(['verify'], env)).toMatchObject({ status: 0, out: verified });
