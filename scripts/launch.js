@@ -5,6 +5,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 
 const [task, ...args] = process.argv.slice(2);
+const startedBy = process.ppid;
 const readJson = (file) => JSON.parse(readFileSync(file, 'utf8'));
 
 function requireNode() {
@@ -37,6 +38,12 @@ function isInstallInCheckout() {
   return !['pack', 'publish'].includes(command) && resolve(project) === process.cwd();
 }
 
+/** npm passes SIGTERM only to its shell, which on Debian dies and leaves this process behind. */
+function stopWithParent() {
+  const check = () => process.ppid === startedBy || process.kill(process.pid, 'SIGTERM');
+  setInterval(check, 250).unref();
+}
+
 if (task === 'prepare' && isInstallInCheckout()) process.exit(0);
 requireNode();
 if (!isInstalled()) install();
@@ -47,6 +54,7 @@ await (await tsImport('./build.ts', import.meta.url)).build();
 if (task === 'test') await tsImport('./testAll.ts', import.meta.url);
 if (task === 'start') {
   // In this same process, so that signals reach the server.
+  stopWithParent();
   process.argv.splice(2, Infinity, 'demo', ...args);
   await import('../dist/cli.js');
 }
