@@ -58,7 +58,9 @@ function listOf<Item extends z.ZodType>(item: Item): z.ZodArray<Item> {
 }
 
 const code = textField(MAX_CODE_LENGTH).trim();
-const name = textField(MAX_NAME_LENGTH).trim().normalize();
+const name = textField(MAX_NAME_LENGTH).overwrite((text) =>
+  text.normalize().replace(/\s+/g, ' ').trim(),
+);
 const cents = wholeNumber(1, MAX_AMOUNT, ' of cents');
 /** Left out, a switch keeps its stored value, so that no omission enables anyone. */
 const flag = z.boolean('must be true or false').optional();
