@@ -7,6 +7,7 @@ import { SECURITY_HEADERS } from './http/headers';
 import { loggerSettings, routeOf, type LogOptions } from './http/logging';
 import { scheduleUpkeep } from './http/upkeep';
 import { ENDPOINTS } from './routes';
+import { createBookingQueue } from './services/bookingQueue';
 import type { Clock } from './services/context';
 import { invalidField, Refused } from './services/refused';
 import { createSignInQueue } from './services/signInQueue';
@@ -77,7 +78,12 @@ export function buildServer(options: ServerOptions): FastifyInstance {
   );
   acceptOnlyJson(app);
 
-  const context = { database, clock, signInQueue: createSignInQueue() };
+  const context = {
+    database,
+    clock,
+    signInQueue: createSignInQueue(),
+    bookingQueue: createBookingQueue({ database, clock }),
+  };
   mountEndpoints(app, context);
   scheduleUpkeep(app, context);
   return app;

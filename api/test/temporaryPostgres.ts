@@ -1,10 +1,11 @@
 import { execFile, execFileSync, spawn, type ChildProcess } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { chownSync, existsSync, mkdtempSync, readdirSync, realpathSync } from 'node:fs';
+import { rmSync, writeFileSync } from 'node:fs';
 import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
-import { delimiter, join } from 'node:path';
+import { delimiter, dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 import pg from 'pg';
 
@@ -26,7 +27,8 @@ export function findPostgres(): string | null {
     ...versionedFolders('/usr/local/opt', /^postgresql/),
   ].find((place) => ['initdb', 'postgres'].every((name) => existsSync(join(place, name))));
   if (!folder && process.env.CI === 'true') throw new Error(`${MISSING} CI must have them.`);
-  return folder ?? null;
+  // PATH may hold links to only some of the programs.
+  return folder ? dirname(realpathSync(join(folder, 'initdb'))) : null;
 }
 
 export function sayPostgresIsMissing(): void {
@@ -107,7 +109,11 @@ export async function startTemporaryPostgres(
     if (server.kill('SIGQUIT')) await once(server, 'exit');
   }
 
-  const stopWithUs = (): void => void server.kill('SIGQUIT');
+  function stopWithUs(): void {
+    server.kill('SIGQUIT');
+    rmSync(folder, { recursive: true, force: true, maxRetries: 10 });
+  }
+
   process.once('exit', stopWithUs);
   await start();
   const url = `postgres://postgres:${password}@127.0.0.1:${port}/postgres`;
@@ -115,7 +121,7 @@ export async function startTemporaryPostgres(
   async function close(): Promise<void> {
     process.off('exit', stopWithUs);
     await crash();
-    rmSync(folder, { recursive: true, force: true });
+    stopWithUs();
   }
   return {
     url,

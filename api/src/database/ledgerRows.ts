@@ -1,10 +1,8 @@
 import type { CardStanding } from '@giftcards/rules';
 import type { Row } from './tables';
 
-/** A ledger row before it is booked. */
-export type LedgerEntry = Omit<Row<'transactions'>, 'seq' | 'balance_after' | 'points_after'>;
-export type BookedEntry = Omit<Row<'transactions'>, 'seq'>;
-export type LedgerRow = BookedEntry & { voided_by: string | null };
+export type LedgerEntry = Omit<Row<'transactions'>, 'seq'>;
+export type LedgerRow = LedgerEntry & { voided_by: string | null };
 
 export const ENTRY_COLUMNS = [
   'merchant_id',
@@ -21,6 +19,8 @@ export const ENTRY_COLUMNS = [
   'amount',
   'amount_due',
   'points_delta',
+  'balance_after',
+  'points_after',
   'batch_id',
   'voids_txn_id',
   'voids_type',
@@ -39,14 +39,13 @@ export function voidOf(alias: string): string {
 
 /** SQL for a `LedgerRow`, from `transactions t`. */
 export const LEDGER_ROW = `${ENTRY_COLUMNS.map((column) => `t.${column}`).join(', ')},
-  t.balance_after, t.points_after, ${voidOf('t')} as voided_by`;
+  ${voidOf('t')} as voided_by`;
 
 /** SQL for the state that the rules and the tablet see, from `cards c`. */
 export const CARD_STATE = `case when c.frozen then 'frozen' else c.state::text end`;
 
 export type SeenCard = CardStanding & { revision: number };
 
-/** SQL for a `SeenCard`, or null, from `cards c`. */
-export const SEEN_CARD = `case when c.number is not null then json_build_object(
-  'kind', c.kind, 'state', ${CARD_STATE}, 'balance', c.balance, 'points', c.points,
-  'revision', c.revision) end`;
+/** SQL for a `SeenCard`, from `cards c`. */
+export const SEEN_CARD = `json_build_object('kind', c.kind, 'state', ${CARD_STATE},
+  'balance', c.balance, 'points', c.points, 'revision', c.revision)`;

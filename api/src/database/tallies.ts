@@ -14,10 +14,3 @@ export function tallyRows(tallies: StoredTallies): TallyRow[] {
     return { type, voidsType, ...tally };
   });
 }
-
-/** SQL for the `tallies` column with `count` more transactions of `amount` in all under `key`. */
-export function talliesPlus(key: string, count: string, amount: string): string {
-  return `tallies || jsonb_build_object(${key}::text, jsonb_build_object(
-    'count', coalesce((tallies -> ${key}::text -> 'count')::bigint, 0) + ${count}::bigint,
-    'amount', coalesce((tallies -> ${key}::text -> 'amount')::bigint, 0) + ${amount}::bigint))`;
-}

@@ -1,5 +1,6 @@
 import { clientRefField } from '@giftcards/rules';
 import type { z } from 'zod';
+import type { BookingQueue } from '../services/bookingQueue';
 import { identifyCaller, type Caller } from '../services/caller';
 import type { Context } from '../services/context';
 import { answerOnce } from '../services/firstResults';
@@ -9,6 +10,7 @@ import { readInput, type Input, type InputSchemas, type RawInput } from './input
 
 export interface ServerContext extends Context {
   signInQueue: SignInQueue;
+  bookingQueue: BookingQueue;
 }
 
 interface Outline<Params, Query, Body, Reply> extends InputSchemas<Params, Query, Body> {
@@ -39,45 +41,11 @@ type GuardedOutline<Params, Query, Body, Reply> = Outline<Params, Query, Body, R
   access: 'staff' | 'manager';
 };
 
-interface Begun<Reply> {
-  caller: Caller;
-  finish: () => Promise<Reply>;
-}
-
 function clientRefIn(body: unknown): string | undefined {
   return clientRefField.safeParse((body as { clientRef?: unknown } | null)?.clientRef).data;
 }
 
-/**
- * For a route whose first read also identifies the caller, to save a round trip. The guards
- * answer in one order everywhere: session, role, first result, input.
- */
-export function readAheadEndpoint<Params, Query, Body, Reply>(
-  outline: GuardedOutline<Params, Query, Body, Reply>,
-  begin: (
-    context: Context,
-    token: string,
-    input: Input<Params, Query, Body>,
-  ) => Promise<Begun<NoInfer<Reply>>>,
-): Endpoint {
-  const respond: Endpoint['respond'] = async (context, token, raw) => {
-    const input = readInput(outline, raw);
-    const { caller, finish }: Begun<Reply> = input.ok
-      ? await begin(context, token, input.value)
-      : {
-          caller: await identifyCaller(context, token),
-          finish: () => Promise.reject(new Refused(input.refusal)),
-        };
-    if (outline.access === 'manager' && caller.role !== 'manager') {
-      throw new Refused(forbidden('Only a manager can do this.'));
-    }
-    const clientRef = outline.once && clientRefIn(raw.body);
-    if (!clientRef) return finish();
-    return answerOnce(context, { merchantId: caller.merchantId, clientRef }, finish);
-  };
-  return { ...outline, respond };
-}
-
+/** The guards answer in one order everywhere: session, role, first result, input. */
 export function guardedEndpoint<Params, Query, Body, Reply>(
   outline: GuardedOutline<Params, Query, Body, Reply>,
   handle: (
@@ -86,8 +54,35 @@ export function guardedEndpoint<Params, Query, Body, Reply>(
     input: Input<Params, Query, Body>,
   ) => Promise<NoInfer<Reply>>,
 ): Endpoint {
-  return readAheadEndpoint(outline, async (context, token, input) => {
+  const respond: Endpoint['respond'] = async (context, token, raw) => {
     const caller = await identifyCaller(context, token);
-    return { caller, finish: () => handle(context, caller, input) };
-  });
+    if (outline.access === 'manager' && caller.role !== 'manager') {
+      throw new Refused(forbidden('Only a manager can do this.'));
+    }
+    const run = (): Promise<Reply> => handle(context, caller, orRefuse(readInput(outline, raw)));
+    const clientRef = outline.once && clientRefIn(raw.body);
+    return clientRef
+      ? answerOnce(context, { merchantId: caller.merchantId, clientRef }, run)
+      : run();
+  };
+  return { ...outline, respond };
+}
+
+/** For a service that checks the session and the `clientRef` in its own read, to save a trip. */
+export function selfGuardingEndpoint<Params, Query, Body, Reply>(
+  outline: GuardedOutline<Params, Query, Body, Reply> & { access: 'staff' },
+  handle: (
+    context: ServerContext,
+    token: string,
+    input: Input<Params, Query, Body>,
+  ) => Promise<unknown>,
+): Endpoint {
+  const forBadInput = guardedEndpoint(outline, () => Promise.reject(new Error('Input was valid')));
+  const respond: Endpoint['respond'] = (context, token, raw) => {
+    const input = readInput(outline, raw);
+    return input.ok
+      ? handle(context, token, input.value)
+      : forBadInput.respond(context, token, raw);
+  };
+  return { ...outline, respond };
 }

@@ -2,14 +2,13 @@ import { clientRefField, settleReply, transactionPageQuery } from '@giftcards/ru
 import { transactionPageReply, transactionReply } from '@giftcards/rules';
 import { transactionRequest, transactionSchema } from '@giftcards/rules';
 import { z } from 'zod';
-import { guardedEndpoint, readAheadEndpoint } from '../http/endpoint';
+import { guardedEndpoint, selfGuardingEndpoint } from '../http/endpoint';
 import { settleRequest } from '../services/firstResults';
 import { describeTransaction, listTransactions } from '../services/history';
-import { beginTransaction } from '../services/transactions';
 import { idParams } from './params';
 
 export const transactionRoutes = [
-  readAheadEndpoint(
+  selfGuardingEndpoint(
     {
       method: 'POST',
       path: '/transactions',
@@ -19,7 +18,7 @@ export const transactionRoutes = [
       body: transactionRequest,
       reply: transactionSchema,
     },
-    (context, token, { body }) => beginTransaction(context, token, body),
+    ({ bookingQueue }, token, { body }) => bookingQueue(token, body),
   ),
   guardedEndpoint(
     {

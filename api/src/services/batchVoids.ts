@@ -1,8 +1,8 @@
 import type { BatchVoid, BatchVoidRequest } from '@giftcards/rules';
-import { bookMany, holdOpenShifts, seeCards } from '../database/bookMany';
+import { holdOpenShifts, seeCards } from '../database/locks';
 import { statement } from '../database/statement';
 import { judgeTill, NO_OPEN_SHIFT } from './access';
-import { findBatch, summarize } from './batches';
+import { bookUnderLocks, findBatch, summarize } from './batches';
 import type { Caller } from './caller';
 import type { Context } from './context';
 import { keepSuccess } from './firstResults';
@@ -16,7 +16,9 @@ interface BatchKey {
 
 const OF_BATCH = 'from transactions t where t.merchant_id = $merchantId and t.batch_id = $batchId';
 const readNumbers = statement<BatchKey, { card_number: string }>(`select card_number ${OF_BATCH}`);
-const readSales = statement<BatchKey, Original>(`select ${ORIGINAL} ${OF_BATCH} order by t.seq`);
+const readSales = statement<BatchKey, { sale: Original }>(
+  `select ${ORIGINAL} as sale ${OF_BATCH} order by t.seq`,
+);
 
 /** Voids each sale of the batch that the usual rules allow. Results cover the cards it sold. */
 export async function voidBatch(
@@ -43,12 +45,12 @@ export async function voidBatch(
     // Read after the locks, so that it sees every write that they waited for.
     const sales = await readSales(transaction, { merchantId, batchId });
     const now = clock();
-    const verdicts = sales.map((sale) => ({
-      number: sale.card_number,
+    const verdicts = sales.map(({ sale }) => ({
+      number: sale.cardNumber,
       verdict: planVoid(sale, { caller, till, clientRef, now }, reason),
     }));
     const bookings = verdicts.flatMap(({ verdict }) => (verdict.ok ? verdict.value : []));
-    await bookMany(transaction, bookings);
+    await bookUnderLocks(transaction, bookings);
 
     const result: BatchVoid = {
       ...summarize(verdicts, batch.amountEach),

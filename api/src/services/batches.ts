@@ -1,14 +1,14 @@
 import { allow, CARD_NOT_IN_PROGRAM, deny, judgeChange } from '@giftcards/rules';
 import type { Batch, BatchPreview, BatchPreviewRequest, BatchRequest } from '@giftcards/rules';
 import type { CardResult, Verdict } from '@giftcards/rules';
-import { bookMany, holdOpenShifts, seeCards } from '../database/bookMany';
-import type { Booking } from '../database/bookOne';
+import { book, type Booking } from '../database/book';
 import type { Database } from '../database/connection';
+import { holdOpenShifts, seeCards } from '../database/locks';
 import type { Row } from '../database/tables';
 import { judgeTill, NO_OPEN_SHIFT, requireOwnStore } from './access';
 import type { Caller } from './caller';
 import type { Context } from './context';
-import { newEntry } from './entries';
+import { newBooking } from './entries';
 import { keepSuccess } from './firstResults';
 import { asId, referenceOf, timeOrderedId } from './ids';
 import { notFound, orRefuse, Refused } from './refused';
@@ -28,12 +28,18 @@ export function summarize(verdicts: CardVerdict<unknown>[], amountEach: number):
   return { cardCount, total: cardCount * amountEach, results };
 }
 
+/** For bookings whose shifts and cards were locked before they were judged, so all must land. */
+export async function bookUnderLocks(transaction: Database, bookings: Booking[]): Promise<void> {
+  const landed = await book(transaction, bookings, { keepEach: false });
+  if (landed.size !== bookings.length) throw new Error('A card changed while it was locked');
+}
+
 async function judgeSales(
   database: Database,
   caller: Caller,
   { cardNumbers, amountEach }: BatchPreviewRequest,
   options: { lock: boolean },
-): Promise<CardVerdict<Omit<Booking, 'entry'>>[]> {
+): Promise<CardVerdict<Pick<Booking, 'card' | 'effect'>>[]> {
   const numbers = [...new Set(cardNumbers)];
   const cards = await seeCards(database, caller.merchantId, numbers, options);
   return numbers.map((number) => {
@@ -97,18 +103,17 @@ export function sellBatch(
       results,
       created_at: now,
     };
-    const sale = { type: 'sell', amount: amountEach, points_delta: 0, batch_id: batch.id } as const;
-    const bookings = verdicts.flatMap(({ number, verdict }) => {
-      if (!verdict.ok) return [];
-      const entry = newEntry({ caller, till, clientRef, now }, { ...sale, card_number: number });
-      return { ...verdict.value, entry };
-    });
+    const occasion = { caller, till, clientRef, now };
+    const sale = { type: 'sell', amount: amountEach, batch_id: batch.id } as const;
+    const bookings = verdicts.flatMap(({ number, verdict }) =>
+      verdict.ok ? newBooking(occasion, verdict.value, { ...sale, card_number: number }) : [],
+    );
 
     await transaction
       .insertInto('batches')
       .values({ ...batch, results: JSON.stringify(results) })
       .execute();
-    await bookMany(transaction, bookings);
+    await bookUnderLocks(transaction, bookings);
     return keepSuccess({ database: transaction, clock }, { merchantId, clientRef }, toBatch(batch));
   });
 }

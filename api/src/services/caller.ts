@@ -1,4 +1,4 @@
-import type { Merchant, ProgramTerms, Refusal, Role } from '@giftcards/rules';
+import type { Merchant, ProgramTerms, Role } from '@giftcards/rules';
 import { statement } from '../database/statement';
 import type { SessionEnd } from '../database/tables';
 import type { Context } from './context';
@@ -31,32 +31,41 @@ export interface Caller {
   till: Till | null;
 }
 
-interface CallerRow extends Pick<Caller, 'userId' | 'userName' | 'role' | 'deviceId' | 'till'> {
+export interface CallerRow extends Pick<
+  Caller,
+  'userId' | 'userName' | 'role' | 'deviceId' | 'till'
+> {
   expiresAtMs: number;
   endedBecause: SessionEnd | 'program_not_active' | null;
   terms: Caller['terms'];
 }
 
-// One JSON column is cheaper to send and parse than seventeen plain ones.
-const CALLER = `json_build_object(
-  'userId', u.id, 'userName', u.display_name, 'role', u.role, 'deviceId', s.device_id,
-  'expiresAtMs', round(date_part('epoch', s.expires_at) * 1000),
-  'endedBecause', case when u.disabled then 'account_disabled'
-    when m.status <> 'active' then 'program_not_active' else s.ended_because end,
-  'terms', json_build_object(
-    'currency', m.currency, 'minLoad', m.min_load, 'maxLoad', m.max_load,
-    'maxBalance', m.max_balance, 'pointsPerDollar', m.points_per_dollar,
-    'voidWindowMinutes', m.void_window_minutes),
-  'till', (
+/** SQL for a `CallerRow`, or null. One JSON value is cheaper to send than seventeen columns. */
+export function callerSql(merchantId: string, tokenHash: string): string {
+  return `(
     select json_build_object(
-      'shiftId', shift.id, 'storeId', store.id, 'storeName', store.name,
-      'storeActive', store.active,
-      'callerIsOfStore', (select count(*) > 0 from staff_stores
-        where merchant_id = $merchantId and user_id = u.id and store_id = store.id))
-    from shifts shift
-    join stores store on store.merchant_id = $merchantId and store.id = shift.store_id
-    where shift.merchant_id = $merchantId and shift.device_id = s.device_id
-      and shift.state = 'open'))`;
+      'userId', u.id, 'userName', u.display_name, 'role', u.role, 'deviceId', s.device_id,
+      'expiresAtMs', round(date_part('epoch', s.expires_at) * 1000),
+      'endedBecause', case when u.disabled then 'account_disabled'
+        when m.status <> 'active' then 'program_not_active' else s.ended_because end,
+      'terms', json_build_object(
+        'currency', m.currency, 'minLoad', m.min_load, 'maxLoad', m.max_load,
+        'maxBalance', m.max_balance, 'pointsPerDollar', m.points_per_dollar,
+        'voidWindowMinutes', m.void_window_minutes),
+      'till', (
+        select json_build_object(
+          'shiftId', shift.id, 'storeId', store.id, 'storeName', store.name,
+          'storeActive', store.active,
+          'callerIsOfStore', (select count(*) > 0 from staff_stores
+            where merchant_id = m.id and user_id = u.id and store_id = store.id))
+        from shifts shift
+        join stores store on store.merchant_id = m.id and store.id = shift.store_id
+        where shift.merchant_id = m.id and shift.device_id = s.device_id and shift.state = 'open'))
+    from sessions s
+    join staff u on u.merchant_id = s.merchant_id and u.id = s.user_id
+    join merchants m on m.id = s.merchant_id
+    where s.merchant_id = ${merchantId} and s.token_hash = ${tokenHash})`;
+}
 
 const ENDINGS: Record<NonNullable<CallerRow['endedBecause']>, string> = {
   account_disabled: ACCOUNT_DISABLED,
@@ -67,51 +76,28 @@ const ENDINGS: Record<NonNullable<CallerRow['endedBecause']>, string> = {
 };
 
 function ended(message: string): Refused {
-  return new Refused({ code: 'session_ended', message } satisfies Refusal);
+  return new Refused({ code: 'session_ended', message });
 }
 
-export type CallerRead<Values, Facts> = (
-  context: Context,
-  token: string,
-  values: Values,
-) => Promise<{ caller: Caller; facts: Facts }>;
-
-/**
- * Checks the session and, in the same round trip, reads `columns` from `joins`. Both may use
- * `$merchantId`. Refuses with `session_ended` before any fact is seen.
- */
-export function callerWith<Values extends object, Facts>(
-  columns: string[],
-  joins = '',
-): CallerRead<Values, Facts> {
-  const read = statement<Values & TokenKey, Facts & { caller: CallerRow }>(`
-    select ${[`${CALLER} as caller`, ...columns].join(', ')}
-    from sessions s
-    join staff u on u.merchant_id = $merchantId and u.id = s.user_id
-    join merchants m on m.id = $merchantId
-    ${joins}
-    where s.merchant_id = $merchantId and s.token_hash = $tokenHash`);
-
-  return async ({ database, clock }, token, values) => {
-    const { merchantId, tokenHash } = keyOfToken(token);
-    const [facts] = merchantId ? await read(database, { ...values, merchantId, tokenHash }) : [];
-    if (!facts || !merchantId) throw ended('Sign in to continue.');
-    const { endedBecause, expiresAtMs, userId, userName, role, deviceId, terms, till } =
-      facts.caller;
-    if (endedBecause) throw ended(ENDINGS[endedBecause]);
-    const expiresAt = new Date(expiresAtMs);
-    if (clock() >= expiresAt) {
-      throw ended(`Your session expired after ${SESSION_HOURS} hours. Sign in again.`);
-    }
-    return {
-      caller: { merchantId, tokenHash, userId, userName, role, deviceId, expiresAt, terms, till },
-      facts,
-    };
-  };
+/** Refuses with `session_ended` unless `row` is a session that stands at `now`. */
+export function admitCaller(row: CallerRow | null | undefined, key: TokenKey, now: Date): Caller {
+  const { merchantId, tokenHash } = key;
+  if (!row || !merchantId) throw ended('Sign in to continue.');
+  const { endedBecause, expiresAtMs, userId, userName, role, deviceId, terms, till } = row;
+  if (endedBecause) throw ended(ENDINGS[endedBecause]);
+  const expiresAt = new Date(expiresAtMs);
+  if (now >= expiresAt) {
+    throw ended(`Your session expired after ${SESSION_HOURS} hours. Sign in again.`);
+  }
+  return { merchantId, tokenHash, userId, userName, role, deviceId, expiresAt, terms, till };
 }
 
-const callerAlone = callerWith([]);
+const readCaller = statement<TokenKey, { caller: CallerRow | null }>(
+  `select ${callerSql('$merchantId', '$tokenHash')} as caller`,
+);
 
-export async function identifyCaller(context: Context, token: string): Promise<Caller> {
-  return (await callerAlone(context, token, {})).caller;
+export async function identifyCaller({ database, clock }: Context, token: string): Promise<Caller> {
+  const key = keyOfToken(token);
+  const [found] = key.merchantId ? await readCaller(database, key) : [];
+  return admitCaller(found?.caller, key, clock());
 }

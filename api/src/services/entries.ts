@@ -1,5 +1,6 @@
-import type { Transaction } from '@giftcards/rules';
-import type { BookedEntry, LedgerEntry } from '../database/ledgerRows';
+import type { CardEffect, Transaction } from '@giftcards/rules';
+import type { Booking } from '../database/book';
+import type { LedgerEntry, SeenCard } from '../database/ledgerRows';
 import type { Caller, Till } from './caller';
 import { referenceOf, timeOrderedId } from './ids';
 
@@ -11,13 +12,14 @@ export interface Occasion {
   now: Date;
 }
 
-type Essentials = Pick<LedgerEntry, 'type' | 'card_number' | 'amount' | 'points_delta'>;
+type Essentials = Pick<LedgerEntry, 'type' | 'card_number' | 'amount'>;
 
-export function newEntry(
+export function newBooking(
   { caller, till, clientRef, now }: Occasion,
+  { card, effect }: { card: SeenCard; effect: CardEffect },
   details: Essentials & Partial<LedgerEntry>,
-): LedgerEntry {
-  return {
+): Booking {
+  const entry: LedgerEntry = {
     merchant_id: caller.merchantId,
     id: timeOrderedId(now),
     store_id: till.storeId,
@@ -27,6 +29,9 @@ export function newEntry(
     device_id: caller.deviceId,
     client_ref: clientRef.toLowerCase(),
     created_at: now,
+    points_delta: effect.pointsDelta,
+    balance_after: card.balance + effect.balanceDelta,
+    points_after: card.points + effect.pointsDelta,
     amount_due: null,
     batch_id: null,
     voids_txn_id: null,
@@ -38,9 +43,10 @@ export function newEntry(
     items: null,
     ...details,
   };
+  return { entry, card, effect, tillShiftId: till.shiftId };
 }
 
-export function toTransaction(row: BookedEntry, voidedBy: string | null): Transaction {
+export function toTransaction(row: LedgerEntry, voidedBy: string | null): Transaction {
   return {
     id: row.id,
     reference: referenceOf(row.id),

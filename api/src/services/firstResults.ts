@@ -61,6 +61,35 @@ export async function keepSuccess<Body>(
   return body;
 }
 
+function answerWith({ status, body }: FirstResult): unknown {
+  if (status !== 200) throw new Refused(body as Refusal);
+  return body;
+}
+
+/** Answers a request whose `clientRef` is known to have a result. */
+export async function repeatFirst(context: Context, key: RequestKey): Promise<unknown> {
+  const first = await findFirst(context, key);
+  if (!first) throw new Error('A first result was deleted');
+  return answerWith(first);
+}
+
+/** Answers a refused write: with an earlier result if there is one, else with the refusal. */
+export async function refuseOnce(
+  context: Context,
+  key: RequestKey,
+  refused: Refused,
+): Promise<unknown> {
+  const first = isKeptStatus(refused.status)
+    ? await keepRefusal(context, key, refused)
+    : await findFirst(context, key);
+  if (!first) throw refused;
+  return answerWith(first);
+}
+
+export function isRepeat(error: unknown): boolean {
+  return violates(error, 'one_result_per_client_ref');
+}
+
 /**
  * Gives a `clientRef` one result for good. `write` keeps its own success in its own commit. A
  * repeat is not looked for beforehand: it runs, collides with the first result and gets that.
@@ -73,15 +102,9 @@ export async function answerOnce(
   try {
     return await write();
   } catch (error) {
-    const refused = error instanceof Refused;
-    if (!refused && !violates(error, 'one_result_per_client_ref')) throw error;
-    const first =
-      refused && isKeptStatus(error.status)
-        ? await keepRefusal(context, key, error)
-        : await findFirst(context, key);
-    if (!first) throw error;
-    if (first.status !== 200) throw new Refused(first.body as Refusal);
-    return first.body;
+    if (error instanceof Refused) return refuseOnce(context, key, error);
+    if (isRepeat(error)) return repeatFirst(context, key);
+    throw error;
   }
 }
 

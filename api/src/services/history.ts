@@ -27,9 +27,12 @@ const readPage = statement<
     ) newest order by seq desc limit ${PAGE_SIZE + 1}
   ) t order by t.seq desc`);
 
-const readOriginal = statement<{ merchantId: string; id: string | null }, Original>(
-  `select ${ORIGINAL} from transactions t where t.merchant_id = $merchantId and t.id = $id`,
-);
+const readOne = statement<
+  { merchantId: string; id: string | null },
+  LedgerRow & { original: Original }
+>(`
+  select ${LEDGER_ROW}, ${ORIGINAL} as original from transactions t
+  where t.merchant_id = $merchantId and t.id = $id`);
 
 async function placeOf(
   database: Database,
@@ -69,10 +72,12 @@ export async function describeTransaction(
   caller: Caller,
   id: string,
 ): Promise<TransactionReply> {
-  const [row] = await readOriginal(database, { merchantId: caller.merchantId, id: asId(id) });
+  const [row] = await readOne(database, { merchantId: caller.merchantId, id: asId(id) });
   if (!row) throw notFound('transaction');
   await requireOwnStore(database, caller, row.store_id);
   const till = judgeTill(caller, caller.till?.shiftId);
-  const verdict = till.ok ? judgeVoidOf(row, { caller, till: till.value, now: clock() }) : till;
+  const verdict = till.ok
+    ? judgeVoidOf(row.original, { caller, till: till.value, now: clock() })
+    : till;
   return { ...toTransaction(row, row.voided_by), voidRefusal: verdict.ok ? null : verdict.refusal };
 }

@@ -1,0 +1,98 @@
+// Requests handed to the queue in one turn of the event loop form one group.
+import { randomUUID } from 'node:crypto';
+import type { Transaction, TransactionRequest } from '@giftcards/rules';
+import { afterEach, expect, test } from 'vitest';
+import { verifyLedger } from '../../src/operator/verifyLedger';
+import { createBookingQueue } from '../../src/services/bookingQueue';
+import type { Refused } from '../../src/services/refused';
+import { ok, tabletOnShift, type Tablet } from '../support/tablet';
+import { times, useWorld } from '../support/world';
+
+const world = useWorld();
+const { card } = world;
+
+/** Each request's balance after it, or its refusal's code. */
+function together(requests: [till: Pick<Tablet, 'token' | 'shiftId'>, fields: object][]) {
+  const queue = createBookingQueue({ database: world.server.database, clock: world.server.now });
+  return Promise.all(
+    requests.map(([{ token, shiftId }, fields]) =>
+      queue(token, { clientRef: randomUUID(), shiftId, ...fields } as TransactionRequest).then(
+        (booked) => (booked as Transaction).balanceAfter,
+        (error: Refused) => error.refusal.code,
+      ),
+    ),
+  );
+}
+
+const on = (cardNumber: string, type: string, amount: number) => ({ type, cardNumber, amount });
+const voidOf = ({ id }: Transaction) => ({ type: 'void', voidsTxnId: id, reason: 'Error' });
+
+afterEach(async () => {
+  const { database } = world.server;
+  expect((await verifyLedger({ database, onProgress: () => {} })).differences).toEqual([]);
+});
+
+test('changes to one card are judged in turn, each on what the last one left', async () => {
+  const [one, two] = [await world.onShift(), await world.onShift()];
+  expect(
+    await together([
+      [one, on(card(0), 'sell', 1000)],
+      [two, on(card(0), 'redeem', 600)],
+      [one, on(card(0), 'redeem', 600)],
+      [two, on(card(0), 'sell', 1000)],
+      [one, on(card(0), 'redeem', 400)],
+    ]),
+  ).toEqual([1000, 400, 'insufficient_balance', 'card_already_active', 0]);
+  expect((await one.card(card(0))).recent.map((row) => row.balanceAfter)).toEqual([0, 400, 1000]);
+});
+
+test('a void sees what its own group does to the card', async () => {
+  const till = await world.onShift();
+  const sales = [await ok(till.sell(card(0), 1000)), await ok(till.sell(card(1), 1000))];
+  expect(
+    await together([
+      [till, on(card(0), 'load', 500)],
+      [till, voidOf(sales[0]!)],
+      [till, voidOf(sales[1]!)],
+      [till, voidOf(sales[1]!)],
+      [till, on(card(1), 'sell', 700)],
+    ]),
+  ).toEqual([1500, 'void_blocked_by_later_activity', 0, 'already_voided', 700]);
+  const { activatedAt, recent } = await till.card(card(1));
+  expect(activatedAt).toBe(recent[0]!.createdAt);
+});
+
+test('copies of one request in one group are booked once', async () => {
+  const till = await world.onShift();
+  const clientRef = randomUUID();
+  expect(
+    await together([
+      [till, { ...on(card(0), 'sell', 1000), clientRef }],
+      [till, { ...on(card(1), 'sell', 2000), clientRef: clientRef.toUpperCase() }],
+    ]),
+  ).toEqual([1000, 1000]);
+  expect(await till.history()).toHaveLength(1);
+});
+
+test('merchants and strangers in one group do not touch each other', async () => {
+  const till = await world.onShift();
+  const other = await world.server.addMerchant();
+  const theirs = await tabletOnShift(world.server.url, other.login('clerk1'));
+  const clientRef = randomUUID();
+  expect(
+    await together([
+      [till, { ...on(card(0), 'sell', 1000), clientRef }],
+      [theirs, on(card(0), 'redeem', 100)],
+      [{ token: 'nonsense', shiftId: till.shiftId }, on(card(0), 'redeem', 100)],
+      [{ token: theirs.token, shiftId: till.shiftId }, on(card(0), 'redeem', 100)],
+      [theirs, { ...on(other.card(0), 'sell', 2000), clientRef }],
+    ]),
+  ).toEqual([1000, 'card_not_in_program', 'session_ended', 'no_open_shift', 2000]);
+});
+
+test('more requests than one group holds are all booked', async () => {
+  const till = await world.onShift();
+  await ok(till.sell(card(0), 500));
+  const balances = await together(times(200, () => [till, on(card(0), 'redeem', 1)]));
+  expect(balances.sort()).toEqual(times(200, (n) => 300 + n));
+});
