@@ -31,7 +31,12 @@ async function cards(
   const { count = issued } = options;
   if (count > issued)
     throw new OperatorError(`The range has only ${counted(issued, 'card')} from this one on.`);
-  await pipeline(cardMakerCsv(number, count), process.stdout, { end: false });
+  await pipeline(cardMakerCsv(number, count), process.stdout, { end: false }).catch(
+    (error: NodeJS.ErrnoException) => {
+      // A reader that has seen enough, as `head` does, closes the pipe.
+      if (error.code !== 'EPIPE') throw error;
+    },
+  );
 }
 
 export const cardsCommand = new Command('cards')

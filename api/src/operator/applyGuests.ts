@@ -30,27 +30,33 @@ export async function applyGuests(
     insert into guest_accounts (merchant_id, phone)
     select ${merchantId}, unnest(${phones}::text[]) on conflict do nothing`.execute(database);
 
-  const linked = await sql`
-    update cards set account_id = guest.id
-    from unnest(${numbers}::text[], ${links.map((link) => link.phone)}::text[]) as link (number, phone)
-    join guest_accounts guest on guest.merchant_id = ${merchantId} and guest.phone = link.phone
-    where cards.merchant_id = ${merchantId} and cards.number = link.number
-      and cards.account_id is distinct from guest.id`.execute(database);
+  // Cards are locked in the order that batches lock them, so the two cannot deadlock.
+  const moved = await sql<{ linked: boolean }>`
+    with guest as (
+      select id, phone from guest_accounts
+      where merchant_id = ${merchantId} and phone in (select unnest(${phones}::text[]))
+    ), held as (
+      select number from cards
+      where merchant_id = ${merchantId} and account_id in (select id from guest)
+    ), wanted as (
+      select number, guest.id
+      from unnest(${numbers}::text[], ${links.map((link) => link.phone)}::text[]) link (number, phone)
+      join guest using (phone) full join held using (number)
+    ), locked as (
+      select cards.number, wanted.id from cards join wanted using (number)
+      where merchant_id = ${merchantId} and account_id is distinct from wanted.id
+      order by cards.number for no key update of cards
+    )
+    update cards set account_id = locked.id from locked
+    where merchant_id = ${merchantId} and cards.number = locked.number
+    returning account_id is not null as linked`.execute(database);
+  const linked = moved.rows.filter((row) => row.linked).length;
 
-  const unlinked = await sql`
-    update cards set account_id = null
-    where merchant_id = ${merchantId} and number in (
-      select held.number from unnest(${phones}::text[]) as listed (phone)
-      join guest_accounts guest on guest.merchant_id = ${merchantId} and guest.phone = listed.phone
-      join cards held on held.merchant_id = ${merchantId} and held.account_id = guest.id
-      except select unnest(${numbers}::text[])
-    )`.execute(database);
-
-  for (const [verb, { numAffectedRows }, noun] of [
-    ['Added', added, 'guest'],
+  for (const [verb, count, noun] of [
+    ['Added', Number(added.numAffectedRows), 'guest'],
     ['Linked', linked, 'guest card'],
-    ['Unlinked', unlinked, 'guest card'],
+    ['Unlinked', moved.rows.length - linked, 'guest card'],
   ] as const) {
-    if (numAffectedRows) changes.push(`${verb} ${counted(Number(numAffectedRows), noun)}`);
+    if (count > 0) changes.push(`${verb} ${counted(count, noun)}`);
   }
 }

@@ -33,6 +33,18 @@ async function connect(home: LedgerHome, onProgress: OnProgress): Promise<OpenLe
   return { database, close: () => database.destroy().finally(folder.close) };
 }
 
+function explained(error: NodeJS.ErrnoException): Error {
+  if (error.code === 'ERR_INVALID_URL') {
+    return new OperatorError(
+      'DATABASE_URL is not a valid URL. Percent-encode any # / or ? in its password.',
+    );
+  }
+  if (/previously executed migration .* is missing/.test(error.message)) {
+    return new OperatorError('A newer release has upgraded this database. Install that release.');
+  }
+  return error;
+}
+
 /** Connects, and brings the schema up to date. */
 export async function openLedger(home: LedgerHome, onProgress: OnProgress): Promise<OpenLedger> {
   const ledger = await connect(home, onProgress);
@@ -41,13 +53,7 @@ export async function openLedger(home: LedgerHome, onProgress: OnProgress): Prom
     return ledger;
   } catch (error) {
     await ledger.close();
-    if (
-      error instanceof Error &&
-      /previously executed migration .* is missing/.test(error.message)
-    ) {
-      throw new OperatorError('A newer release has upgraded this database. Install that release.');
-    }
-    throw error;
+    throw explained(error as NodeJS.ErrnoException);
   }
 }
 

@@ -43,7 +43,8 @@ async function* script(
   yield* foreignKeys.map((key) => key.drop);
 
   let written = 0;
-  for (const table of await snapshot.introspection.getTables({ withInternalKyselyTables: true })) {
+  const tables = await snapshot.introspection.getTables({ withInternalKyselyTables: true });
+  for (const table of tables) {
     const columns = table.columns.map((column) => column.name);
     const literals = sql.join(columns.map((column) => sql`quote_nullable(${sql.id(column)})`));
     const query = sql<{ values: string }>`
@@ -57,7 +58,7 @@ async function* script(
 
   yield* foreignKeys.map((key) => key.add);
   yield* (await SEQUENCES.execute(snapshot)).rows.map((sequence) => sequence.restart);
-  yield 'commit;\nanalyze;\n';
+  yield `analyze "${tables.map((table) => table.name).join('", "')}";\ncommit;\n`;
 }
 
 /** `file` is an absolute path. It appears only when the backup is whole and on disk. */

@@ -4,6 +4,7 @@ import { existsSync, readFileSync, statSync } from 'node:fs';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
+import { sql } from 'kysely';
 import { describe, expect, test, vi } from 'vitest';
 import { uniqueMerchant } from '../support/merchants';
 import { ok, Tablet, tabletOnShift } from '../support/tablet';
@@ -48,6 +49,13 @@ describe.each(DATABASES)('giftcards serve on %s', (kind) => {
     tablet.url = ledger.url();
     expect((await tablet.card(card(0))).balance).toBe(2500);
   });
+
+  test('will not start on a database that a newer release has migrated', async () => {
+    const fromTheFuture = sql`insert into kysely_migration values ('9999-later', '2999-01-01')`;
+    await expect(ledger.directly((database) => fromTheFuture.execute(database))).rejects.toThrow(
+      'A newer release has upgraded this database',
+    );
+  });
 });
 
 describe('the embedded database under the command line', { timeout: 120_000 }, () => {
@@ -63,6 +71,16 @@ describe('the embedded database under the command line', { timeout: 120_000 }, (
       /^ENOENT.*absent\.json'\n$/,
     );
     expect(existsSync(join(cwd, 'typo'))).toBe(false);
+  });
+
+  test.each([
+    ['mysql://127.0.0.1/cards', 'must start with postgres://'],
+    ['postgres://user:se#cr/et@127.0.0.1/cards', 'Percent-encode'],
+  ])('DATABASE_URL=%s is refused without being repeated', async (url, message) => {
+    const { status, err } = await run(['verify'], { DATABASE_URL: url });
+    expect(status).toBe(1);
+    expect(err).toContain(message);
+    expect(err).not.toContain('127.0.0.1');
   });
 
   test('help exits 0 and a mistake in usage exits 2', async () => {
