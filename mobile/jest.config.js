@@ -8,8 +8,9 @@ const project = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/test/support/nativeModules.js'],
   resolver: 'react-native-worklets/jest/resolver',
   moduleNameMapper: {
-    '^@/(.*)$': '<rootDir>/$1',
     '\\.css$': '<rootDir>/test/support/stylesheet.js',
+    '^@/(.*)$': '<rootDir>/$1',
+    '^uuid$': require.resolve('uuid'),
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },

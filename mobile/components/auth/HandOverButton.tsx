@@ -5,8 +5,14 @@ import { ActionButton, Sheet } from '@/components/ui';
 import { useTill } from '@/lib/session/till';
 import { SignInForm } from './SignInForm';
 
+interface Props {
+  /** The same person signs in again, before their session runs out. */
+  renewing?: boolean;
+  label?: string;
+}
+
 /** Signs someone in over the current screen, so that they land on the action in hand. */
-export function HandOverButton({ renewing = false }: { renewing?: boolean }): ReactElement {
+export function HandOverButton({ renewing = false, label }: Props): ReactElement {
   const { t } = useTranslation();
   const { merchant, user } = useTill().identity;
   const [asking, setAsking] = useState(false);
@@ -17,7 +23,7 @@ export function HandOverButton({ renewing = false }: { renewing?: boolean }): Re
       <ActionButton
         look={renewing ? 'outlined' : 'tinted'}
         icon={ShieldCheck}
-        label={t(`${purpose}.button`)}
+        label={label ?? t(`${purpose}.button`)}
         onPress={() => setAsking(true)}
       />
       {asking && (

@@ -7,6 +7,7 @@ import { AppText, Notice, Panel } from '@/components/ui';
 import { useSession } from '@/lib/session/till';
 import { palette, useFormFactor } from '@/lib/theme';
 import { useKeepEndInView } from '@/lib/theme/useKeepEndInView';
+import { useHasUnsettled } from '@/lib/writes/useHasUnsettled';
 import { SignInForm } from './SignInForm';
 
 function Brand({ wide }: { wide: boolean }): ReactElement {
@@ -35,6 +36,7 @@ export function SignInScreen(): ReactElement {
   const { wide } = useFormFactor();
   const { top, bottom } = useSafeAreaInsets();
   const endedBecause = useSession((session) => session.endedBecause);
+  const inDoubt = useHasUnsettled();
   const scroller = useKeepEndInView();
   return (
     <KeyboardAvoidingView role="main" behavior="padding" className="flex-1 bg-accent-tint">
@@ -52,6 +54,7 @@ export function SignInScreen(): ReactElement {
           {endedBecause !== null && (
             <Notice tone="caution" text={endedBecause} advice={t('signIn.shiftStaysOpen')} />
           )}
+          {inDoubt && <Notice text={t('signIn.inDoubt')} advice={t('signIn.inDoubtAdvice')} />}
           <SignInForm />
         </Panel>
       </ScrollView>

@@ -55,6 +55,7 @@ interface Props {
   numbers: string[];
   preview: Read<BatchPreview>;
   emptyAdvice: string;
+  /** Absent once the cards are settled. The amount then takes the second pane, as elsewhere. */
   onRemove?: (edit: BulkEdit) => void;
   /** Card entry or the amount: beside the list where there is room, else above it. */
   control: ReactNode;
@@ -101,7 +102,6 @@ export function BulkList({
       data={[...refused, ...rows.filter((row) => row.obstacle === undefined)]}
       keyExtractor={(row) => row.number}
       renderItem={({ item }) => <BulkRow {...item} onRemove={onRemove} />}
-      contentContainerClassName="grow"
       ListHeaderComponent={
         wide ? null : (
           <>
@@ -125,7 +125,7 @@ export function BulkList({
     );
   }
   return (
-    <View className="flex-1 flex-row gap-4">
+    <View className={`flex-1 gap-4 ${onRemove ? 'flex-row' : 'flex-row-reverse'}`}>
       <View className="flex-1">
         <ScrollView contentContainerClassName="grow gap-3">{control}</ScrollView>
       </View>

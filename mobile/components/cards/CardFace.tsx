@@ -44,12 +44,24 @@ function Holding({
 }
 
 /** The card as a wallet pass: whose it is, which one, and what it holds. */
-export function CardFace({ card }: { card: SeenCard }): ReactElement {
+export function CardFace({
+  card,
+  pointsFirst,
+}: {
+  card: SeenCard;
+  pointsFirst: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const money = useMoney();
   const { name } = useTill().program;
   const { wide, phone } = useFormFactor();
   const ground = card.state === 'active' ? 'bg-accent' : 'bg-ink-soft';
+  const holdings = [
+    ...(card.kind === 'loyalty' ? [] : [{ label: t('card.balance'), value: money(card.balance) }]),
+    ...(card.kind === 'gift'
+      ? []
+      : [{ label: t('card.points'), value: card.points.toLocaleString('en-US') }]),
+  ];
   const spacing = phone ? 'gap-1 px-4 py-2' : wide ? 'min-h-56 gap-4 p-6' : 'gap-3 p-5';
   return (
     <View
@@ -74,16 +86,9 @@ export function CardFace({ card }: { card: SeenCard }): ReactElement {
         <CardStateTag state={card.state} />
       </View>
       <View className="flex-row flex-wrap items-end justify-between gap-x-4">
-        {card.kind !== 'loyalty' && (
-          <Holding lead label={t('card.balance')} value={money(card.balance)} />
-        )}
-        {card.kind !== 'gift' && (
-          <Holding
-            lead={card.kind === 'loyalty'}
-            label={t('card.points')}
-            value={card.points.toLocaleString('en-US')}
-          />
-        )}
+        {(pointsFirst ? holdings.reverse() : holdings).map((holding, at) => (
+          <Holding key={holding.label} lead={at === 0} {...holding} />
+        ))}
       </View>
     </View>
   );

@@ -77,7 +77,7 @@ export function OpenCard({ desk, number, stillDue, onCard }: Props): ReactElemen
         <Panes
           first={
             <>
-              <CardFace card={card} />
+              <CardFace card={card} pointsFirst={visits} />
               <StaleMark read={read} />
               <CardFault fault={fault} />
               {wide && aside}

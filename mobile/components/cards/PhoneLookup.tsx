@@ -15,12 +15,16 @@ function isComplete(digits: string): boolean {
   return digits.length >= (digits.startsWith('1') ? LONGEST : LONGEST - 1);
 }
 
-/** Only the last four digits ever show, as the next guest can see the screen. */
+/** Null for keys that cannot be a phone number, and so are a scan. */
+function phoneDigits(text: string): string | null {
+  const digits = typedDigits(text);
+  return digits !== null && digits.length <= LONGEST ? digits : null;
+}
+
 function showPhoneDraft(digits: string): string {
   const national = digits.replace(/^1/, '');
-  const newest = national.length - 1;
-  const cells = [...national].map((digit, at) => (at >= 6 || at === newest ? digit : '•')).join('');
-  return [cells.slice(0, 3), cells.slice(3, 6), cells.slice(6, 10)].join(' ').trim();
+  const groups = [national.slice(0, 3), national.slice(3, 6), national.slice(6, 10)];
+  return [digits.startsWith('1') ? '1' : '', ...groups].join(' ').trim();
 }
 
 interface Props {
@@ -42,8 +46,8 @@ export function PhoneLookup({ onCard, onScan }: Props): ReactElement {
   }
 
   function onBurst(burst: Burst): void {
-    const digits = typedDigits(burst.text);
-    if (digits === null || digits.length > LONGEST) return onScan(burst);
+    const digits = phoneDigits(burst.text);
+    if (digits === null) return onScan(burst);
     setPhone(null);
     if (/\+\s*[02-9]/.test(burst.text)) draft.set('', 'invalid');
     else take((isComplete(digits) ? '' : draft.current()) + digits, burst.ending !== 'silence');
@@ -55,7 +59,7 @@ export function PhoneLookup({ onCard, onScan }: Props): ReactElement {
       onErase: draft.keys.onErase,
       onEnter: () => phone === null && take(draft.current(), true),
     },
-    { preview: (text) => (text.length > 2 * LONGEST ? '' : (typedDigits(text) ?? '')) },
+    { preview: (text) => phoneDigits(text) ?? '' },
   );
 
   if (phone !== null)

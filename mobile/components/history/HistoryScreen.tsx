@@ -56,8 +56,7 @@ function ShiftHistory({ shiftId }: { shiftId: string }): ReactElement {
               {...LONG_LIST}
               key={type}
               testID="history-list"
-              className="-mt-px"
-              contentContainerClassName="grow"
+              style={{ marginTop: -1 }}
               data={read.data}
               extraData={chosen}
               keyExtractor={(row) => row.id}

@@ -28,6 +28,7 @@ interface Props {
   target: VoidTarget;
   /** Why not, beyond what the tablet can work out from `target`. */
   otherObstacle: string | null;
+  /** What a clerk is offered in place of the button. */
   managersOnly?: string;
   toChange: (shiftId: string, reason: string) => Change<Booking>;
 }
@@ -64,12 +65,13 @@ function VoidControl(props: Props): ReactElement {
   return (
     <>
       {change.refusal !== null ? (
-        <Notice text={change.refusal} />
+        <Notice text={change.refusal} advice={t('writes.nothingChanged')} />
       ) : (
-        obstacle !== null && <Notice tone="neutral" text={obstacle} />
+        obstacle !== null &&
+        obstacle !== props.managersOnly && <Notice tone="neutral" text={obstacle} />
       )}
       {ownObstacle !== null && obstacleFor('manager') === null ? (
-        <HandOverButton />
+        <HandOverButton label={props.managersOnly} />
       ) : (
         <ActionButton
           look="outlined"

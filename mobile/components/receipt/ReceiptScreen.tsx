@@ -2,7 +2,8 @@ import { readCardInput } from '@giftcards/rules';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, type ReactElement } from 'react';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { VoidBatchButton, VoidButton } from '@/components/history/VoidButtons';
@@ -18,6 +19,9 @@ import { useAccess, useTill } from '@/lib/session/till';
 import { putAwayReceipt, useWrites, type Receipt } from '@/lib/writes/counterWriter';
 import { PrintButton } from './PrintButton';
 import { SlipView } from './SlipView';
+
+/** A second tap meant for Confirm must not land on a receipt's button. */
+const DOUBLE_TAP_MS = 350;
 
 function ReceiptPanes({ receipt }: { receipt: Receipt }): ReactElement {
   const { t } = useTranslation();
@@ -41,6 +45,12 @@ function ReceiptPanes({ receipt }: { receipt: Receipt }): ReactElement {
     return () => putAwayReceipt(receipt);
   }, [receipt]);
 
+  const [settled, setSettled] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   function startAt(route: string): void {
     goHome();
     if (route !== DESK_ROUTES.home) router.push(route);
@@ -63,16 +73,16 @@ function ReceiptPanes({ receipt }: { receipt: Receipt }): ReactElement {
     },
   });
 
-  // The buttons are in the first pane, away from where a second tap on Confirm would land.
+  const undone = booking.kind === 'batchVoid' || transaction?.type === 'void';
   const outcome = (
-    <Panel className="grow">
+    <Panel className={`grow ${settled ? '' : 'pointer-events-none'}`}>
       {earlier && (
         <Notice tone="caution" text={t('receipt.earlier')} advice={t('receipt.earlierAdvice')} />
       )}
       <View role="status" className="grow items-center justify-center gap-2 py-2">
         <IconDisc
-          icon={failures > 0 ? TriangleAlert : Check}
-          tone={failures > 0 ? 'caution' : 'good'}
+          icon={failures > 0 ? TriangleAlert : undone ? Undo2 : Check}
+          tone={failures > 0 || undone ? 'caution' : 'good'}
           size={72}
         />
         <AppText size="hero" strong className="text-center">
@@ -128,9 +138,11 @@ function ReceiptPanes({ receipt }: { receipt: Receipt }): ReactElement {
       <Panes
         first={outcome}
         second={
-          <Panel className="grow">
-            <SlipView slip={slip} />
-          </Panel>
+          <View className="grow items-center justify-center rounded-2xl bg-well p-4">
+            <Panel className="w-full max-w-md">
+              <SlipView slip={slip} />
+            </Panel>
+          </View>
         }
       />
     </Page>

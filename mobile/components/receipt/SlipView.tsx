@@ -25,7 +25,7 @@ export function SlipView({ slip }: { slip: Slip }): ReactElement {
         )}
       </View>
       {slip.sections.map(({ title, lines }, section) => (
-        <View key={section} className="border-t border-line py-2">
+        <View key={section} className="border-t border-line-firm py-2 web:border-dashed">
           {title !== undefined && (
             <AppText strong className="py-0.5">
               {title}

@@ -67,7 +67,12 @@ export function Reconciliation({ shift, buttons, onClosing }: Props): ReactEleme
           aria-label={label}
           onPress={() => drafts[line].whenSettled(() => setLine(name))}
         >
-          <AmountReadout label={label} text={drafts[name].text} active={name === line} />
+          <AmountReadout
+            label={label}
+            text={drafts[name].text}
+            blank={t('report.fromRegister')}
+            active={name === line}
+          />
         </Touchable>
         <RoundButton
           icon={Diff}

@@ -91,7 +91,7 @@ function OpenShift({ shift, isManager }: { shift: Shift; isManager: boolean }): 
           onPress={() => router.push('/report')}
         />
       ) : (
-        <HandOverButton />
+        <HandOverButton label={t('shift.closeAsManager')} />
       )}
     </>
   );

@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 import StoreIcon from 'lucide-react-native/icons/store';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+
 import { Page } from '@/components/shell/Page';
-import { ActionButton, ListRow, Notice, Placeholder, Tag } from '@/components/ui';
+import { ActionButton, ListRow, Notice, Panel, Placeholder, Tag } from '@/components/ui';
 import { useStores } from '@/lib/reads/queries';
 import { useChosenStore, useTill } from '@/lib/session/till';
 import { usePreferences } from '@/lib/storage/preferences';
@@ -19,6 +19,8 @@ export function StoreSelectScreen(): ReactElement {
   const canChoose = (store: Store): boolean =>
     shift ? store.id === shift.storeId : shiftElsewhere === null && (store.active || isManager);
 
+  const prompt = stores.length === 0 ? 'none' : shiftElsewhere === null ? 'prompt' : 'elsewhere';
+
   function choose(store: Store): void {
     usePreferences.setState({ storeId: store.id });
     router.dismissTo('/shift');
@@ -26,12 +28,15 @@ export function StoreSelectScreen(): ReactElement {
 
   return (
     <Page title={t('stores.title')} landing={!chosen}>
-      <View className="w-full max-w-xl grow gap-3 self-center py-4">
+      <Panel className="my-auto w-full max-w-xl self-center">
+        <Placeholder
+          icon={StoreIcon}
+          title={t(`stores.${prompt}`)}
+          advice={t(`stores.${prompt}Advice`)}
+        />
         {shiftElsewhere !== null && <Notice tone="caution" text={shiftElsewhere} />}
         {shift && <Notice tone="neutral" text={t('stores.locked')} />}
-        {stores.length === 0 && (
-          <Placeholder icon={StoreIcon} title={t('stores.none')} advice={t('stores.noneAdvice')} />
-        )}
+
         {stores.map((store) => (
           <ListRow
             key={store.id}
@@ -50,7 +55,7 @@ export function StoreSelectScreen(): ReactElement {
             onPress={() => router.push('/shifts')}
           />
         )}
-      </View>
+      </Panel>
     </Page>
   );
 }

@@ -41,7 +41,7 @@ function ShiftList({ storeId }: { storeId: string }): ReactElement {
           data={shifts}
           keyExtractor={(shift) => shift.id}
           onEndReached={read.loadMore}
-          contentContainerClassName="grow gap-2 p-1"
+          contentContainerStyle={{ flexGrow: 1, gap: 8, padding: 4 }}
           ListEmptyComponent={
             <Placeholder icon={Clock} title={t('shifts.none')} advice={t('shifts.noneAdvice')} />
           }

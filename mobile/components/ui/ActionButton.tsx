@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 const LOOKS = {
   filled: { box: 'border-accent bg-accent', ink: 'paper' },
   tinted: { box: 'border-accent-tint bg-accent-tint', ink: 'accent' },
-  outlined: { box: 'border-line bg-paper', ink: 'ink' },
+  outlined: { box: 'border-line-firm bg-paper', ink: 'ink' },
   danger: { box: 'border-danger bg-danger', ink: 'paper' },
   disabled: { box: 'border-well bg-well', ink: 'ink-muted' },
 } satisfies Record<string, { box: string; ink: Colour }>;

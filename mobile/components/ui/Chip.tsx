@@ -23,7 +23,11 @@ export function Chip({ label, chosen, onPress, disabled, className = '' }: Props
       onPress={onPress}
       className={`${phone ? 'min-h-12' : 'min-h-14'} items-center justify-center rounded-xl border-2 px-3 ${ground} ${className}`}
     >
-      <AppText strong colour={disabled ? 'ink-muted' : chosen ? 'accent' : 'ink'}>
+      <AppText
+        className="text-center"
+        strong
+        colour={disabled ? 'ink-muted' : chosen ? 'accent' : 'ink'}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -3,7 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { palette, TONES, type Tone } from '@/lib/theme';
+import { palette, TONES, useFormFactor, type Tone } from '@/lib/theme';
 import { AppText } from './AppText';
 
 interface Props {
@@ -25,6 +25,7 @@ export function Notice({
   banner = false,
   children,
 }: Props): ReactElement {
+  const { phone } = useFormFactor();
   const { ink, ground } = TONES[tone];
   const urgent = tone === 'danger' || tone === 'caution';
   const Icon = icon ?? (urgent ? CircleAlert : Info);
@@ -39,7 +40,7 @@ export function Notice({
         aria-live="polite"
         className={`flex-1 ${banner ? 'flex-row flex-wrap items-baseline gap-x-3' : ''}`}
       >
-        <AppText strong colour={ink} className="shrink">
+        <AppText size={phone ? 'small' : 'body'} strong colour={ink} className="shrink">
           {text}
         </AppText>
         {advice !== undefined && (

@@ -25,7 +25,7 @@ export function Readout({
 }: Props): ReactElement {
   const { phone } = useFormFactor();
   const size = large ? 'figure' : phone ? 'lead' : 'title';
-  const border = faulty ? 'border-danger' : active ? 'border-accent-bright' : 'border-line';
+  const border = faulty ? 'border-danger' : active ? 'border-ink-soft' : 'border-line';
   return (
     <View
       className={`justify-center rounded-xl border-2 bg-paper px-4 ${phone ? 'py-1' : 'py-2'} ${border}`}

@@ -5,4 +5,5 @@ export const LONG_LIST = {
   updateCellsBatchingPeriod: 16,
   windowSize: 5,
   keyboardShouldPersistTaps: 'handled',
+  contentContainerStyle: { flexGrow: 1 },
 } as const;

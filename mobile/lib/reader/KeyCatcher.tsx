@@ -40,10 +40,7 @@ function CatchingField({ onFocus, onSpent }: FieldProps): ReactElement {
 
   function hear(text: string): void {
     if (text.length < heard.current.length) keyStream.erase();
-    for (const key of text.slice(heard.current.length)) {
-      if (key === '\t') keyStream.terminate('tab');
-      else keyStream.type(key);
-    }
+    for (const key of text.slice(heard.current.length)) keyStream.type(key);
     heard.current = text;
   }
 

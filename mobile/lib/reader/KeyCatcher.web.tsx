@@ -30,7 +30,7 @@ function route(event: KeyboardEvent): boolean {
     keyStream.erase();
     return true;
   }
-  const character = characterOf(event, keyStream.pending.getState().text !== '');
+  const character = characterOf(event, !keyStream.isQuiet());
   if (character === null) return false;
   // Otherwise a later Enter would press whichever button was last touched.
   if (document.activeElement instanceof HTMLElement) document.activeElement.blur();

@@ -27,13 +27,15 @@ export interface KeyStream {
   pending: StoreApi<{ text: string; target: KeyTarget | undefined }>;
   /** The newest target gets the keys until it is released. */
   claim: (target: KeyTarget) => () => void;
-  type: (text: string) => void;
+  type: (key: string) => void;
   paste: (text: string) => void;
   erase: () => void;
   /** Returns whether the key belongs to a burst, and so must not press anything. */
   terminate: (key: 'enter' | 'tab') => boolean;
   enterAlone: () => void;
   isQuiet: () => boolean;
+  /** A scan went into a text field instead; its trailing Enter still presses nothing. */
+  noteScanElsewhere: () => void;
   /** Runs `action` now, or once the burst in hand has been judged. */
   afterBurst: (action: () => void) => void;
 }
@@ -82,17 +84,36 @@ export function createKeyStream(): KeyStream {
     timer = setTimeout(() => finish(ending), ms);
   }
 
+  function terminate(key: 'enter' | 'tab'): boolean {
+    if (isQuiet()) return false;
+    if (isLoneFirstTrack(text)) {
+      append('\r');
+      finishAfter(Math.min(SILENCE_MS, Math.max(MIN_TRACK_WAIT_MS, 3 * msPerKey())), key);
+    } else if (text !== '' && !text.endsWith('\r')) {
+      lastKeyAt = Date.now();
+      finish(key);
+    } else if (key === 'enter') {
+      // A reader may end on several Enters; a person's Tabs must soon move the focus again.
+      lastKeyAt = Date.now();
+    }
+    return true;
+  }
+
   return {
     pending,
     isQuiet,
+    noteScanElsewhere: () => void (lastKeyAt = Date.now()),
     claim(target) {
       targets.push(target);
       return () => void targets.splice(targets.lastIndexOf(target), 1);
     },
-    type(keys) {
+    type(key) {
+      if (/[\r\n\t]/.test(key)) return void terminate(key === '\t' ? 'tab' : 'enter');
+      // The STX and ETX that frame a scan are no scan of their own.
+      if (text === '' && key < ' ') return;
       // A held first track followed by another first track is two swipes.
-      if (text.endsWith('\r') && keys.startsWith('%')) finish('enter');
-      append(keys);
+      if (text.endsWith('\r') && key === '%') finish('enter');
+      append(key);
       finishAfter(SILENCE_MS, 'silence');
     },
     paste(pasted) {
@@ -103,20 +124,7 @@ export function createKeyStream(): KeyStream {
       finish('silence');
       targets.at(-1)?.onErase?.();
     },
-    terminate(key) {
-      if (isQuiet()) return false;
-      if (isLoneFirstTrack(text)) {
-        append('\r');
-        finishAfter(Math.min(SILENCE_MS, Math.max(MIN_TRACK_WAIT_MS, 3 * msPerKey())), key);
-      } else if (text !== '' && !text.endsWith('\r')) {
-        lastKeyAt = Date.now();
-        finish(key);
-      } else if (key === 'enter') {
-        // A reader may end on several Enters; a person's Tabs must soon move the focus again.
-        lastKeyAt = Date.now();
-      }
-      return true;
-    },
+    terminate,
     enterAlone: () => targets.at(-1)?.onEnter?.(),
     afterBurst(action) {
       if (text === '') action();

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { SILENCE_MS } from './keyStream';
+import { keyStream, SILENCE_MS } from './keyStream';
 
 export interface ScanProofText {
   value: string;
@@ -26,6 +26,7 @@ export function useScanProofText(initial: string, isScan: (run: string) => boole
   function onChangeText(text: string): void {
     const { before, scanning } = inRun() ? run.current : { before: value, scanning: false };
     const dropped = scanning || isScan(insertion(before, text));
+    if (dropped) keyStream.noteScanElsewhere();
     run.current = { before, lastKeyAt: Date.now(), scanning: dropped };
     setState({ value: dropped ? before : text, droppedScan: dropped });
   }

@@ -47,7 +47,14 @@ export function readShiftAhead(shiftId: string): void {
 }
 
 export function rememberShift(shift: Shift): void {
-  readClient.setQueryData(shiftQuery(shift.id).queryKey, shift);
+  const { queryKey } = shiftQuery(shift.id);
+  void readClient.cancelQueries({ queryKey });
+  readClient.setQueryData(queryKey, shift);
+}
+
+/** Reads the open card again, so that its saved copy shows what was just booked. */
+export function rereadOpenCard(): void {
+  void readClient.invalidateQueries({ queryKey: ['card'] });
 }
 
 export function useCard(number: string): Read<SeenCard> {

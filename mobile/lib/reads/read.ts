@@ -1,10 +1,11 @@
 import type { Refusal } from '@giftcards/rules';
-import { useInfiniteQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { hashKey, useInfiniteQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
 import { useOnline } from '../api/connection';
 import type { Call } from '../api/http';
 import { serverClockLead } from '../api/serverClock';
 import { sendAsUser } from '../session/session';
+import { firstPages, readClient } from './readCache';
 
 class ReadFailure extends Error {
   constructor(readonly refusal: Refusal | null) {
@@ -45,14 +46,17 @@ export function useRead<Data>(query: QueryFacts<Data>, { freshOnly = false } = {
   const online = useOnline();
   const refusal = query.error instanceof ReadFailure ? query.error.refusal : null;
   const unreachable = !online || (query.error !== null && !refusal);
-  const withheld = refusal !== null || (freshOnly && !unreachable && !query.isFetchedAfterMount);
+  const [wasUnreachable, setWasUnreachable] = useState(false);
+  if (unreachable && !wasUnreachable) setWasUnreachable(true);
+  const old = !query.isFetchedAfterMount;
+  const withheld = refusal !== null || (freshOnly && old && !wasUnreachable);
   const data = withheld ? undefined : query.data;
   const readAt = query.dataUpdatedAt + serverClockLead();
   return {
     data,
     refusal,
     unreachable,
-    staleSince: unreachable && data !== undefined ? readAt : null,
+    staleSince: (unreachable || (old && wasUnreachable)) && data !== undefined ? readAt : null,
     retry: () => void query.refetch(),
   };
 }
@@ -85,6 +89,15 @@ export function pagedQuery<Row>(
 export function usePages<Row>(options: PagedQuery<Row>): PagedRead<Row> {
   const query = useInfiniteQuery(options);
   const pages = query.data?.pages;
+  // Otherwise the next visit would read again every page that this one scrolled through.
+  const hash = hashKey(options.queryKey);
+  useEffect(
+    () => () => {
+      const left = readClient.getQueryCache().get(hash);
+      left?.setState({ data: firstPages(left.state.data) });
+    },
+    [hash],
+  );
   const data = useMemo(() => pages?.flatMap((page) => page.rows), [pages]);
   const { error, dataUpdatedAt, isFetchedAfterMount, refetch } = query;
   const loadMore = (): void => {

@@ -15,7 +15,8 @@ const FORMAT = 1;
 const SAVE_DELAY_MS = 500;
 const SAVED_READS = 60;
 const SAVED_PAGES = 2;
-const KEEP_MS = 12 * 60 * 60 * 1000;
+/** Reads last as long as their session, which clears them. */
+const KEEP_MS = Infinity;
 
 /** Reads only: a mutation would be paused offline and replayed, which is a queue. */
 export const readClient = new QueryClient({
@@ -34,7 +35,7 @@ interface Snapshot {
   reads: DehydratedState;
 }
 
-function firstPages(data: unknown): unknown {
+export function firstPages(data: unknown): unknown {
   if (typeof data !== 'object' || data === null || !('pages' in data)) return data;
   const { pages, pageParams } = data as InfiniteData<unknown>;
   return { pages: pages.slice(0, SAVED_PAGES), pageParams: pageParams.slice(0, SAVED_PAGES) };
@@ -80,14 +81,17 @@ export async function restoreCache(token: string): Promise<Till | null> {
 
 export function keepCacheSaved(onError: (error: unknown) => void): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  const saveSoon = (): void => {
-    timer ??= setTimeout(() => {
-      timer = undefined;
-      saveCache().catch(onError);
-    }, SAVE_DELAY_MS);
+  const saveNow = (): void => {
+    clearTimeout(timer);
+    timer = undefined;
+    saveCache().catch(onError);
   };
+  const saveSoon = (): void => void (timer ??= setTimeout(saveNow, SAVE_DELAY_MS));
   const stops = [
-    useSession.subscribe(saveSoon),
+    // The shift decides which screen a restart opens on.
+    useSession.subscribe((now, before) =>
+      now.till?.shift?.id === before.till?.shift?.id ? saveSoon() : saveNow(),
+    ),
     readClient.getQueryCache().subscribe((event) => event.type === 'updated' && saveSoon()),
     () => clearTimeout(timer),
   ];

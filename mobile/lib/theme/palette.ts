@@ -4,6 +4,7 @@ export const palette = {
   canvas: '#F9FAFB',
   well: '#F3F4F6',
   line: '#E5E7EB',
+  'line-firm': '#D1D5DB',
   'line-strong': '#8A919E',
   scrim: 'rgba(17, 24, 39, 0.5)',
   ink: '#111827',

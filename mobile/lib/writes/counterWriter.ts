@@ -5,7 +5,7 @@ import type { Booking, Change } from '../api/calls';
 import { isOnline } from '../api/connection';
 import { reportProblem } from '../crash';
 import { i18n } from '../i18n';
-import { readShiftAhead, rememberShift } from '../reads/queries';
+import { readShiftAhead, rememberShift, rereadOpenCard } from '../reads/queries';
 import { readClient } from '../reads/readCache';
 import { sendAsUser } from '../session/session';
 import { currentTill, useSession } from '../session/till';
@@ -60,14 +60,15 @@ const NO_WORD: Ending = { made: false, reason: null };
 
 function present(outcome: Outcome | null): Ending {
   if (!outcome || outcome.kind === 'interrupted') return NO_WORD;
-  void readClient.invalidateQueries();
   if (outcome.kind === 'booked') {
     show(outcome.booking, outcome.earlier);
+    rereadOpenCard();
     const { shift } = currentTill();
     if (shift) readShiftAhead(shift.id);
     return { made: true };
   }
   // A refusal means that something changed elsewhere: a balance, a limit, the shift.
+  void readClient.invalidateQueries();
   void refreshTill(sendAsUser);
   const reason = outcome.kind === 'refused' ? outcome.refusal.message : null;
   if (outcome.earlier) {
@@ -108,10 +109,8 @@ export async function makeChange(change: Change<Booking>): Promise<Ending> {
     reportProblem(error);
     return { made: false, reason: i18n.t('writes.storageFailed') };
   }
-  if (writer === active && useSession.getState().till) return present(outcome);
-  // The session is over. The next one finds any booking in the journal, and shows it.
-  if (outcome?.kind === 'refused') await active.acknowledge();
-  return NO_WORD;
+  // If the session is over, the next one finds the request in the journal and tells its outcome.
+  return writer === active && useSession.getState().till ? present(outcome) : NO_WORD;
 }
 
 /** Starts a session's writer, which first settles whatever an earlier one left in doubt. */

@@ -12,9 +12,16 @@ export interface Journal {
   remove: (clientRef: string) => Promise<void>;
 }
 
+const PREFIX = 'unsettled:';
+
+/** Whether any merchant's request is in doubt on this tablet. */
+export async function hasUnsettled(storage: KeyValueStore): Promise<boolean> {
+  return (await storage.getAllKeys()).some((key) => key.startsWith(PREFIX));
+}
+
 /** One key an entry, so that two browser tabs never overwrite each other's. */
 export function openJournal(storage: KeyValueStore, merchantId: string): Journal {
-  const prefix = `unsettled:${merchantId}:`;
+  const prefix = `${PREFIX}${merchantId}:`;
   return {
     list: async () =>
       (await storage.getAllKeys())

@@ -49,7 +49,7 @@ function resultOf(answer: Answer<Booking>): Result | null {
 
 /** The one path for every change: store the reference, send, repeat, settle. */
 export function createWriter(parts: WriterParts): Writer {
-  const { send, journal, onPhase, signal, resendForMs = 30_000, pauseMs = 1000 } = parts;
+  const { send, journal, onPhase, signal, resendForMs = 30_000, pauseMs = 700 } = parts;
   let busy = false;
   let unacknowledged: string | null = null;
 
@@ -77,12 +77,11 @@ export function createWriter(parts: WriterParts): Writer {
     if (first) return first;
 
     onPhase('checking');
-    while (!signal.aborted && Date.now() < giveUpAt) {
+    for (await pause(); !signal.aborted && Date.now() < giveUpAt; await pause()) {
       const answer = await send(call);
       // A 401, 403 or 429 speaks of this attempt only: the first one may still have landed.
       if (answer.kind === 'refused' && !isKeptStatus(answer.status)) break;
       if (answer.kind !== 'unknown') return resultOf(answer);
-      await pause();
     }
     return settle(clientRef);
   }

@@ -1,0 +1,306 @@
+import { ok } from '../api/test/support/tablet';
+import { expect, HOUR, MINUTE, test } from './support/fixtures';
+
+test('a sale is two taps after the card, and its void three', async ({
+  counter,
+  merchant,
+  otherTill,
+}) => {
+  await counter.start();
+  await counter.openCard(merchant.card(0));
+  await counter.button('$25').tap();
+  await counter.button('Confirm sale of $25.00').tap();
+  await counter.sees('Ring up on the register as a gift card sale');
+
+  await counter.voidIt();
+  await counter.sees('Take this gift card sale off the register');
+  expect(await otherTill.card(merchant.card(0))).toMatchObject({ state: 'inactive', balance: 0 });
+});
+
+test('nothing of one guest stays for the next', async ({ counter, merchant, page }) => {
+  const last4 = merchant.card(0).slice(-4);
+  await counter.start();
+  await counter.transact('Sell', merchant.card(0), '37');
+  await counter.tap('New transaction');
+  await counter.isOn('Sell Card');
+  await expect(page.locator('body')).not.toContainText(last4);
+
+  await counter.openCard(merchant.card(1));
+  await expect(counter.readout('Amount to sell')).toHaveText('$0.00');
+  await page.goBack();
+  await counter.isHome();
+  await page.goForward();
+  await expect(page.locator('body')).not.toContainText(last4);
+});
+
+test('a split payment takes only the remainder from the second card', async ({
+  counter,
+  merchant,
+  otherTill,
+}) => {
+  const [first, second] = [merchant.card(0), merchant.card(1)];
+  await ok(otherTill.sell(first, 1800));
+  await ok(otherTill.sell(second, 5000));
+  await counter.start();
+  await counter.openCard(first);
+  await counter.keys('47');
+  await counter.confirm('Redeem full balance of $18.00');
+  await counter.tap('Pay the rest with another card');
+  await counter.sees('$29.00 left to pay');
+  await counter.openCard(second);
+  await counter.confirm('Confirm redeeming $29.00');
+
+  expect((await otherTill.card(first)).balance).toBe(0);
+  expect((await otherTill.card(second)).balance).toBe(2100);
+  expect((await (await counter.sameTill()).shift()).totals.netRedeems).toBe(4700);
+});
+
+test('a double tap on Confirm books once and leaves the receipt showing', async ({
+  counter,
+  merchant,
+  otherTill,
+  page,
+}) => {
+  await ok(otherTill.sell(merchant.card(0), 1000));
+  await counter.start();
+  for (const [round, gap] of [0, 40, 120].entries()) {
+    await counter.openCard(merchant.card(0));
+    await counter.tab('Add Value');
+    await counter.keys('15');
+    const { x, y } = (await counter.button(/^Confirm/).boundingBox())!;
+    await page.touchscreen.tap(x + 40, y + 20);
+    await page.waitForTimeout(gap);
+    await page.touchscreen.tap(x + 40, y + 20);
+    await counter.isOn('Receipt');
+    await counter.done();
+    expect((await otherTill.card(merchant.card(0))).balance).toBe(2500 + round * 1500);
+  }
+});
+
+test('"19.99" is 1999 cents and "7.000" is not accepted', async ({
+  counter,
+  merchant,
+  otherTill,
+  page,
+}) => {
+  await counter.start();
+  await counter.openCard(merchant.card(0));
+  await counter.scan('7.000', { delay: 60 });
+  await counter.sees('An amount has at most two decimal places.');
+  await expect(counter.button('Confirm')).toBeDisabled();
+
+  for (let erased = 0; erased < 5; erased++) await page.keyboard.press('Backspace');
+  await counter.scan('19.99', { delay: 60 });
+  await counter.isOn('Receipt');
+  expect((await otherTill.card(merchant.card(0))).balance).toBe(1999);
+});
+
+test('a card spent at another till shows its new balance and asks again', async ({
+  counter,
+  merchant,
+  otherTill,
+}) => {
+  await ok(otherTill.sell(merchant.card(0), 3000));
+  await counter.start();
+  await counter.openCard(merchant.card(0));
+  await counter.keys('40');
+  await ok(otherTill.redeem(merchant.card(0), 2200));
+  await counter.tap('Redeem full balance of $30.00');
+
+  await counter.sees('This card has only $8.00.');
+  await expect(counter.face).toContainText('$8.00');
+  await counter.confirm('Redeem full balance of $8.00');
+  await counter.sees('$32.00 remaining to collect');
+});
+
+test('a card frozen meanwhile is refused, and the screen catches up', async ({
+  counter,
+  merchant,
+  server,
+}) => {
+  await counter.start();
+  await counter.openCard(merchant.card(0));
+  await counter.tap('$25');
+  await server.freeze(merchant.card(0));
+  await counter.tap(/^Confirm/);
+
+  await expect(counter.face).toContainText('Frozen');
+  await counter.sees('Card frozen – contact program administrator');
+});
+
+test('a card that does not fit the action says so, and offers what does', async ({
+  counter,
+  merchant,
+}) => {
+  await counter.start();
+  await counter.tap('Redeem');
+  await counter.isOn('Redeem');
+  await counter.scan(merchant.card(5000));
+  await counter.sees('Card not in this program');
+  await counter.scan(merchant.card(0));
+  await counter.sees('This card has not been sold yet.');
+  await counter.tap('See what this card can do');
+  await expect(counter.readout('Amount to sell')).toBeVisible();
+});
+
+test('a sale on a shift closed from elsewhere is refused and explained', async ({
+  counter,
+  merchant,
+  otherTill,
+}) => {
+  await counter.start();
+  await counter.transact('Sell', merchant.card(0), '90');
+  await counter.done();
+  await counter.openCard(merchant.card(1));
+  await counter.keys('20');
+  await ok(otherTill.close((await counter.sameTill()).shiftId, { posGiftSales: 9000 }));
+  await counter.tap(/^Confirm/);
+
+  await counter.sees("This tablet's shift was closed from another tablet");
+  await counter.tap('View report');
+  await expect(counter.slip).toContainText('Net sales and loads$90.00');
+  expect((await otherTill.card(merchant.card(1))).state).toBe('inactive');
+});
+
+test("the server's clock closes the void window", async ({ counter, merchant, server }) => {
+  await counter.start();
+  await counter.transact('Sell', merchant.card(0), '25');
+  await counter.done();
+  server.advanceClock(31 * MINUTE);
+  await counter.tap('History');
+  await counter.rows.click();
+
+  await counter.sees('The 30-minute void window has passed.');
+  await expect(counter.button('Void')).toBeDisabled();
+});
+
+test("times show in the store's zone, and a shift open over a day says so", async ({
+  counter,
+  server,
+}) => {
+  server.setClock('2027-03-10T03:30:00Z');
+  await counter.start('manager1', 'Harbor');
+  await counter.sees(/Opened Mar 9, 7:30\sPM by Demo Manager/);
+
+  server.advanceClock(25 * HOUR);
+  await counter.switchTo('manager1');
+  await counter.sees('This shift has been open for over 24 hours');
+});
+
+test('History filters by type and pages through a long shift', async ({
+  counter,
+  merchant,
+  page,
+}) => {
+  await counter.start();
+  const till = await counter.sameTill();
+  await ok(till.visit(merchant.card(0, 'loyalty'), 1000));
+  await ok(
+    till.batch(
+      [...Array(130).keys()].map((index) => merchant.card(index)),
+      500,
+    ),
+  );
+  await counter.tap('History');
+  await expect(counter.rows.first()).toContainText('Gift card sale');
+  await expect(async () => {
+    await page.getByTestId('history-list').evaluate((list) => (list.scrollTop = list.scrollHeight));
+    await expect(counter.rows.last()).toContainText('Visit', { timeout: 500 });
+  }).toPass();
+
+  await counter.tap('Visits');
+  await expect(counter.rows).toHaveText([/Visit.*\+10 points/]);
+  await counter.tap('Voids');
+  await counter.sees('None of this type');
+});
+
+test('opposite differences do not look balanced, and a POS total can be negative', async ({
+  counter,
+  merchant,
+}) => {
+  await counter.start('manager1');
+  const till = await counter.sameTill();
+  await ok(till.sell(merchant.card(0), 1000));
+  await ok(till.redeem(merchant.card(0), 500));
+  await counter.tap('Shift Report');
+  await counter.keys('10');
+  await counter.tap('Change the sign of POS gift sales');
+  await counter.tap('POS gift redemptions');
+  await counter.keys('25');
+  await counter.sees('Not balanced');
+  await counter.tap('Close shift');
+  await counter.tap('Close without printing');
+
+  await expect(counter.slip).toContainText(
+    'Sales variance−$20.00POS gift redemptions$25.00Redemptions variance+$20.00Variance$0.00',
+  );
+  expect(counter.printed).toEqual([]);
+});
+
+test('a visit can be voided, and takes its points back', async ({
+  counter,
+  merchant,
+  otherTill,
+}) => {
+  const number = merchant.card(0, 'loyalty');
+  await ok(otherTill.visit(number, 1000));
+  await counter.start();
+  await counter.openCard(number);
+  await counter.tap('Record visit');
+  await counter.keys('63.90');
+  await counter.confirm();
+  await expect(counter.slip).toContainText('Points balance73 points');
+  await counter.voidIt();
+  await expect(counter.slip).toContainText('Points−63 pointsPoints balance10 points');
+});
+
+test('a phone number is found however it is typed, and an unknown one says so', async ({
+  counter,
+}) => {
+  await counter.start();
+  await counter.tab('Phone lookup');
+  for (const typed of ['(202) 555-0143', '+1 202.555.0143', '12025550143']) {
+    await counter.scan(typed);
+    await counter.sees('Cards for (•••) •••-0143');
+    await counter.tap('Another number');
+  }
+  await counter.scan('202555');
+  await counter.sees('Enter the 10-digit phone number.');
+  await counter.keys('0199');
+  await counter.sees('No account for (•••) •••-0199');
+});
+
+test('Bulk Sell refuses bad ranges, drops cards, and a manager voids the batch', async ({
+  counter,
+  merchant,
+  otherTill,
+}) => {
+  const { card } = merchant;
+  await counter.start();
+  await counter.tap('Bulk Sell');
+  await counter.tab('First and last');
+  await counter.scan(card(10));
+  for (const [last, problem] of [
+    [card(9), 'comes before the first'],
+    [card(0, 'gift'), 'differ in length'],
+    [card(510), 'at most 500 cards'],
+  ] as const) {
+    await counter.scan(last);
+    await counter.sees(problem);
+  }
+  await counter.scan(card(13));
+  await counter.tap('Remove card 2');
+  await counter.tap('Back');
+  await counter.tap('Keep them');
+  await counter.tap('Enter amount');
+  await counter.tap('$10');
+  await counter.confirm('Confirm 3 cards for $30.00');
+
+  await ok(otherTill.redeem(card(13), 100));
+  await counter.tap('Hand over to void the batch');
+  await counter.enterLogin('manager1');
+  await counter.voidIt('Payment declined', 'Void batch');
+  await expect(counter.slip).toContainText('Cards voided2 of 3Amount$20.00');
+  const cards = await Promise.all([10, 11, 12, 13].map((index) => otherTill.card(card(index))));
+  expect(cards.map(({ state }) => state)).toEqual(['inactive', 'inactive', 'inactive', 'active']);
+});

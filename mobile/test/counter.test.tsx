@@ -1,0 +1,120 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import * as Print from 'expo-print';
+import { Platform } from 'react-native';
+import {
+  keys,
+  launchApp,
+  pause,
+  scan,
+  sees,
+  seesField,
+  startServer,
+  tap,
+} from './support/tabletApp';
+
+jest.mock('expo-print', () => ({ printAsync: jest.fn(), selectPrinterAsync: jest.fn() }));
+jest.mock('expo-audio', () => ({}));
+
+const CARD = '6035710000000018';
+const PRINTER = { name: 'Counter printer', url: 'ipp://printer.local/ipp' };
+
+let stopServer;
+beforeAll(async () => void (stopServer = await startServer()));
+afterAll(() => stopServer());
+
+async function signIn(userCode) {
+  fireEvent.changeText(await seesField('User ID'), userCode);
+  fireEvent.changeText(await seesField('Password'), 'till-test-password');
+  await tap('Sign in');
+}
+
+async function confirm(label, registerStep) {
+  await tap(label);
+  await sees(registerStep);
+  await pause(400);
+}
+
+const setNetwork = (isConnected) =>
+  act(async () => NetInfo.addEventListener.mock.lastCall[0]({ isConnected }));
+
+test('a shift from sign-in to cash-up', async () => {
+  launchApp();
+  fireEvent.changeText(await seesField('Merchant code'), 'juniper');
+  await signIn('clerk1');
+  await tap(/^Downtown/);
+  await tap('Open shift');
+  await sees('Shift Report');
+
+  await scan(`;${CARD}=4912101?`);
+  await tap('$25');
+  await scan('441943854983');
+  await sees(/A scan was ignored/);
+  await confirm('Confirm sale of $25.00', /as a gift card sale/);
+
+  // iOS asks for a printer first, and tells of a cancel; Android's own dialog does both.
+  Print.selectPrinterAsync.mockRejectedValueOnce(new Error('Cancelled')).mockResolvedValue(PRINTER);
+  await tap('Print');
+  if (Platform.OS === 'ios') await tap('Retry printing');
+  await sees('Reprint');
+  expect(Print.printAsync.mock.calls).toEqual([
+    [
+      expect.objectContaining({
+        html: expect.stringContaining('•••• 0018'),
+        width: 227,
+        printerUrl: Platform.select({ ios: PRINTER.url }),
+      }),
+    ],
+  ]);
+  await tap('Done');
+
+  await tap('Add Value');
+  await keys(CARD);
+  await tap('Find card');
+  await sees('Amount to add');
+  await keys('15');
+  await setNetwork(false);
+  await sees('Connection required to change balances');
+  expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
+  await setNetwork(true);
+  await confirm('Confirm adding $15.00', /as a gift card sale/);
+  await tap('Void');
+  await tap('Wrong amount');
+  await confirm('Confirm void', /off the register/);
+  await tap('Done');
+
+  await sees('Shift Report');
+  await scan(CARD);
+  await sees('Amount to redeem');
+  await keys('30');
+  await confirm('Redeem full balance of $25.00', '$5.00 remaining to collect');
+  await tap('Done');
+  await tap('History');
+  await sees('Voided');
+  await tap('Back');
+
+  await tap('Shift Report');
+  await tap('Hand over to a manager');
+  await signIn('manager1');
+  await keys('20');
+  await tap('POS gift redemptions');
+  await keys('25');
+  await tap('Close shift');
+  await tap('Close and print');
+  await sees('Shift closed');
+  await sees('Reprint');
+  expect(Print.printAsync.mock.lastCall[0].html).toContain(
+    '<span>Variance</span> <span>−$5.00</span>',
+  );
+
+  const stored = JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  expect(stored).toContain('Juniper Grill');
+  expect(stored).not.toContain(CARD);
+  expect(stored).not.toContain(globalThis.keychain.get('session.token'));
+
+  await tap('Done');
+  await tap('Switch user');
+  await seesField('User ID');
+  expect([...globalThis.keychain.keys()].sort()).toEqual(['device.id', 'device.salt']);
+}, 300_000);

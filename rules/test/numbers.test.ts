@@ -1,0 +1,59 @@
+import { expect, test } from 'vitest';
+import {
+  expandCardRange,
+  foldCode,
+  passesLuhn,
+  readPhone,
+  scrubNumbers,
+  stepCardNumber,
+} from '../src';
+
+const FIRST = '6035710000000018';
+
+test('a range steps the number and recomputes its check digit', () => {
+  expect(expandCardRange(FIRST, '6035710000000034')).toEqual({
+    numbers: [FIRST, '6035710000000026', '6035710000000034'],
+  });
+  const long = stepCardNumber('6035711000000000018', 499);
+  expect(long).toMatch(/^603571100000000500\d$/);
+  expect(passesLuhn(long)).toBe(true);
+});
+
+test('a range is refused when reversed, mixed or over 500', () => {
+  expect(expandCardRange(FIRST, stepCardNumber(FIRST, 499))).toHaveProperty('numbers.length', 500);
+  expect(expandCardRange(FIRST, stepCardNumber(FIRST, 500))).toEqual({ problem: 'too_many' });
+  expect(expandCardRange(stepCardNumber(FIRST, 1), FIRST)).toEqual({ problem: 'reversed' });
+  expect(expandCardRange(FIRST, '6035711000000000018')).toEqual({ problem: 'mixed_length' });
+});
+
+test.each([
+  '2025550143',
+  '(202) 555-0143',
+  '1-202-555-0143',
+  '+1 202.555.0143',
+  '202\u2013555\u20130143',
+  '２０２５５５０１４３',
+])('"%s" is one phone number', (text) => {
+  expect(readPhone(text)).toBe('+12025550143');
+});
+
+test.each(['555-0143', '+44 20 7946 0958', '+2025550143', '22025550143', '202555O143', ''])(
+  '"%s" is no phone number',
+  (text) => {
+    expect(readPhone(text)).toBeNull();
+  },
+);
+
+test.each([
+  [`GET /cards/${FIRST} failed`, 'GET /cards/••••0018 failed'],
+  ['6035 7100 0000 0018', '••••0018'],
+  ['phone=%2B1%20202%20555%200143', /^phone=.{0,3}••••0143$/],
+  ['call (202) 555-0143', 'call (••••0143'],
+  ['ticket 48213, $25.00', 'ticket 48213, $25.00'],
+])('scrubbing "%s"', (text, scrubbed) => {
+  expect(scrubNumbers(text)).toMatch(scrubbed);
+});
+
+test('codes forgive case and spaces', () => {
+  expect(foldCode(' Clerk\u00a01 ')).toBe('clerk1');
+});
