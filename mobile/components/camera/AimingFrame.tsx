@@ -24,7 +24,7 @@ const DIMMED_AROUND = { boxShadow: `0 0 0 1000px ${palette.scrim}` };
 export function AimingFrame({ sighting }: { sighting: Sighting | null }): ReactElement {
   const borderColor = palette[sighting ? COLOURS[sighting.kind] : 'paper'];
   return (
-    <View aria-hidden className="pointer-events-none flex-1 items-center justify-center px-14 pt-2">
+    <View aria-hidden className="pointer-events-none flex-1 items-center justify-center px-4">
       <View
         className="h-full max-h-72 w-full max-w-md items-center justify-center rounded-2xl"
         style={DIMMED_AROUND}

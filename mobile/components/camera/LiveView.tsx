@@ -13,6 +13,8 @@ import { useCardWatch } from '@/lib/camera/useCardWatch';
 import { AimingFrame } from './AimingFrame';
 import { SightingCaption } from './SightingCaption';
 
+const PICTURE_SHAPE = { aspectRatio: 4 / 3 };
+
 interface Props {
   prefixes: readonly string[];
   facing: CameraType;
@@ -25,36 +27,27 @@ export function LiveView({ prefixes, facing, continuous, onCard, onFault }: Prop
   const { t } = useTranslation();
   const [abilities, setAbilities] = useState<CameraAbilities | null>(null);
   const [torch, setTorch] = useState(false);
-  const { sighting, start, see, take } = useCardWatch({ prefixes, continuous, onCard });
+  const { sighting, start, see, takeAgain } = useCardWatch({ prefixes, continuous }, onCard);
 
   return (
-    <View className="flex-1 gap-3 bg-ink p-3">
-      <CameraFeed
-        facing={facing}
-        torch={torch}
-        prefixes={prefixes}
-        onLooking={(found) => {
-          start();
-          setAbilities(found);
-        }}
-        onCodes={see}
-        onFault={onFault}
-      />
-      <AimingFrame sighting={sighting} />
-      <SightingCaption
-        sighting={sighting}
-        starting={abilities === null}
-        continuous={continuous}
-        onTakeAgain={take}
-      />
-      <View className="absolute end-3 top-3 gap-2">
-        {abilities?.canFlip !== false && (
-          <RoundButton
-            icon={SwitchCamera}
-            label={t(`camera.flip.${facing}`)}
-            onPress={flipCamera}
+    <View className="flex-1 gap-2 bg-ink p-3">
+      {/* Filling a tall pane would crop away half of what the camera sees and reads. */}
+      <View className="absolute inset-0 justify-center">
+        <View className="max-h-full w-full" style={PICTURE_SHAPE}>
+          <CameraFeed
+            facing={facing}
+            torch={torch}
+            prefixes={prefixes}
+            onLooking={(found) => {
+              start();
+              setAbilities(found);
+            }}
+            onCodes={see}
+            onFault={onFault}
           />
-        )}
+        </View>
+      </View>
+      <View className="z-10 h-12 flex-row justify-end gap-2">
         {abilities?.hasTorch && (
           <RoundButton
             icon={torch ? FlashlightOff : Flashlight}
@@ -62,7 +55,21 @@ export function LiveView({ prefixes, facing, continuous, onCard, onFault }: Prop
             onPress={() => setTorch(!torch)}
           />
         )}
+        {abilities?.canFlip !== false && (
+          <RoundButton
+            icon={SwitchCamera}
+            label={t(`camera.flip.${facing}`)}
+            onPress={flipCamera}
+          />
+        )}
       </View>
+      <AimingFrame sighting={sighting} />
+      <SightingCaption
+        sighting={sighting}
+        starting={abilities === null}
+        continuous={continuous}
+        onTakeAgain={takeAgain}
+      />
     </View>
   );
 }

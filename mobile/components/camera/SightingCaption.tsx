@@ -1,4 +1,5 @@
 import { maskCard } from '@giftcards/rules';
+import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -28,7 +29,8 @@ function Words({ sighting, starting, continuous, onTakeAgain }: Props): ReactEle
   if (sighting.kind === 'several') return <Notice tone="caution" text={t('camera.several')} />;
 
   const card = maskCard(sighting.number.slice(-4));
-  if (sighting.kind === 'taken') return <Notice tone="good" text={t('camera.taken', { card })} />;
+  if (sighting.kind === 'taken')
+    return <Notice tone="good" icon={Check} text={t('camera.taken', { card })} />;
   return (
     <ActionButton
       look="outlined"
@@ -38,7 +40,7 @@ function Words({ sighting, starting, continuous, onTakeAgain }: Props): ReactEle
   );
 }
 
-/** The line under the aiming frame. Its height is fixed, so that the frame stays still. */
+/** The line under the aiming frame. It keeps its height, so that the frame stays still. */
 export function SightingCaption(props: Props): ReactElement {
   return (
     <View className="min-h-14 w-full max-w-sm justify-center self-center">

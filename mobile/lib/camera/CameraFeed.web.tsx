@@ -2,7 +2,8 @@ import { CameraView } from 'expo-camera';
 import { useEffectEvent, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { abilitiesOf, faultOf, superviseStream } from './browserStream';
-import type { CameraFault, CameraFeedProps, SeenCode } from './feed';
+import type { CameraFault, CameraFeedProps } from './feed';
+import type { SeenCode } from './seenCode';
 import { scanVideo } from './videoScanner';
 
 const FILL = { position: 'absolute', inset: 0 } as const;

@@ -1,12 +1,11 @@
 import { readCardInput } from '@giftcards/rules';
-import type { SeenCode } from './feed';
+import type { SeenCode } from './seenCode';
+import { InView } from './inView';
 
-/** A card has left the view once the camera has looked for this long without seeing it. */
-export const GONE_AFTER_MS = 2000;
-/** A camera that has just started needs a moment to focus and set its exposure. */
-const SETTLING_MS = 500;
-/** These carry a checksum or error correction. ITF, Code 39 and Codabar do not. */
+/** These carry a checksum or error correction. ITF, Code 39 and Codabar must be read twice. */
 const SELF_CHECKING = /qr|128|matrix|aztec|417/i;
+/** After a card is taken, no other is for this long, unless the cards come as a batch. */
+export const TAKEN_FOR_MS = 1200;
 
 export type Sighting =
   | { kind: 'taken'; number: string }
@@ -15,28 +14,16 @@ export type Sighting =
   | { kind: 'foreign' }
   | { kind: 'several' };
 
-/** When each thing was last seen, for as long as it counts as in view. */
-class InView {
-  private readonly lastSeen = new Map<string, number>();
+export interface WatchTerms {
+  prefixes: readonly string[];
+  continuous: boolean;
+}
 
-  has(key: string): boolean {
-    this.forgetGone();
-    return this.lastSeen.has(key);
-  }
-
-  see(key: string): void {
-    this.lastSeen.set(key, Date.now());
-  }
-
-  forgetGone(): void {
-    for (const [key, time] of this.lastSeen) {
-      if (Date.now() - time > GONE_AFTER_MS) this.lastSeen.delete(key);
-    }
-  }
-
-  presumeStillThere(): void {
-    for (const key of this.lastSeen.keys()) this.lastSeen.set(key, Date.now() + SETTLING_MS);
-  }
+interface Frame {
+  /** Cards not taken yet, and whether each reading can be trusted. */
+  fresh: Map<string, boolean>;
+  lingering: Set<string>;
+  hasForeignCard: boolean;
 }
 
 /** Shared by every viewfinder, so that a card left on the counter after its sale stays shut. */
@@ -45,10 +32,10 @@ const takenCards = new InView();
 /** Turns one run of a camera, with its repeats and misreads, into one sighting a card. */
 export class CardWatch {
   private readonly texts = new InView();
-  private readonly cards = new InView();
+  private readonly ownCards = new InView();
+  private readonly takenHere = new Set<string>();
+  private lastTakenAt = -Infinity;
   private looking = false;
-
-  constructor(private readonly takesSeveral: boolean) {}
 
   /** Time with the camera off says nothing about whether a card has left. */
   start(): void {
@@ -61,41 +48,53 @@ export class CardWatch {
     this.looking = false;
   }
 
-  /** Notes which taken cards are still there, and takes no other. */
-  keepSight(codes: SeenCode[], prefixes: readonly string[]): void {
-    for (const { text } of codes) {
-      const reading = readCardInput(text, prefixes);
-      if ('number' in reading && takenCards.has(reading.number)) takenCards.see(reading.number);
-    }
+  take(number: string): Sighting {
+    takenCards.see(number);
+    this.takenHere.add(number);
+    this.lastTakenAt = performance.now();
+    return { kind: 'taken', number };
   }
 
-  see(codes: SeenCode[], prefixes: readonly string[]): Sighting[] {
+  see(codes: SeenCode[], { prefixes, continuous }: WatchTerms): Sighting[] {
     this.start();
-    const readings = codes.map((code) => ({
-      reading: readCardInput(code.text, prefixes),
-      trusted: SELF_CHECKING.test(code.symbology) || this.texts.has(code.text),
-    }));
-    codes.forEach(({ text }) => this.texts.see(text));
+    const { fresh, lingering, hasForeignCard } = this.sort(codes, prefixes);
+    if (!continuous && performance.now() - this.lastTakenAt < TAKEN_FOR_MS) return [];
+    if (!continuous && fresh.size > 1) return [{ kind: 'several' }];
 
-    const fresh = new Map<string, boolean>();
-    const lingering = new Set<string>();
-    let foreign = false;
-    for (const { reading, trusted } of readings) {
-      if ('refuse' in reading) foreign ||= trusted && reading.refuse === 'not_in_program';
-      else if (takenCards.has(reading.number)) lingering.add(reading.number);
-      else fresh.set(reading.number, trusted || fresh.get(reading.number) === true);
-    }
-    lingering.forEach((number) => takenCards.see(number));
-    if (fresh.size + lingering.size > 0) this.cards.see('any');
-    if (fresh.size > 1 && !this.takesSeveral) return [{ kind: 'several' }];
-
-    const taken = [...fresh].flatMap(([number, trusted]) => (trusted ? [number] : []));
-    taken.forEach((number) => takenCards.see(number));
-    if (taken.length > 0) return taken.map((number) => ({ kind: 'taken', number }));
-
+    const trusted = [...fresh.keys()].filter((number) => fresh.get(number));
+    if (trusted.length > 0) return trusted.map((number) => this.take(number));
     // A second barcode on one of the program's own cards is not another program's card.
-    if (foreign && !this.cards.has('any')) return [{ kind: 'foreign' }];
+    if (hasForeignCard && this.ownCards.all().length === 0) return [{ kind: 'foreign' }];
+
     const [only, ...others] = lingering;
-    return only && others.length === 0 ? [{ kind: 'lingering', number: only }] : [];
+    if (!only || others.length > 0 || (continuous && this.takenHere.has(only))) return [];
+    return [{ kind: 'lingering', number: only }];
+  }
+
+  private sort(codes: SeenCode[], prefixes: readonly string[]): Frame {
+    const frame: Frame = { fresh: new Map(), lingering: new Set(), hasForeignCard: false };
+    for (const { text, symbology } of codes) {
+      const reading = readCardInput(text, prefixes);
+      const checksItself = SELF_CHECKING.test(symbology);
+      const isTrusted = checksItself || this.texts.has(text);
+      this.texts.see(text);
+      if ('refuse' in reading) {
+        frame.hasForeignCard ||= isTrusted && reading.refuse === 'not_in_program';
+        continue;
+      }
+      // Part of an ITF code is a code too, and one part in ten passes the check digit.
+      const whole = this.ownCards
+        .all()
+        .find((card) => card.length > reading.number.length && card.startsWith(reading.number));
+      const number = !checksItself && whole ? whole : reading.number;
+      this.ownCards.see(number);
+      if (takenCards.has(number)) {
+        takenCards.see(number);
+        frame.lingering.add(number);
+      } else {
+        frame.fresh.set(number, isTrusted || frame.fresh.get(number) === true);
+      }
+    }
+    return frame;
   }
 }

@@ -1,5 +1,5 @@
 import type { DecoderReply, DecoderRequest } from './decoder/worker';
-import type { SeenCode } from './feed';
+import type { SeenCode } from './seenCode';
 
 /** Long enough to fetch the decoder over poor Wi-Fi. */
 const PATIENCE_MS = 20_000;
@@ -35,11 +35,15 @@ async function launch(): Promise<Worker> {
 }
 
 export function startDecoder(): Promise<Worker> {
-  return (running ??= launch());
+  running ??= launch().catch((error: unknown) => {
+    running = null;
+    throw error;
+  });
+  return running;
 }
 
 export async function decodeInWorker(
-  frame: ImageBitmap,
+  frame: VideoFrame,
   prefixes: readonly string[],
 ): Promise<SeenCode[]> {
   return request(await startDecoder(), { frame, prefixes });

@@ -1,11 +1,5 @@
 import type { CameraType } from 'expo-camera';
-
-/** A barcode as a decoder reports it. */
-export interface SeenCode {
-  text: string;
-  /** In the decoder's own spelling. */
-  symbology: string;
-}
+import type { SeenCode } from './seenCode';
 
 export type CameraFault = 'noCamera' | 'insecure' | 'notStarted' | 'noDecoder';
 

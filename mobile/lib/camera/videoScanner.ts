@@ -1,5 +1,5 @@
 import { decodeInWorker, startDecoder } from './decoderClient';
-import type { SeenCode } from './feed';
+import type { SeenCode } from './seenCode';
 
 /** Between frames the decoder rests, which spares the battery of a tablet that watches all day. */
 const REST_MS = 50;
@@ -11,13 +11,8 @@ interface Listener {
   onBroken: () => void;
 }
 
-function nextFrame(video: HTMLVideoElement): Promise<ImageBitmap | null> {
-  return new Promise((resolve) => {
-    // A camera that is changing size or shutting down has no picture for a moment.
-    video.requestVideoFrameCallback(() =>
-      createImageBitmap(video).then(resolve, () => resolve(null)),
-    );
-  });
+function nextPicture(video: HTMLVideoElement): Promise<unknown> {
+  return new Promise((resolve) => video.requestVideoFrameCallback(resolve));
 }
 
 /** Decodes the video's frames, one at a time, until the returned function is called. */
@@ -27,14 +22,18 @@ export function scanVideo(video: HTMLVideoElement, listener: Listener): () => vo
 
   async function run(): Promise<void> {
     await startDecoder();
-    for (let started = false; !stopped();) {
-      const frame = await nextFrame(video);
-      if (!frame) continue;
-      if (!started && !stopped()) listener.onStarted();
-      started = true;
-      const codes = await decodeInWorker(frame, listener.prefixes());
+    await nextPicture(video);
+    if (!stopped()) listener.onStarted();
+    let previous: string | undefined;
+    while (!stopped()) {
+      // Unlike a bitmap, a VideoFrame is handed over without being converted on this thread.
+      const codes = await decodeInWorker(new VideoFrame(video), listener.prefixes());
       if (codes.length > 0 && !stopped()) listener.onCodes(codes);
-      await new Promise((resolve) => setTimeout(resolve, REST_MS));
+      // A code that has just appeared may be waiting for its second reading.
+      const isNew = codes.length > 0 && codes[0]?.text !== previous;
+      previous = codes[0]?.text;
+      if (!isNew) await new Promise((resolve) => setTimeout(resolve, REST_MS));
+      await nextPicture(video);
     }
   }
 

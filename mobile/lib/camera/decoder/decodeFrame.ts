@@ -1,6 +1,6 @@
 // By file, which keeps the rest of the rules and zod out of the worker's bundle.
 import { readCardInput } from '@giftcards/rules/src/cardInput';
-import type { SeenCode } from '../feed';
+import type { SeenCode } from '../seenCode';
 import { AS_IT_IS, readPatch, RETOUCHED } from './gridCodes';
 import { readBlurredLines, readSharpLines } from './linearCodes';
 import { cutPatch, evenOut } from './patches';
@@ -10,6 +10,8 @@ import { sampleLines } from './scanLines';
 import { measureTiles } from './tiles';
 import { GRIDS, readWithZxing } from './zxing';
 
+export type Effort = 'quick' | 'thorough';
+
 const MOST_BAR_REGIONS = 3;
 const MOST_GRID_REGIONS = 2;
 
@@ -17,6 +19,7 @@ const MOST_GRID_REGIONS = 2;
 async function* attempts(
   frame: ColourPicture,
   isCard: (code: SeenCode) => boolean,
+  effort: Effort,
 ): AsyncGenerator<SeenCode[]> {
   const photo = brightnessOf(frame);
   const tiles = measureTiles(photo);
@@ -30,6 +33,7 @@ async function* attempts(
     .slice(0, MOST_GRID_REGIONS)
     .map((region) => evenOut(cutPatch(photo, region)));
   yield (await Promise.all(grids.map((patch) => readPatch(patch, AS_IT_IS)))).flat();
+  if (effort === 'quick') return;
 
   // A small code among busier things is in none of the likeliest regions.
   if (grids[0]) yield await readWithZxing(frame, { formats: GRIDS });
@@ -44,10 +48,11 @@ async function* attempts(
 export async function decodeFrame(
   frame: ColourPicture,
   prefixes: readonly string[],
+  effort: Effort,
 ): Promise<SeenCode[]> {
   const isCard = ({ text }: SeenCode): boolean => 'number' in readCardInput(text, prefixes);
   const found = new Map<string, SeenCode>();
-  for await (const codes of attempts(frame, isCard)) {
+  for await (const codes of attempts(frame, isCard, effort)) {
     for (const code of codes) found.set(code.text, code);
     if (codes.some(isCard)) break;
   }

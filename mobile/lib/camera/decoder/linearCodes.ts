@@ -1,8 +1,9 @@
 import type { ReaderOptions } from 'zxing-wasm/reader';
-import type { SeenCode } from '../feed';
+import type { SeenCode } from '../seenCode';
 import { blackAndWhiteVersions } from './bars';
 import { boxBlur, sharpen, unblur } from './deblur';
 import { colourOf, negativeOf } from './picture';
+import type { ScanLines } from './scanLines';
 import { LINEAR, readWithZxing } from './zxing';
 
 type Filter = (line: Float32Array) => Float32Array;
@@ -39,11 +40,17 @@ async function readLine(line: Float32Array): Promise<SeenCode[]> {
 class Ballot {
   private readonly votes = new Map<string, { code: SeenCode; lines: Set<Float32Array> }>();
 
-  constructor(private readonly isCard: CardTest) {}
+  constructor(
+    private readonly isCard: CardTest,
+    private readonly mayBeCutOff: boolean,
+  ) {}
 
   /** Resolves to whether the line showed a card. */
   async poll(line: Float32Array, filter: Filter): Promise<boolean> {
-    const codes = await readLine(filter(line));
+    // ITF has no true end mark, so the part of one that is in view can read as a shorter number.
+    const codes = (await readLine(filter(line))).filter(
+      ({ symbology }) => !(this.mayBeCutOff && symbology.startsWith('ITF')),
+    );
     for (const code of codes) {
       const vote = this.votes.get(code.text) ?? { code, lines: new Set() };
       this.votes.set(code.text, vote);
@@ -60,8 +67,11 @@ class Ballot {
   }
 }
 
-export async function readSharpLines(lines: Float32Array[], isCard: CardTest): Promise<SeenCode[]> {
-  const ballot = new Ballot(isCard);
+export async function readSharpLines(
+  { lines, mayBeCutOff }: ScanLines,
+  isCard: CardTest,
+): Promise<SeenCode[]> {
+  const ballot = new Ballot(isCard, mayBeCutOff);
   for (const filter of QUICK_FILTERS) {
     for (const line of lines) await ballot.poll(line, filter);
     if (ballot.agreed().some(isCard)) break;
@@ -71,10 +81,10 @@ export async function readSharpLines(lines: Float32Array[], isCard: CardTest): P
 
 /** Unblurring is slow, so each width gets one line, and the others only if that one reads. */
 export async function readBlurredLines(
-  lines: Float32Array[],
+  { lines, mayBeCutOff }: ScanLines,
   isCard: CardTest,
 ): Promise<SeenCode[]> {
-  const ballot = new Ballot(isCard);
+  const ballot = new Ballot(isCard, mayBeCutOff);
   for (const [turn, width] of BLUR_WIDTHS.entries()) {
     const filter: Filter = (line) => unblur(line, width);
     const scout = lines[turn % 3];

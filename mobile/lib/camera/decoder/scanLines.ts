@@ -1,6 +1,7 @@
 import { boxBlur } from './deblur';
 import { clamp, heading, lightAt, type Photo } from './picture';
 import type { Region } from './regions';
+import { TILE } from './tiles';
 
 /** Every region is stretched to this many samples, so the filters suit near and far alike. */
 const SAMPLES = 1400;
@@ -44,13 +45,34 @@ function normalise(line: Float32Array): Float32Array {
   );
 }
 
+/** Whether an end of the region is so near the frame's edge that more bars may lie beyond it. */
+function reachesEdge(
+  { width, height }: Photo,
+  { centre, angle, length, breadth }: Region,
+): boolean {
+  const { x, y } = heading(angle);
+  const [along, across] = [length / 2 + 1.5 * TILE, 0.3 * breadth];
+  const reachX = along * Math.abs(x) + across * Math.abs(y);
+  const reachY = along * Math.abs(y) + across * Math.abs(x);
+  return (
+    Math.min(centre.x, width - centre.x) < reachX || Math.min(centre.y, height - centre.y) < reachY
+  );
+}
+
+export interface ScanLines {
+  lines: Float32Array[];
+  mayBeCutOff: boolean;
+}
+
 /** The light along several lines across a region's bars, the middle one first. */
-export function sampleLines(photo: Photo, region: Region): Float32Array[] {
+export function sampleLines(photo: Photo, region: Region): ScanLines {
   const square = PLACES.map((place) => sampleLine(photo, region, region.angle, place));
   // On a card seen from the side, a line square to the bars runs out of the barcode.
   const isSkewed = Math.abs(region.slant - region.angle) > SKEWED_FROM_RADIANS;
   const slanted = isSkewed ? PLACES.slice(0, 3) : [];
-  return [...slanted.map((place) => sampleLine(photo, region, region.slant, place)), ...square].map(
-    normalise,
-  );
+  const lines = [
+    ...slanted.map((place) => sampleLine(photo, region, region.slant, place)),
+    ...square,
+  ].map(normalise);
+  return { lines, mayBeCutOff: reachesEdge(photo, region) };
 }

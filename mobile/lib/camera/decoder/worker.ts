@@ -1,15 +1,19 @@
-import type { SeenCode } from '../feed';
+import type { SeenCode } from '../seenCode';
 import { decodeFrame } from './decodeFrame';
 import { loadZxing } from './zxing';
 
 export type DecoderRequest =
-  { wasmUrl: string } | { frame: ImageBitmap; prefixes: readonly string[] };
+  { wasmUrl: string } | { frame: VideoFrame; prefixes: readonly string[] };
 export type DecoderReply = { codes: SeenCode[] } | { failure: string };
+
+/** Most frames hold no card, and a thorough search of each would drain the battery. */
+const THOROUGH_EVERY = 3;
+let frames = 0;
 
 const canvas = new OffscreenCanvas(1, 1);
 
-function pixelsOf(frame: ImageBitmap): ImageData {
-  const { width, height } = frame;
+function pixelsOf(frame: VideoFrame): ImageData {
+  const { displayWidth: width, displayHeight: height } = frame;
   if (canvas.width !== width || canvas.height !== height) Object.assign(canvas, { width, height });
   const context = canvas.getContext('2d', { willReadFrequently: true });
   if (!context) throw new Error('No canvas to draw on');
@@ -19,7 +23,10 @@ function pixelsOf(frame: ImageBitmap): ImageData {
 }
 
 async function serve(request: DecoderRequest): Promise<SeenCode[]> {
-  if ('frame' in request) return decodeFrame(pixelsOf(request.frame), request.prefixes);
+  if ('frame' in request) {
+    const effort = ++frames % THOROUGH_EVERY === 0 ? 'thorough' : 'quick';
+    return decodeFrame(pixelsOf(request.frame), request.prefixes, effort);
+  }
   await loadZxing({ locateFile: () => request.wasmUrl });
   return [];
 }

@@ -1,0 +1,6 @@
+/** A barcode as a decoder reports it. */
+export interface SeenCode {
+  text: string;
+  /** In the decoder's own spelling. */
+  symbology: string;
+}
