@@ -11,8 +11,17 @@ interface Listener {
   onBroken: () => void;
 }
 
-function nextPicture(video: HTMLVideoElement): Promise<unknown> {
-  return new Promise((resolve) => video.requestVideoFrameCallback(resolve));
+/** Unlike a bitmap, a VideoFrame goes to the worker without being converted on this thread. */
+async function nextFrame(video: HTMLVideoElement): Promise<VideoFrame> {
+  await new Promise((resolve) => video.requestVideoFrameCallback(resolve));
+  try {
+    return new VideoFrame(video);
+  } catch (error) {
+    // A camera that is starting announces a frame or two that it cannot give yet.
+    if (error instanceof DOMException && error.name === 'InvalidStateError')
+      return nextFrame(video);
+    throw error;
+  }
 }
 
 /** Decodes the video's frames, one at a time, until the returned function is called. */
@@ -22,18 +31,16 @@ export function scanVideo(video: HTMLVideoElement, listener: Listener): () => vo
 
   async function run(): Promise<void> {
     await startDecoder();
-    await nextPicture(video);
-    if (!stopped()) listener.onStarted();
     let previous: string | undefined;
-    while (!stopped()) {
-      // Unlike a bitmap, a VideoFrame is handed over without being converted on this thread.
-      const codes = await decodeInWorker(new VideoFrame(video), listener.prefixes());
+    for (let isFirst = true; !stopped(); isFirst = false) {
+      const frame = await nextFrame(video);
+      if (isFirst && !stopped()) listener.onStarted();
+      const codes = await decodeInWorker(frame, listener.prefixes());
       if (codes.length > 0 && !stopped()) listener.onCodes(codes);
       // A code that has just appeared may be waiting for its second reading.
       const isNew = codes.length > 0 && codes[0]?.text !== previous;
       previous = codes[0]?.text;
       if (!isNew) await new Promise((resolve) => setTimeout(resolve, REST_MS));
-      await nextPicture(video);
     }
   }
 
