@@ -3,7 +3,7 @@ import { bookGroup, type Waiting } from './bookingGroup';
 import type { Context } from './context';
 import { keyOfToken } from './tokens';
 
-const LANES = 2;
+const LANES = 4;
 const LARGEST_GROUP = 64;
 /** A group that takes longer, as when it waits on a lock, no longer keeps others out of its lane. */
 const SLOW_GROUP_MS = 50;
@@ -11,18 +11,31 @@ const SLOW_GROUP_MS = 50;
 /** Resolves with the transaction once it is committed, or with its `clientRef`'s first result. */
 export type BookingQueue = (token: string, request: TransactionRequest) => Promise<unknown>;
 
+function cardOf({ request }: Waiting): string[] {
+  return request.type === 'void' ? [] : [request.cardNumber];
+}
+
 /**
  * A request goes at once when a lane is free. In a rush, those that arrive meanwhile go together,
  * sharing one read, one write and one flush to disk. It holds only requests not yet answered.
  */
 export function createBookingQueue(context: Context): BookingQueue {
-  const line: Waiting[] = [];
-  let busyLanes = 0;
+  let line: Waiting[] = [];
+  const lanes = new Set<Waiting[]>();
+
+  /** A request for a card that another lane is changing would only lose to it, so it stays. */
+  function takeGroup(): Waiting[] {
+    const busyCards = new Set([...lanes].flat().flatMap(cardOf));
+    const free = line.filter((waiting) => !cardOf(waiting).some((card) => busyCards.has(card)));
+    const group = new Set(free.slice(0, LARGEST_GROUP));
+    line = line.filter((waiting) => !group.has(waiting));
+    return [...group];
+  }
 
   function dispatch(): void {
-    if (busyLanes === LANES || line.length === 0) return;
-    busyLanes++;
-    const group = line.splice(0, LARGEST_GROUP);
+    const group = lanes.size < LANES && line.length > 0 ? takeGroup() : [];
+    if (group.length === 0) return;
+    lanes.add(group);
     const laneIsFree = new Promise<void>((resolve) => {
       const slow = setTimeout(resolve, SLOW_GROUP_MS);
       void bookGroup(context, group)
@@ -31,7 +44,7 @@ export function createBookingQueue(context: Context): BookingQueue {
         .then(() => resolve(clearTimeout(slow)));
     });
     void laneIsFree.then(() => {
-      busyLanes--;
+      lanes.delete(group);
       setImmediate(dispatch);
     });
   }

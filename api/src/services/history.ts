@@ -8,7 +8,7 @@ import type { Caller } from './caller';
 import type { Context } from './context';
 import { toTransaction } from './entries';
 import { asId } from './ids';
-import { PAGE_SIZE, toPage, unknownCursor } from './paging';
+import { ROWS_PER_PAGE, toPage, unknownCursor } from './paging';
 import { notFound } from './refused';
 import { describeShift } from './shiftReads';
 import { judgeVoidOf, ORIGINAL, type Original } from './voids';
@@ -23,8 +23,8 @@ const readPage = statement<
       select * from transactions
       where merchant_id = $merchantId and shift_id = $shiftId
         and type = wanted::transaction_type and seq < $before
-      order by seq desc limit ${PAGE_SIZE + 1}
-    ) newest order by seq desc limit ${PAGE_SIZE + 1}
+      order by seq desc limit ${ROWS_PER_PAGE + 1}
+    ) newest order by seq desc limit ${ROWS_PER_PAGE + 1}
   ) t order by t.seq desc`);
 
 const readOne = statement<

@@ -6,7 +6,7 @@ import { tallyRows } from '../database/tallies';
 import { requireOwnStore, shiftIsElsewhere } from './access';
 import type { Caller } from './caller';
 import { asId } from './ids';
-import { PAGE_SIZE, toPage, unknownCursor } from './paging';
+import { ROWS_PER_PAGE, toPage, unknownCursor } from './paging';
 import { notFound, Refused } from './refused';
 
 export function toShift(row: Row<'shifts'>): Shift {
@@ -79,7 +79,7 @@ export async function listShifts(
     .where('store_id', '=', storeId)
     .orderBy('state', 'desc')
     .orderBy('seq', 'desc')
-    .limit(PAGE_SIZE + 1);
+    .limit(ROWS_PER_PAGE + 1);
   if (cursor !== undefined) {
     const last = await findShift(database, caller.merchantId, cursor);
     if (last?.store_id !== storeId) throw unknownCursor();
