@@ -99,6 +99,8 @@ export function BulkList({
   const list = (
     <FlatList
       {...LONG_LIST}
+      testID="bulk-list"
+      tabIndex={0}
       data={[...refused, ...rows.filter((row) => row.obstacle === undefined)]}
       keyExtractor={(row) => row.number}
       renderItem={({ item }) => <BulkRow {...item} onRemove={onRemove} />}
