@@ -32,7 +32,7 @@ export function LiveView({ prefixes, facing, continuous, onCard, onFault }: Prop
   return (
     <View className="flex-1 gap-2 bg-ink p-3">
       {/* Filling a tall pane would crop away half of what the camera sees and reads. */}
-      <View className="absolute inset-0 justify-center">
+      <View className="absolute inset-0 items-center justify-center">
         <View className="max-h-full w-full" style={PICTURE_SHAPE}>
           <CameraFeed
             facing={facing}
