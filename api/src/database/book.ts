@@ -66,8 +66,10 @@ const LOCKING = `
         and state <> 'closed' for no key update
     ) shift
   ), locked as (
-    select move.*, latest.card::jsonb = move.seen as unchanged
-    from (select * from moves where shift_ids <@ array(select id from held) order by number) move,
+    select move.*, shifts_open and latest.card::jsonb = move.seen as unchanged
+    from (
+      select *, shift_ids <@ array(select id from held) as shifts_open from moves order by number
+    ) move,
     lateral (
       select ${SEEN_CARD} as card from cards c
       where c.merchant_id = move.merchant_id and c.number = move.number for no key update

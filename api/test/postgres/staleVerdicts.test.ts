@@ -116,3 +116,14 @@ test("a void moves to the voider's shift when the original's closes first", asyn
   expect(answer.body).toMatchObject({ shiftId: voider.shiftId, fromEarlierShift: true });
   expect((await seller.shift()).totals.netSales).toBe(3000);
 });
+
+test('a write that waits for its shift holds no card meanwhile', async () => {
+  const { slow } = await twoTills();
+  const grab = sql`select from cards where number = ${card(0)} for update nowait`;
+  const answer = await overtaken(
+    slow,
+    () => slow.redeem(card(0), 100),
+    () => grab.execute(world.server.database),
+  );
+  expect(answer.code).toBe('ok');
+});
