@@ -159,7 +159,7 @@ test('after 30 seconds offline only settle is sent, and no other change can star
 
   const before = changesSeen(server).length;
   server.clearFaults();
-  await counter.sees('That did not go through');
+  await counter.sees(CAME_TO_NOTHING);
   expect(
     changesSeen(server)
       .slice(before)
@@ -280,4 +280,29 @@ test('a render error offers a way back', async ({ counter, page }) => {
   await page.evaluate('void mend()');
   await counter.tap('Start again');
   await counter.sees('Demo Clerk');
+});
+
+test('a slow change holds the screen, and its receipt says so if the clerk has left', async ({
+  counter,
+  merchant,
+  server,
+  page,
+}) => {
+  await counter.start();
+  await counter.tap('Sell');
+  await counter.isOn('Sell Card');
+  await counter.openCard(merchant.card(0));
+  await counter.tap('$25');
+  const back = (await counter.button('Back').boundingBox())!;
+  const slow = server.fault(ALWAYS, { kind: 'hold' });
+  await counter.tap(/^Confirm/);
+  await slow.struck;
+  await page.touchscreen.tap(back.x + 20, back.y + 20);
+  await counter.scan(merchant.card(1));
+  await expect(counter.face).toContainText(merchant.card(0).slice(-4));
+
+  await page.goBack();
+  await counter.isHome();
+  await slow.release();
+  await counter.sees('This earlier transaction went through');
 });

@@ -112,3 +112,21 @@ test('Settings names the tablet and prints a test', async ({ counter }) => {
   await counter.tap('Test print');
   await expect.poll(() => words(counter.printed[0])).toContain('The printer works');
 });
+
+test('a voided batch reprints as voided, and cannot be voided again', async ({
+  counter,
+  merchant,
+}) => {
+  await counter.start('manager1');
+  await ok((await counter.sameTill()).batch([merchant.card(0), merchant.card(1)], 2000));
+  await counter.tap('History');
+  await counter.rows.first().click();
+  await counter.voidIt('Payment declined', 'Void batch');
+  await counter.done();
+  await counter.tap('History');
+  await counter.rows.last().click();
+
+  await expect(counter.button('Void batch')).toBeDisabled();
+  await counter.tap('Reprint batch');
+  await expect.poll(() => words(counter.printed[0])).toContain('Reprint 2 of 2 voided');
+});

@@ -278,3 +278,51 @@ test('the reader test shows a scan masked, and how it was understood', async ({
   await counter.sees('Card not in this program');
   await expect(page.getByRole('main')).not.toContainText(/1111|GIFT/);
 });
+
+test('short codes and the tail of a stalled scan move no money', async ({
+  counter,
+  merchant,
+  server,
+  otherTill,
+  page,
+}) => {
+  await ok(otherTill.sell(merchant.card(0), 20_000));
+  await counter.start();
+  await counter.openCard(merchant.card(0));
+  const before = changesSeen(server).length;
+  await counter.scan('4011', { end: 'Tab' });
+  await counter.scan(UPC.slice(0, 10), { end: '' });
+  await page.waitForTimeout(500);
+  await counter.scan(UPC.slice(10), { delay: 100 });
+  await page.waitForTimeout(SILENCE);
+
+  await expect(counter.readout('Amount to redeem')).toHaveText('$0.00');
+  expect(changesSeen(server)).toHaveLength(before);
+});
+
+test('Tab moves from one POS total to the next, and both outlast a look at History', async ({
+  counter,
+}) => {
+  await counter.start('manager1');
+  await counter.tap('Shift Report');
+  await counter.sees('From the register');
+  await counter.scan('95', { delay: 60, end: 'Tab' });
+  await counter.scan('20', { delay: 60 });
+  await counter.tap('History');
+  await counter.tap('Back');
+  await expect(counter.readout('POS gift sales')).toHaveText('$95.00');
+  await expect(counter.readout('POS gift redemptions')).toHaveText('$20.00');
+});
+
+test('a failed scan in Bulk Sell is not hidden by the next good one', async ({
+  counter,
+  merchant,
+}) => {
+  await counter.start();
+  await counter.tap('Bulk Sell');
+  await counter.sees('No cards yet');
+  await counter.scan(`${merchant.card(0)}\n%E?;E?\n${merchant.card(2)}`);
+  await counter.sees('2 cards');
+  await counter.sees('1 scan was not read');
+  await counter.sees('At #2.');
+});

@@ -28,6 +28,15 @@ export async function tour(
 
   async function stop(name: string, sign: string | RegExp) {
     await counter.sees(sign);
+    // A sheet is judged once it has faded in. Spinners never finish.
+    await page.waitForFunction(() =>
+      document
+        .getAnimations()
+        .every(
+          ({ effect, playState }) =>
+            playState === 'finished' || effect!.getTiming().iterations === Infinity,
+        ),
+    );
     await look(name);
   }
 

@@ -59,7 +59,7 @@ export async function previewBatch(
   return summarize(verdicts, request.amountEach);
 }
 
-function toBatch(row: Row<'batches'>): Batch {
+function toBatch(row: Row<'batches'>, voidedCount: number): Batch {
   return {
     id: row.id,
     reference: referenceOf(row.id),
@@ -70,6 +70,7 @@ function toBatch(row: Row<'batches'>): Batch {
     cardCount: row.card_count,
     total: row.card_count * row.amount_each,
     state: row.state,
+    voidedCount,
     results: row.results,
     createdAt: row.created_at.toISOString(),
   };
@@ -114,7 +115,11 @@ export function sellBatch(
       .values({ ...batch, results: JSON.stringify(results) })
       .execute();
     await bookUnderLocks(transaction, bookings);
-    return keepSuccess({ database: transaction, clock }, { merchantId, clientRef }, toBatch(batch));
+    return keepSuccess(
+      { database: transaction, clock },
+      { merchantId, clientRef },
+      toBatch(batch, 0),
+    );
   });
 }
 
@@ -126,7 +131,18 @@ export async function findBatch(database: Database, caller: Caller, id: string):
     .where('id', '=', asId(id))
     .executeTakeFirst();
   if (!row) throw notFound('batch');
-  return toBatch(row);
+  const { voided } = await database
+    .selectFrom('transactions as sale')
+    .innerJoin('transactions as undoing', (join) =>
+      join
+        .onRef('undoing.merchant_id', '=', 'sale.merchant_id')
+        .onRef('undoing.voids_txn_id', '=', 'sale.id'),
+    )
+    .select((query) => query.fn.countAll<number>().as('voided'))
+    .where('sale.merchant_id', '=', caller.merchantId)
+    .where('sale.batch_id', '=', row.id)
+    .executeTakeFirstOrThrow();
+  return toBatch(row, voided);
 }
 
 export async function describeBatch(

@@ -1,10 +1,11 @@
 import { maskCard, type BatchPreview } from '@giftcards/rules';
+import { FlashList } from '@shopify/flash-list';
 import Layers from 'lucide-react-native/icons/layers';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, ScrollView, View } from 'react-native';
-import { AppText, LONG_LIST, Notice, Panel, Placeholder, RoundButton, Tag } from '@/components/ui';
+import { ScrollView, View } from 'react-native';
+import { AppText, Notice, Panel, Placeholder, RoundButton, Tag } from '@/components/ui';
 import type { BulkEdit } from '@/lib/entry/bulkCards';
 import type { Read } from '@/lib/reads/read';
 import { useFormFactor } from '@/lib/theme';
@@ -74,7 +75,7 @@ export function BulkList({
   buttons,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const { wide } = useFormFactor();
+  const { wide, phone } = useFormFactor();
   const rows = numbers.map((number, at) => ({
     number,
     position: at + 1,
@@ -83,7 +84,7 @@ export function BulkList({
   const refused = rows.filter((row) => row.obstacle !== undefined);
 
   const summary = (
-    <View className="gap-2 p-4">
+    <View className={`gap-2 px-4 ${phone ? 'py-1' : 'py-4'}`}>
       <View className="min-h-8 flex-row flex-wrap items-center justify-between gap-2">
         <AppText role="status" size="lead" strong>
           {t('bulk.count', { count: numbers.length })}
@@ -96,45 +97,34 @@ export function BulkList({
       {notes}
     </View>
   );
-  const list = (
-    <FlatList
-      {...LONG_LIST}
-      testID="bulk-list"
-      tabIndex={0}
-      data={[...refused, ...rows.filter((row) => row.obstacle === undefined)]}
-      keyExtractor={(row) => row.number}
-      renderItem={({ item }) => <BulkRow {...item} onRemove={onRemove} />}
-      ListHeaderComponent={
-        wide ? null : (
-          <>
-            <View className="gap-2">{control}</View>
-            {summary}
-          </>
-        )
-      }
-      ListEmptyComponent={
-        <Placeholder icon={Layers} title={t('bulk.empty')} advice={emptyAdvice} />
-      }
-    />
-  );
-
-  if (!wide) {
-    return (
-      <>
-        {list}
-        <View className="flex-row gap-2">{buttons}</View>
-      </>
-    );
-  }
+  const direction = !wide ? 'gap-2' : onRemove ? 'flex-row gap-4' : 'flex-row-reverse gap-4';
   return (
-    <View className={`flex-1 gap-4 ${onRemove ? 'flex-row' : 'flex-row-reverse'}`}>
-      <View className="flex-1">
-        <ScrollView contentContainerClassName="grow gap-3">{control}</ScrollView>
+    <View className={`flex-1 ${direction}`}>
+      <View className={wide ? 'flex-1' : 'shrink'}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow gap-2">
+          {control}
+        </ScrollView>
       </View>
-      <Panel flush className="flex-1">
+      <Panel flush className={wide ? 'flex-1' : 'grow'}>
         {summary}
-        {list}
-        <View className="flex-row gap-2 border-t border-line p-5">{buttons}</View>
+        <View className="min-h-16 flex-1">
+          {rows.length === 0 ? (
+            !phone && <Placeholder icon={Layers} title={t('bulk.empty')} advice={emptyAdvice} />
+          ) : (
+            <FlashList
+              testID="bulk-list"
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              maintainVisibleContentPosition={{ disabled: true }}
+              data={[...refused, ...rows.filter((row) => row.obstacle === undefined)]}
+              keyExtractor={(row) => row.number}
+              renderItem={({ item }) => <BulkRow {...item} onRemove={onRemove} />}
+            />
+          )}
+        </View>
+        <View className={`flex-row gap-2 border-t border-line ${phone ? 'p-2' : 'p-5'}`}>
+          {buttons}
+        </View>
       </Panel>
     </View>
   );

@@ -1,11 +1,12 @@
 import { MAX_BATCH_CARDS, maskCard } from '@giftcards/rules';
 import Layers from 'lucide-react-native/icons/layers';
+import X from 'lucide-react-native/icons/x';
 import { useReducer, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardEntry } from '@/components/cards/CardEntry';
 import { AmountPad } from '@/components/gift/AmountPad';
 import { Page } from '@/components/shell/Page';
-import { ActionButton, Notice, Panel, Segments, Sheet } from '@/components/ui';
+import { ActionButton, Notice, Panel, RoundButton, Segments, Sheet } from '@/components/ui';
 import { editBulkCards, NO_BULK_CARDS } from '@/lib/entry/bulkCards';
 import { loadHint, loadPresets, planBatch } from '@/lib/entry/plans';
 import { useBatchPreview } from '@/lib/reads/queries';
@@ -22,7 +23,10 @@ export function BulkSellScreen(): ReactElement {
   const shiftId = useOpenShift().id;
   const goBack = useGoBack();
   const change = useChange();
-  const [{ mode, numbers, first, problem }, edit] = useReducer(editBulkCards, NO_BULK_CARDS);
+  const [{ mode, numbers, first, problem, misreadsAfter }, edit] = useReducer(
+    editBulkCards,
+    NO_BULK_CARDS,
+  );
   const [pricing, setPricing] = useState(false);
   const [discard, setDiscard] = useState<{ next: () => void } | null>(null);
   // A card that can be sold takes any amount within the limits, so one preview serves them all.
@@ -55,6 +59,7 @@ export function BulkSellScreen(): ReactElement {
       />
       <CardEntry
         continuous
+        onMisread={() => edit({ type: 'misread' })}
         label={t(mode === 'list' ? 'bulk.next' : first === null ? 'bulk.first' : 'bulk.last')}
         onCard={(number) => edit({ type: 'present', number })}
       />
@@ -78,6 +83,22 @@ export function BulkSellScreen(): ReactElement {
       )}
       {change.blocked !== null && <Notice text={change.blocked} />}
     </>
+  );
+
+  const misreads = misreadsAfter.length > 0 && (
+    <Notice
+      tone="caution"
+      text={t('bulk.misread', { count: misreadsAfter.length })}
+      advice={t('bulk.misreadAdvice', {
+        places: [...new Set(misreadsAfter)].map((count) => `#${count + 1}`).join(', '),
+      })}
+    >
+      <RoundButton
+        icon={X}
+        label={t('common.dismiss')}
+        onPress={() => edit({ type: 'dismissMisreads' })}
+      />
+    </Notice>
   );
 
   const buttons = pricing ? (
@@ -113,7 +134,12 @@ export function BulkSellScreen(): ReactElement {
         emptyAdvice={t(mode === 'list' ? 'bulk.emptyList' : 'bulk.emptyRange')}
         onRemove={pricing ? undefined : edit}
         control={control}
-        notes={notes}
+        notes={
+          <>
+            {notes}
+            {misreads}
+          </>
+        }
         buttons={buttons}
       />
       {discard && (

@@ -4,11 +4,11 @@ import { Page } from '@/components/shell/Page';
 import { Notice, Panel, Placeholder } from '@/components/ui';
 import { useOnline } from '@/lib/api/connection';
 import { useMoney } from '@/lib/display';
-import { useEntryAt, type CardAction } from '@/lib/entry/entry';
+import { useEntryAt, type DeskAction } from '@/lib/entry/entry';
 import { OPERATION_ICONS } from './operationIcons';
 import { CardDesk } from './CardDesk';
 
-function CardActionScreen({ action }: { action: CardAction }): ReactElement {
+function CardActionScreen({ action }: { action: DeskAction }): ReactElement {
   const { t } = useTranslation();
   const money = useMoney();
   const online = useOnline();

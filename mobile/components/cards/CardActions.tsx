@@ -5,13 +5,13 @@ import { GiftAmount } from '@/components/gift/GiftAmount';
 import { LoyaltyActions } from '@/components/loyalty/LoyaltyActions';
 import { ActionButton, Notice, Panel, Placeholder, Segments } from '@/components/ui';
 import { actionObstacle, type CardWork } from '@/lib/entry/cardActions';
-import { setEntry, type CardAction } from '@/lib/entry/entry';
+import { setEntry, type DeskAction } from '@/lib/entry/entry';
 import { useGoHome } from '@/lib/session/navigation';
 
 interface Props {
-  offered: CardAction[];
-  action: CardAction;
-  onAction: (action: CardAction) => void;
+  offered: DeskAction[];
+  action: DeskAction;
+  onAction: (action: DeskAction) => void;
   work: CardWork;
 }
 
@@ -26,7 +26,7 @@ export function CardActions({ offered, action, onAction, work }: Props): ReactEl
     goHome();
   }
 
-  function choose(chosen: CardAction): void {
+  function choose(chosen: DeskAction): void {
     change.clearRefusal();
     onAction(chosen);
   }

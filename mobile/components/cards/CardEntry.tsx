@@ -18,15 +18,17 @@ interface Props {
   /** Keeps taking cards, as Bulk Sell does. */
   continuous?: boolean;
   label?: string;
+  onMisread?: () => void;
 }
 
 /** Takes a card by reader, keypad, camera or phone number. A reader works on every tab. */
-export function CardEntry({ onCard, continuous = false, label }: Props): ReactElement {
+export function CardEntry({ onCard, continuous = false, label, onMisread }: Props): ReactElement {
   const { t } = useTranslation();
   const { cardPrefixes } = useTill().program;
   const [tab, setTab] = useState<Tab>(usePreferences.getState().cameraFirst ? 'camera' : 'number');
   const draft = useCardNumberDraft({
     onCard,
+    onMisread,
     listening: tab !== 'phone',
     onTyping: () => setTab('number'),
   });

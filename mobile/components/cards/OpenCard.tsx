@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { NotLoaded, StaleMark } from '@/components/shell/Loaded';
 import { ActionButton, Notice, Panel, Panes } from '@/components/ui';
 import { actionsThatFit } from '@/lib/entry/cardActions';
-import type { CardAction, Desk } from '@/lib/entry/entry';
+import type { DeskAction, Desk } from '@/lib/entry/entry';
 import type { Burst } from '@/lib/reader/keyStream';
 import { useKeyTarget } from '@/lib/reader/useKeyTarget';
 import { useCard } from '@/lib/reads/queries';
@@ -38,7 +38,7 @@ export function OpenCard({ desk, number, stillDue, onCard }: Props): ReactElemen
   const read = useCard(number);
   const change = useChange();
   const [fault, setFault] = useState<{ refuse: CardInputRefusal } | null>(null);
-  const [picked, setPicked] = useState<CardAction | null>(null);
+  const [picked, setPicked] = useState<DeskAction | null>(null);
   const card = read.data;
   const offered = desk !== 'home' ? [desk] : card ? actionsThatFit(card) : [];
   const action = offered.find((one) => one === picked) ?? offered[0];

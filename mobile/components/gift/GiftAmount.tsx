@@ -22,8 +22,10 @@ export function GiftAmount({
   };
   return (
     <AmountPad
-      label={t(`amount.label.${type}`)}
-      hint={redeeming ? t('amount.redeemHint') : loadHint(program)}
+      label={t(`amount.label.${redeeming && work.stillDue !== null ? 'rest' : type}`)}
+      hint={
+        redeeming ? t(card.balance > 0 ? 'amount.redeemHint' : 'amount.spent') : loadHint(program)
+      }
       presets={!redeeming ? loadPresets(program) : card.balance > 0 ? [wholeBalance] : []}
       initialCents={redeeming ? work.stillDue : null}
       plan={(cents) => planGift(work, type, cents)}

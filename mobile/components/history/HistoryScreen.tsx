@@ -1,25 +1,23 @@
 import { transactionTypeSchema, type Transaction, type TransactionType } from '@giftcards/rules';
+import { FlashList } from '@shopify/flash-list';
 import History from 'lucide-react-native/icons/history';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { LandingRedirect } from '@/components/shell/LandingRedirect';
 import { NotLoaded, StaleMark } from '@/components/shell/Loaded';
 import { Page } from '@/components/shell/Page';
-import { ChipStrip, LONG_LIST, Panel, Placeholder } from '@/components/ui';
+import { ChipStrip, Panel, Placeholder } from '@/components/ui';
 import { useHistory } from '@/lib/reads/queries';
 import { useShiftInView } from '@/lib/session/navigation';
 import { useFormFactor } from '@/lib/theme';
 import { TransactionDetail } from './TransactionDetail';
 import { TransactionRow } from './TransactionRow';
 
-const ROW_HEIGHT = 64;
-
 function ShiftHistory({ shiftId }: { shiftId: string }): ReactElement {
   const { t } = useTranslation();
   const { wide } = useFormFactor();
-  const height = ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale);
   const [type, setType] = useState<TransactionType | null>(null);
   const [chosen, setChosen] = useState<Transaction | null>(null);
   const everything = useHistory(shiftId, null);
@@ -51,33 +49,33 @@ function ShiftHistory({ shiftId }: { shiftId: string }): ReactElement {
         <Panel flush className={detailOnly ? 'hidden' : 'flex-1'}>
           {read.data === undefined ? (
             <NotLoaded read={read} />
-          ) : (
-            <FlatList
-              {...LONG_LIST}
-              key={type}
-              testID="history-list"
-              style={{ marginTop: -1 }}
-              data={read.data}
-              extraData={chosen}
-              keyExtractor={(row) => row.id}
-              getItemLayout={(_, index) => ({ length: height, offset: height * index, index })}
-              onEndReached={read.loadMore}
-              renderItem={({ item }) => (
-                <TransactionRow
-                  transaction={item}
-                  height={height}
-                  chosen={item.id === chosen?.id}
-                  onOpen={setChosen}
-                />
-              )}
-              ListEmptyComponent={
-                <Placeholder
-                  icon={History}
-                  title={t(`history.${nothing}`)}
-                  advice={t(`history.${nothing}Advice`)}
-                />
-              }
+          ) : read.data.length === 0 ? (
+            <Placeholder
+              icon={History}
+              title={t(`history.${nothing}`)}
+              advice={t(`history.${nothing}Advice`)}
             />
+          ) : (
+            <View className="-mt-px flex-1">
+              <FlashList
+                key={type}
+                testID="history-list"
+                keyboardShouldPersistTaps="handled"
+                maintainVisibleContentPosition={{ disabled: true }}
+                data={read.data}
+                extraData={chosen}
+                keyExtractor={(row) => row.id}
+                onEndReached={read.loadMore}
+                onEndReachedThreshold={2}
+                renderItem={({ item }) => (
+                  <TransactionRow
+                    transaction={item}
+                    chosen={item.id === chosen?.id}
+                    onOpen={setChosen}
+                  />
+                )}
+              />
+            </View>
           )}
         </Panel>
         {(wide || chosen) && (

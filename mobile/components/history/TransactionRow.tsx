@@ -9,14 +9,13 @@ import { movesPoints, showPointsChange, transactionTitle } from '@/lib/print/rec
 interface Props {
   transaction: Transaction;
   chosen?: boolean;
-  height?: number;
+
   onOpen: (transaction: Transaction) => void;
 }
 
 export const TransactionRow = memo(function TransactionRow({
   transaction,
   chosen = false,
-  height,
   onOpen,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -30,7 +29,7 @@ export const TransactionRow = memo(function TransactionRow({
     <Touchable
       testID="transaction-row"
       onPress={() => onOpen(transaction)}
-      style={{ height }}
+
       className={`min-h-16 flex-row items-center gap-3 border-t border-line px-5 web:focus-visible:-outline-offset-4 ${chosen ? 'bg-accent-tint' : 'bg-paper'}`}
     >
       <View className="flex-1">

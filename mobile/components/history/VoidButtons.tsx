@@ -129,7 +129,13 @@ export function VoidBatchButton({ batch }: { batch: Batch }): ReactElement {
       label={t('void.batchButton')}
       title={t('void.batchTitle')}
       summary={t('void.batchAdvice')}
-      target={{ ...batch, type: 'sell', amount: batch.amountEach, pointsDelta: 0, voidedBy: null }}
+      target={{
+        ...batch,
+        type: 'sell',
+        amount: batch.amountEach,
+        pointsDelta: 0,
+        voidedBy: batch.voidedCount === batch.cardCount ? batch.id : null,
+      }}
       otherObstacle={null}
       managersOnly={t('void.batchManagersOnly')}
       toChange={(shiftId, reason) => changes.voidBatch(batch.id, { shiftId, reason })}

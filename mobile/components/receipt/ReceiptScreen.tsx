@@ -12,11 +12,13 @@ import { Page } from '@/components/shell/Page';
 import { ActionButton, AppText, IconDisc, Notice, Panel, Panes } from '@/components/ui';
 import { useMoney } from '@/lib/display';
 import { clearEntry, DESK_ROUTES, setEntry } from '@/lib/entry/entry';
+import { presentCard } from '@/lib/entry/presentCard';
 import { receiptFacts } from '@/lib/print/receiptFacts';
 import { useKeyTarget } from '@/lib/reader/useKeyTarget';
 import { useGoHome } from '@/lib/session/navigation';
 import { useAccess, useTill } from '@/lib/session/till';
-import { putAwayReceipt, useWrites, type Receipt } from '@/lib/writes/counterWriter';
+import { putAwayReceipt } from '@/lib/writes/counterWriter';
+import { useWrites, type Receipt } from '@/lib/writes/writeState';
 import { PrintButton } from './PrintButton';
 import { SlipView } from './SlipView';
 
@@ -56,20 +58,19 @@ function ReceiptPanes({ receipt }: { receipt: Receipt }): ReactElement {
     if (route !== DESK_ROUTES.home) router.push(route);
   }
 
-  function payRest(cardNumber: string | null): void {
-    setEntry({ desk: 'redeem', cardNumber, stillDue: remainder });
+  function payRest(): void {
+    setEntry({ desk: 'redeem', cardNumber: null, stillDue: remainder });
     startAt(DESK_ROUTES.redeem);
   }
 
-  // The next guest's card moves the queue on. The same card, read again, must not hide its receipt.
+  // The next guest's card moves the queue on, unless this receipt still asks something of the
+  // clerk. The same card, read again, must not hide its receipt.
   useKeyTarget({
     onBurst({ text }) {
       const reading = readCardInput(text, till.program.cardPrefixes);
-      if (!transaction || earlier || !canTrade || 'refuse' in reading) return;
+      if (!transaction || earlier || remainder > 0 || !canTrade || 'refuse' in reading) return;
       if (reading.number.endsWith(transaction.cardLast4)) return;
-      if (remainder > 0) return payRest(reading.number);
-      setEntry({ desk: 'home', cardNumber: reading.number, stillDue: null });
-      goHome();
+      void presentCard('home', reading.number).then(goHome);
     },
   });
 
@@ -106,11 +107,7 @@ function ReceiptPanes({ receipt }: { receipt: Receipt }): ReactElement {
             {t('receipt.remainder', { amount: money(remainder) })}
           </AppText>
           {canTrade && (
-            <ActionButton
-              look="outlined"
-              label={t('receipt.secondCard')}
-              onPress={() => payRest(null)}
-            />
+            <ActionButton look="outlined" label={t('receipt.secondCard')} onPress={payRest} />
           )}
         </View>
       )}

@@ -51,11 +51,14 @@ function PrinterTopic(): ReactElement {
 
 function ScanningTopic(): ReactElement {
   const { t } = useTranslation();
-  const { status, ask, openSettings } = useCameraAccess();
+  const { status, obstacle, ask, openSettings } = useCameraAccess();
   return (
     <Topic title={t('settings.scanning')}>
-      <FactLine label={t('settings.camera')} value={t(`settings.cameraStatus.${status}`)} />
-      {(status === 'notAsked' || status === 'denied') && (
+      <FactLine
+        label={t('settings.camera')}
+        value={t(`settings.cameraStatus.${obstacle ?? status}`)}
+      />
+      {obstacle === null && (status === 'notAsked' || status === 'denied') && (
         <ActionButton look="tinted" label={t('settings.allowCamera')} onPress={ask} />
       )}
       {status === 'blocked' && openSettings && (

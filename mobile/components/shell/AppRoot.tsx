@@ -5,8 +5,8 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Platform } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Platform, View } from 'react-native';
+
 import { startCrashReports } from '@/lib/crash';
 import { KeyCatcher } from '@/lib/reader/KeyCatcher';
 import { readClient } from '@/lib/reads/readCache';
@@ -14,8 +14,8 @@ import { restoreSession } from '@/lib/session/session';
 import { useSession } from '@/lib/session/till';
 import { useUpkeep } from '@/lib/session/useUpkeep';
 import { TYPEFACES } from '@/lib/theme/typefaces';
-import { DoubtCover } from './DoubtCover';
 import { GatedRoutes } from './GatedRoutes';
+import { WriteCover } from './WriteCover';
 
 startCrashReports();
 void SplashScreen.preventAutoHideAsync();
@@ -24,15 +24,14 @@ function RunningApp(): ReactElement {
   useUpkeep();
   useEffect(() => SplashScreen.hide(), []);
   return (
-    <GestureHandlerRootView style={{ flex: 1 }}>
+    <View className="flex-1 bg-canvas">
       <QueryClientProvider client={readClient}>
         <StatusBar style="dark" />
-        <DoubtCover>
-          <GatedRoutes />
-        </DoubtCover>
+        <GatedRoutes />
+        <WriteCover />
         <KeyCatcher />
       </QueryClientProvider>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

@@ -11,7 +11,8 @@ import { useOnline } from '@/lib/api/connection';
 import { useServerNow } from '@/lib/api/serverClock';
 import { useStoreTime } from '@/lib/display';
 import { useTill } from '@/lib/session/till';
-import { dismissNews, isInDoubt, useWrites } from '@/lib/writes/counterWriter';
+import { dismissNews } from '@/lib/writes/counterWriter';
+import { isInDoubt, useWrites } from '@/lib/writes/writeState';
 
 const WARN_MINUTES = 10;
 
@@ -21,7 +22,7 @@ export function Banners(): ReactElement {
   const { identity, shift, checkedAt } = useTill();
   const online = useOnline();
   const time = useStoreTime();
-  const inDoubt = useWrites(isInDoubt);
+  const inDoubt = useWrites((writes) => writes.inBackground && isInDoubt(writes));
   const news = useWrites((writes) => writes.news);
   const now = useServerNow(15_000);
   const minutesLeft = differenceInMinutes(identity.expiresAt, now, { roundingMethod: 'ceil' });

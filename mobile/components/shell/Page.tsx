@@ -1,5 +1,4 @@
-import Head from 'expo-router/head';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFormFactor } from '@/lib/theme';
@@ -16,17 +15,15 @@ interface Props extends TitleBarProps {
 export function Page({ fixed = false, children, ...titleBar }: Props): ReactElement {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const { phone } = useFormFactor();
+  useEffect(() => {
+    if (Platform.OS === 'web') document.title = titleBar.title;
+  }, [titleBar.title]);
   const body = `w-full max-w-[1400px] self-center ${phone ? 'gap-2 p-2' : 'gap-4 p-4'}`;
   return (
     <View
       className="flex-1 bg-paper"
       style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
     >
-      {Platform.OS === 'web' && (
-        <Head>
-          <title>{titleBar.title}</title>
-        </Head>
-      )}
       <TitleBar {...titleBar} />
       <View role="main" className="flex-1 bg-canvas" style={{ paddingBottom: bottom }}>
         <Banners />

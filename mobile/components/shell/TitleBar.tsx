@@ -11,6 +11,7 @@ import { useGoBack } from '@/lib/session/navigation';
 import { signOut } from '@/lib/session/session';
 import { useChosenStore, useTill } from '@/lib/session/till';
 import { palette, useFormFactor } from '@/lib/theme';
+import { useHardwareBack } from '@/lib/useHardwareBack';
 
 export interface TitleBarProps {
   title: string;
@@ -43,6 +44,11 @@ export function TitleBar({ title, landing = false, onBack }: TitleBarProps): Rea
   const store = useChosenStore();
   const time = useStoreTime();
   const goBack = useGoBack();
+  const back = onBack ?? goBack;
+  useHardwareBack(() => {
+    if (!landing) back();
+    return !landing;
+  });
   const since = shift && !phone && t('shift.since', { time: time(shift.openedAt, 'time') });
   const side = phone ? 'w-12' : 'min-w-40';
   return (
@@ -58,7 +64,7 @@ export function TitleBar({ title, landing = false, onBack }: TitleBarProps): Rea
             onPress={() => router.push('/settings')}
           />
         ) : (
-          <RoundButton icon={ChevronLeft} label={t('common.back')} onPress={onBack ?? goBack} />
+          <RoundButton icon={ChevronLeft} label={t('common.back')} onPress={back} />
         )}
       </View>
       <View className="flex-1">

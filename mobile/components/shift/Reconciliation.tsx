@@ -1,14 +1,16 @@
 import { reconcileShift, type PosFigures, type Shift } from '@giftcards/rules';
 import Diff from 'lucide-react-native/icons/diff';
 import Lock from 'lucide-react-native/icons/lock';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AmountReadout } from '@/components/gift/AmountReadout';
 import { ActionButton, Keypad, Notice, RoundButton, Sheet, Touchable } from '@/components/ui';
 import { changes } from '@/lib/api/calls';
+import { keepPosFigures, keptPosFigures } from '@/lib/entry/posFigures';
 import { useAmountDraft, type AmountDraft } from '@/lib/entry/useAmountDraft';
-import { useChange } from '@/lib/writes/useChange';
+import { useTill } from '@/lib/session/till';
+import type { ChangeControl } from '@/lib/writes/useChange';
 import { VarianceNotice } from './VarianceNotice';
 
 const LINES = ['posSales', 'posRedeems'] as const;
@@ -19,14 +21,16 @@ const centsOf = ({ reading }: AmountDraft): number | null =>
 
 interface Props {
   shift: Shift;
+  change: ChangeControl;
   buttons: (figures: PosFigures) => ReactNode;
   onClosing: (print: boolean) => void;
 }
 
 /** The register's totals, the variance, and Close shift. */
-export function Reconciliation({ shift, buttons, onClosing }: Props): ReactElement {
+export function Reconciliation({ shift, change, buttons, onClosing }: Props): ReactElement {
   const { t } = useTranslation();
-  const change = useChange();
+  const owner = `${useTill().identity.user.id} ${shift.id}`;
+  const kept = keptPosFigures(owner);
   const [line, setLine] = useState<Line>('posSales');
   const [scanIgnored, setScanIgnored] = useState(false);
   const [asking, setAsking] = useState(false);
@@ -34,16 +38,26 @@ export function Reconciliation({ shift, buttons, onClosing }: Props): ReactEleme
     signed: true,
     onScan: () => setScanIgnored(true),
     onEnter: () => setLine('posRedeems'),
+    onTab: () => setLine('posRedeems'),
     onEdit: () => setScanIgnored(false),
   };
   const drafts = {
-    posSales: useAmountDraft({ ...shared, enabled: line === 'posSales' }),
-    posRedeems: useAmountDraft({ ...shared, enabled: line === 'posRedeems' }),
+    posSales: useAmountDraft({
+      ...shared,
+      initialCents: kept.posGiftSales,
+      enabled: line === 'posSales',
+    }),
+    posRedeems: useAmountDraft({
+      ...shared,
+      initialCents: kept.posGiftRedeems,
+      enabled: line === 'posRedeems',
+    }),
   };
   const figures = {
     posGiftSales: centsOf(drafts.posSales),
     posGiftRedeems: centsOf(drafts.posRedeems),
   };
+  useEffect(() => keepPosFigures(owner, figures));
   const [typo] = Object.values(drafts).flatMap(({ reading }) =>
     'problem' in reading && reading.problem !== 'empty'
       ? [t(`amount.problem.${reading.problem}`)]

@@ -12,11 +12,12 @@ import { SlipView } from '@/components/receipt/SlipView';
 import { LandingRedirect } from '@/components/shell/LandingRedirect';
 import { Loaded } from '@/components/shell/Loaded';
 import { Page } from '@/components/shell/Page';
-import { ActionButton, Panel, Panes, Placeholder } from '@/components/ui';
+import { ActionButton, Notice, Panel, Panes, Placeholder } from '@/components/ui';
 import { reportSlip } from '@/lib/print/reportSlip';
 import { useShiftById } from '@/lib/reads/queries';
 import { useGoHome, useShiftInView } from '@/lib/session/navigation';
 import { useTill } from '@/lib/session/till';
+import { useChange } from '@/lib/writes/useChange';
 import { Reconciliation } from './Reconciliation';
 import { VarianceNotice } from './VarianceNotice';
 
@@ -24,10 +25,18 @@ function Report({ shift }: { shift: Shift }): ReactElement {
   const { t } = useTranslation();
   const till = useTill();
   const goHome = useGoHome();
+  const change = useChange();
   const closed = shift.state === 'closed';
   const [closedBefore] = useState(closed);
   const [printOnClose, setPrintOnClose] = useState(false);
   const slip = reportSlip(till, shift, closed ? shift : null);
+
+  function openHistory(): void {
+    const params = { shiftId: shift.id };
+    // Back must find this shift even once it is no longer the tablet's.
+    router.setParams(params);
+    router.push({ pathname: '/history', params });
+  }
 
   const buttons = (figures: PosFigures | null): ReactElement => (
     <View className="flex-row gap-2">
@@ -35,14 +44,14 @@ function Report({ shift }: { shift: Shift }): ReactElement {
         className="flex-1"
         slip={reportSlip(till, shift, figures)}
         reprint={closedBefore}
-        atOnce={closed && printOnClose}
+        atOnce={closed && printOnClose && change.refusal === null}
       />
       <ActionButton
         className="flex-1"
         look="outlined"
         icon={History}
         label={t('history.title')}
-        onPress={() => router.push({ pathname: '/history', params: { shiftId: shift.id } })}
+        onPress={openHistory}
       />
     </View>
   );
@@ -55,12 +64,15 @@ function Report({ shift }: { shift: Shift }): ReactElement {
         title={t('report.isClosed')}
         advice={t('report.closeAdvice')}
       />
+      {change.refusal !== null && (
+        <Notice text={change.refusal} advice={t('report.closedByOther')} />
+      )}
       <VarianceNotice totals={shift.totals} figures={shift} />
       {buttons(shift)}
       <ActionButton large label={t('common.done')} onPress={goHome} />
     </>
   ) : till.identity.role === 'manager' ? (
-    <Reconciliation shift={shift} buttons={buttons} onClosing={setPrintOnClose} />
+    <Reconciliation shift={shift} change={change} buttons={buttons} onClosing={setPrintOnClose} />
   ) : (
     <>
       <Placeholder

@@ -8,25 +8,23 @@ import { Loaded } from '@/components/shell/Loaded';
 import { Page } from '@/components/shell/Page';
 import { ChipStrip, ListRow, Placeholder, Tag } from '@/components/ui';
 import { serverNow } from '@/lib/api/serverClock';
-import { useMoney, useStoreTime } from '@/lib/display';
+import { useStoreTime } from '@/lib/display';
+import { describeDifference } from '@/lib/print/reportSlip';
 import { useShiftList } from '@/lib/reads/queries';
 import { useChosenStore, useTill } from '@/lib/session/till';
 import { deviceId } from '@/lib/storage/device';
 
 function ShiftTag({ shift }: { shift: Shift }): ReactElement {
   const { t } = useTranslation();
-  const money = useMoney();
+  const { currency } = useTill().program;
   if (isOverlongShift(shift, serverNow()))
     return <Tag tone="caution" label={t('shifts.overdue')} />;
   if (shift.state === 'open') return <Tag tone="good" label={t('shifts.open')} />;
-  // Two differences can cancel out in the variance, so each line is compared.
-  const balanced = shift.variance === 0 && shift.posGiftSales === shift.totals.netSales;
-  if (balanced) return <Tag label={t('shifts.closed')} />;
-  return (
-    <Tag
-      tone="danger"
-      label={t('report.differs', { variance: money(shift.variance ?? 0, { plus: true }) })}
-    />
+  const difference = describeDifference(shift.totals, shift, currency);
+  return difference ? (
+    <Tag tone="danger" label={difference.headline} />
+  ) : (
+    <Tag label={t('shifts.closed')} />
   );
 }
 
@@ -39,6 +37,7 @@ function ShiftList({ storeId }: { storeId: string }): ReactElement {
       {(shifts) => (
         <FlatList
           data={shifts}
+          keyboardShouldPersistTaps="handled"
           keyExtractor={(shift) => shift.id}
           onEndReached={read.loadMore}
           contentContainerStyle={{ flexGrow: 1, gap: 8, padding: 4 }}

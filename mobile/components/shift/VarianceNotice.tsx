@@ -3,7 +3,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui';
-import { useMoney } from '@/lib/display';
+import { describeDifference } from '@/lib/print/reportSlip';
+import { useTill } from '@/lib/session/till';
 
 /** The variance with its two parts, or which figure is still needed. */
 export function VarianceNotice({
@@ -14,19 +15,10 @@ export function VarianceNotice({
   figures: PosFigures;
 }): ReactElement {
   const { t } = useTranslation();
-  const money = useMoney();
+  const { currency } = useTill().program;
   const verdict = reconcileShift(totals, figures);
   if (!verdict.ok) return <Notice tone="neutral" text={verdict.refusal.message} />;
-  const { variance, salesVariance, redeemsVariance } = verdict.value;
-  if (salesVariance === 0 && redeemsVariance === 0)
-    return <Notice tone="good" icon={CircleCheck} text={t('report.balanced')} />;
-  const signed = (cents: number): string => money(cents, { plus: true });
-  return (
-    <Notice
-      text={t(variance === 0 ? 'report.cancelsOut' : 'report.differs', {
-        variance: signed(variance),
-      })}
-      advice={t('report.parts', { sales: signed(salesVariance), redeems: signed(redeemsVariance) })}
-    />
-  );
+  const difference = describeDifference(totals, figures, currency);
+  if (difference) return <Notice text={difference.headline} advice={difference.parts} />;
+  return <Notice tone="good" icon={CircleCheck} text={t('report.balanced')} />;
 }

@@ -13,7 +13,11 @@ interface Props<Value> {
 export function ChipStrip<Value>({ label, options, value, onChange }: Props<Value>): ReactElement {
   return (
     <View role="group" aria-label={label} className="-m-1">
-      <ScrollView horizontal contentContainerClassName="grow gap-2 p-1">
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="grow gap-2 p-1"
+      >
         {options.map((option) => (
           <Chip
             key={String(option.value)}

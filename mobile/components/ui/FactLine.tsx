@@ -25,7 +25,7 @@ export function FactLine({ label, value, strong = false, flagged = false }: Prop
       <AppText
         strong={strong || flagged}
         colour={flagged ? 'danger' : 'ink'}
-        className="max-w-[65%] shrink-0 text-end"
+        className="max-w-[65%] shrink-0 text-right"
       >
         {value}
       </AppText>

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyCatcher } from '@/lib/reader/KeyCatcher';
 import { useKeyTarget } from '@/lib/reader/useKeyTarget';
@@ -27,7 +27,7 @@ export function Sheet(props: Props): ReactElement {
   const { t } = useTranslation();
   const { phone } = useFormFactor();
   const insets = useSafeAreaInsets();
-  const animation = useReducedMotion() ? 'none' : 'fade';
+
   const scroller = useKeepEndInView();
   // Scans end here, rather than on the screen underneath.
   useKeyTarget({});
@@ -35,7 +35,7 @@ export function Sheet(props: Props): ReactElement {
     <Modal
       transparent
       aria-label={props.title}
-      animationType={animation}
+      animationType="fade"
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={props.onCancel}
     >

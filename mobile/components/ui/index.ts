@@ -19,4 +19,3 @@ export * from './Tag';
 export * from './TextField';
 export * from './Touchable';
 export * from './Wobble';
-export * from './longList';

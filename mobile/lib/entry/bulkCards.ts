@@ -9,14 +9,22 @@ export interface BulkCards {
   /** A range's first card, while its last is awaited. */
   first: string | null;
   problem: RangeProblem | 'repeated' | null;
+  /** How many cards were listed at each scan that failed: that card is in the stack, not the list. */
+  misreadsAfter: number[];
 }
 
 export type BulkEdit =
   | { type: 'present' | 'remove'; number: string }
   | { type: 'mode'; mode: BulkMode }
-  | { type: 'startOver' };
+  | { type: 'startOver' | 'misread' | 'dismissMisreads' };
 
-export const NO_BULK_CARDS: BulkCards = { mode: 'list', numbers: [], first: null, problem: null };
+export const NO_BULK_CARDS: BulkCards = {
+  mode: 'list',
+  numbers: [],
+  first: null,
+  problem: null,
+  misreadsAfter: [],
+};
 
 function add(cards: BulkCards, more: string[]): BulkCards {
   const numbers = [...new Set([...cards.numbers, ...more])];
@@ -29,6 +37,12 @@ export function editBulkCards(cards: BulkCards, edit: BulkEdit): BulkCards {
   switch (edit.type) {
     case 'startOver':
       return { ...NO_BULK_CARDS, mode: cards.mode };
+    case 'misread':
+      return cards.mode === 'list'
+        ? { ...cards, misreadsAfter: [...cards.misreadsAfter, cards.numbers.length] }
+        : cards;
+    case 'dismissMisreads':
+      return { ...cards, misreadsAfter: [] };
     case 'mode':
       return { ...cards, mode: edit.mode, first: null, problem: null };
     case 'remove':

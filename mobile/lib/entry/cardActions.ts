@@ -1,7 +1,7 @@
 import { cardObstacle, type CardStanding, type Refusal } from '@giftcards/rules';
 import type { Burst } from '../reader/keyStream';
 import type { ChangeControl } from '../writes/useChange';
-import type { CardAction } from './entry';
+import type { DeskAction } from './entry';
 import type { OnCard } from './plans';
 
 /** What an action's panel needs of the open card. */
@@ -11,14 +11,16 @@ export interface CardWork extends OnCard {
   onScan: (burst: Burst) => void;
 }
 
-export function actionObstacle(card: CardStanding, action: CardAction): Refusal | null {
+export function actionObstacle(card: CardStanding, action: DeskAction): Refusal | null {
   return cardObstacle(card, action === 'loyalty' ? 'visit' : action);
 }
 
-/** Likeliest first. A card that fits nothing gets Redeem, whose refusal says why. */
-export function actionsThatFit(card: CardStanding): CardAction[] {
-  const money: CardAction[] = card.balance > 0 ? ['redeem', 'load'] : ['load'];
-  const fitting = (['sell', ...money, 'loyalty'] as const).filter(
+/**
+ * The order never varies with the balance, so habit cannot load a card that it meant to redeem.
+ * A card that fits nothing gets Redeem, whose refusal says why.
+ */
+export function actionsThatFit(card: CardStanding): DeskAction[] {
+  const fitting = (['sell', 'redeem', 'load', 'loyalty'] as const).filter(
     (action) => !actionObstacle(card, action),
   );
   return fitting.length > 0 ? fitting : ['redeem'];

@@ -1,8 +1,8 @@
 import { create } from 'zustand';
 
-export type CardAction = 'sell' | 'load' | 'redeem' | 'loyalty';
+export type DeskAction = 'sell' | 'load' | 'redeem' | 'loyalty';
 /** A screen that takes a card: one action's, or Home, which offers whichever fit. */
-export type Desk = CardAction | 'home';
+export type Desk = DeskAction | 'home';
 
 export const DESK_ROUTES = {
   home: '/',
@@ -29,10 +29,20 @@ export function useEntryAt(desk: Desk): Entry {
   return useEntry((entry) => (entry.desk === desk ? entry : NOBODY));
 }
 
+let turn = 0;
+
 export function setEntry(entry: Entry): void {
+  turn++;
   useEntry.setState(entry);
 }
 
+/** Sets `entry` once `ready`, unless another entry or a clearing has come in between. */
+export async function setEntryWhen(ready: Promise<unknown>, entry: Entry): Promise<void> {
+  const own = ++turn;
+  await ready;
+  if (own === turn) setEntry(entry);
+}
+
 export function clearEntry(): void {
-  useEntry.setState(NOBODY);
+  setEntry(NOBODY);
 }

@@ -4,7 +4,9 @@ import { keyStream, type Burst } from '../reader/keyStream';
 import { couldBeAmount, isShortScan } from '../reader/typedOrScanned';
 import { useKeyTarget } from '../reader/useKeyTarget';
 
-const MAX_LENGTH = 14;
+const LONGEST_DRAFT = 14;
+/** A wireless reader can stall mid-scan. Keys this soon after an unfinished scan are its tail. */
+const STALL_MS = 1000;
 
 interface Draft {
   text: string;
@@ -19,6 +21,7 @@ interface Options {
   enabled?: boolean;
   onScan: (burst: Burst, draftIsEmpty: boolean) => void;
   onEnter?: (reading: AmountReading) => void;
+  onTab?: () => void;
   onEdit?: () => void;
 }
 
@@ -43,7 +46,7 @@ const preset = (cents: number): Draft => ({ text: centsToDecimal(cents), source:
 
 function extended(draft: Draft, keys: string): string {
   const text = (draft.source === 'preset' ? '' : draft.text) + keys;
-  return text.replace(/^(-?)0+(?=\d)/, '$1').slice(0, MAX_LENGTH);
+  return text.replace(/^(-?)0+(?=\d)/, '$1').slice(0, LONGEST_DRAFT);
 }
 
 /** An amount being entered by keypad or keyboard. A scan never becomes part of it. */
@@ -51,10 +54,10 @@ export function useAmountDraft(options: Options): AmountDraft {
   const { initialCents, signed = false, enabled = true } = options;
   const wholeDigits = signed ? 7 : 5;
   const [draft, setDraft] = useState<Draft>(() =>
-    initialCents ? preset(initialCents) : { text: '', source: 'keypad' },
+    initialCents != null ? preset(initialCents) : { text: '', source: 'keypad' },
   );
   // Keys can arrive faster than React draws, so handlers work on this copy.
-  const latest = useRef({ draft, scans: 0 });
+  const latest = useRef({ draft, scans: 0, scanStalledAt: -Infinity });
   const [onEdit] = useState(() => options.onEdit);
   const read = (): AmountReading => readAmount(latest.current.draft.text, { signed });
 
@@ -77,14 +80,19 @@ export function useAmountDraft(options: Options): AmountDraft {
 
   function onBurst(burst: Burst): void {
     const text = burst.text.trim();
-    if (!couldBeAmount(text, wholeDigits) || isShortScan(burst)) {
+    const isTail = burst.startedAt - latest.current.scanStalledAt < STALL_MS;
+    if (isTail || !couldBeAmount(text, wholeDigits) || isShortScan(burst)) {
       latest.current.scans++;
+      latest.current.scanStalledAt = burst.ending === 'silence' ? Date.now() : -Infinity;
       options.onScan(burst, latest.current.draft.text === '');
       return;
     }
     const pasted = burst.ending === 'paste';
-    update((now) => ({ text: pasted ? text : extended(now, text), source: 'keyboard' }));
-    if (burst.ending === 'enter') options.onEnter?.(read());
+    // Keys too quick for a person are shown, but their Enter moves no money.
+    const source = burst.machineFast && burst.ending === 'enter' ? 'keypad' : 'keyboard';
+    update((now) => ({ text: pasted ? text : extended(now, text), source }));
+    if (burst.ending === 'tab') options.onTab?.();
+    if (burst.ending === 'enter' && source === 'keyboard') options.onEnter?.(read());
   }
 
   const typing = useKeyTarget(

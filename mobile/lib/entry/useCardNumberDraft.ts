@@ -25,9 +25,16 @@ interface Options {
   listening: boolean;
   /** A person has begun to type a number on a real keyboard. */
   onTyping: () => void;
+  /** Keys from a reader or keyboard were refused. */
+  onMisread?: () => void;
 }
 
-export function useCardNumberDraft({ onCard, listening, onTyping }: Options): CardNumberDraft {
+export function useCardNumberDraft({
+  onCard,
+  listening,
+  onTyping,
+  onMisread,
+}: Options): CardNumberDraft {
   const { cardPrefixes } = useTill().program;
   const draft: DigitDraft<CardInputRefusal> = useDigitDraft((digit) =>
     take(extendCardDraft(draft.current(), digit, cardPrefixes)),
@@ -45,7 +52,7 @@ export function useCardNumberDraft({ onCard, listening, onTyping }: Options): Ca
 
   function onBurst(burst: Burst): void {
     const step = applyCardBurst(draft.current(), burst, cardPrefixes);
-    if ('digits' in step && !step.refuse) onTyping();
+    if ('digits' in step) (step.refuse ? onMisread : onTyping)?.();
     take(step);
   }
 

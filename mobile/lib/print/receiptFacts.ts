@@ -2,7 +2,7 @@ import { showMoney, type Transaction } from '@giftcards/rules';
 import { DESK_ROUTES } from '../entry/entry';
 import { i18n } from '../i18n';
 import type { Till } from '../session/till';
-import type { Receipt } from '../writes/counterWriter';
+import type { Receipt } from '../writes/writeState';
 import {
   batchSlip,
   batchVoidSlip,

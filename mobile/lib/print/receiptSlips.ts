@@ -106,7 +106,11 @@ export function batchSlip(till: Till, batch: Batch): Slip {
   return {
     ...letterhead(till, batch.storeId),
     title: t('types.batch'),
-    marks: present([batch.state === 'partial' && t('slip.markPartial')]),
+    marks: present([
+      batch.state === 'partial' && t('slip.markPartial'),
+      batch.voidedCount > 0 &&
+        t('slip.markVoidedCards', { done: batch.voidedCount, all: batch.cardCount }),
+    ]),
     sections: present([
       {
         lines: [

@@ -4,6 +4,7 @@ import {
   type CardOperation,
   type PosFigures,
   type Shift,
+  type ShiftTotals,
   type Tally,
 } from '@giftcards/rules';
 import { showTime, storeOf } from '../display';
@@ -82,5 +83,24 @@ export function reportSlip(till: Till, shift: Shift, figures: PosFigures | null)
       },
       figures && reconciliation(shift, figures, currency),
     ]),
+  };
+}
+
+/** How the figures differ from the shift's; null if both lines agree, or one is still blank. */
+export function describeDifference(
+  totals: ShiftTotals,
+  figures: PosFigures,
+  currency: string,
+): { headline: string; parts: string } | null {
+  const verdict = reconcileShift(totals, figures);
+  if (!verdict.ok) return null;
+  const { variance, salesVariance, redeemsVariance } = verdict.value;
+  if (salesVariance === 0 && redeemsVariance === 0) return null;
+  const signed = (cents: number): string => showMoney(cents, currency, { plus: true });
+  return {
+    headline: t(variance === 0 ? 'report.notBalanced' : 'report.differs', {
+      variance: signed(variance),
+    }),
+    parts: t('report.parts', { sales: signed(salesVariance), redeems: signed(redeemsVariance) }),
   };
 }

@@ -38,6 +38,13 @@ function CatchingField({ onFocus, onSpent }: FieldProps): ReactElement {
     return () => clearInterval(timer);
   }, [onSpent]);
 
+  // A reader's Tab is not typed: it moves the focus, which must come straight back.
+  function onBlur(): void {
+    if (fields.at(-1) !== input.current || keyStream.pending.getState().text === '') return;
+    keyStream.terminate('tab');
+    input.current?.focus();
+  }
+
   function hear(text: string): void {
     if (text.length < heard.current.length) keyStream.erase();
     for (const key of text.slice(heard.current.length)) keyStream.type(key);
@@ -56,7 +63,9 @@ function CatchingField({ onFocus, onSpent }: FieldProps): ReactElement {
       showSoftInputOnFocus={false}
       submitBehavior="submit"
       className="absolute h-px w-px opacity-0"
+      disableKeyboardShortcuts
       onFocus={onFocus}
+      onBlur={onBlur}
       onChangeText={hear}
       onKeyPress={({ nativeEvent }) => {
         if (nativeEvent.key === 'Backspace' && heard.current === '') keyStream.erase();

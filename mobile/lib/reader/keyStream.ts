@@ -12,6 +12,7 @@ export interface Burst {
   ending: 'enter' | 'tab' | 'silence' | 'paste';
   /** Faster than anyone types. A slow burst can still be a reader's. */
   machineFast: boolean;
+  startedAt: number;
 }
 
 /** Whatever on screen takes keys at the moment. */
@@ -62,7 +63,8 @@ export function createKeyStream(): KeyStream {
   function finish(ending: Burst['ending']): void {
     clearTimeout(timer);
     if (text === '') return;
-    const burst = { text, ending, machineFast: text.length > 1 && msPerKey() < MACHINE_MS_PER_KEY };
+    const machineFast = text.length > 1 && msPerKey() < MACHINE_MS_PER_KEY;
+    const burst = { text, ending, machineFast, startedAt: firstKeyAt };
     const actions = waiting;
     text = '';
     waiting = [];
@@ -118,7 +120,9 @@ export function createKeyStream(): KeyStream {
     },
     paste(pasted) {
       finish('silence');
-      targets.at(-1)?.onBurst?.({ text: pasted, ending: 'paste', machineFast: false });
+      targets
+        .at(-1)
+        ?.onBurst?.({ text: pasted, ending: 'paste', machineFast: false, startedAt: Date.now() });
     },
     erase() {
       finish('silence');

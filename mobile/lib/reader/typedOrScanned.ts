@@ -6,9 +6,9 @@ export function couldBeAmount(text: string, wholeDigits: number): boolean {
   return /^[-$]?[\d.,]{0,15}$/.test(text) && !new RegExp(`\\d{${wholeDigits + 1}}`).test(text);
 }
 
-/** Even a four-digit shelf code is a scan when it comes at a reader's speed with its Enter. */
+/** Even a four-digit shelf code is a scan when it comes at a reader's speed with a terminator. */
 export function isShortScan({ text, ending, machineFast }: Burst): boolean {
-  return machineFast && ending === 'enter' && /^\d{4,}$/.test(text);
+  return machineFast && (ending === 'silence' ? /^\d{6,}$/ : /^\d{4,}$/).test(text);
 }
 
 /** The digits in `text` if it holds only what a person types in a number; else null. */

@@ -11,7 +11,9 @@ import type {
   TransactionType,
 } from '@giftcards/rules';
 import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { calls } from '../api/calls';
+import { useSession } from '../session/till';
 import { fingerprint } from '../storage/device';
 import {
   fetchOrThrow,
@@ -25,6 +27,8 @@ import {
   type Read,
 } from './read';
 import { readClient } from './readCache';
+
+const JUST_READ_MS = 500;
 
 /** A card with no full number in it, which is all that the cache may hold. */
 export type SeenCard = Omit<CardReply, 'number'> & { last4: string };
@@ -52,21 +56,34 @@ export function rememberShift(shift: Shift): void {
   readClient.setQueryData(queryKey, shift);
 }
 
-/** Reads the open card again, so that its saved copy shows what was just booked. */
-export function rereadOpenCard(): void {
-  void readClient.invalidateQueries({ queryKey: ['card'] });
+/** Returns a job that brings the saved copies of the open card and the shift up to date. */
+export function planRereading(): () => void {
+  const openCards = readClient.getQueryCache().findAll({ queryKey: ['card'], type: 'active' });
+  return () => {
+    const shift = useSession.getState().till?.shift;
+    if (shift) readShiftAhead(shift.id);
+    void readClient.refetchQueries({ predicate: (query) => openCards.includes(query) });
+  };
 }
 
+function cardQuery(number: string): { queryKey: string[]; queryFn: () => Promise<SeenCard> } {
+  async function queryFn(): Promise<SeenCard> {
+    const { number: full, ...card } = await fetchOrThrow(calls.card(number));
+    return { ...card, last4: full.slice(-4) };
+  }
+  return { ...STORED, queryKey: ['card', fingerprint(number)], queryFn };
+}
+
+export function readCardAhead(number: string): Promise<void> {
+  return readClient.prefetchQuery(cardQuery(number));
+}
+
+/** Takes over from `readCardAhead`, and does not ask again for what that has just learnt. */
 export function useCard(number: string): Read<SeenCard> {
-  const query = useQuery({
-    ...STORED,
-    queryKey: ['card', fingerprint(number)],
-    queryFn: async (): Promise<SeenCard> => {
-      const { number: full, ...card } = await fetchOrThrow(calls.card(number));
-      return { ...card, last4: full.slice(-4) };
-    },
+  const options = useMemo(() => cardQuery(number), [number]);
+  return useRead(useQuery({ ...options, staleTime: JUST_READ_MS, retryOnMount: false }), {
+    freshOnly: true,
   });
-  return useRead(query, { freshOnly: true });
 }
 
 export function useAccounts(phone: string): Read<GuestAccount[]> {

@@ -38,7 +38,7 @@ export async function fetchOrThrow<Value>(call: Call<Value>): Promise<Value> {
 
 type QueryFacts<Data> = Pick<
   UseQueryResult<Data>,
-  'data' | 'error' | 'dataUpdatedAt' | 'isFetchedAfterMount'
+  'data' | 'error' | 'dataUpdatedAt' | 'isFetchedAfterMount' | 'isStale'
 > & { refetch: () => Promise<unknown> };
 
 /** With `freshOnly`, an older copy shows only once the server has proved out of reach. */
@@ -48,7 +48,8 @@ export function useRead<Data>(query: QueryFacts<Data>, { freshOnly = false } = {
   const unreachable = !online || (query.error !== null && !refusal);
   const [wasUnreachable, setWasUnreachable] = useState(false);
   if (unreachable && !wasUnreachable) setWasUnreachable(true);
-  const old = !query.isFetchedAfterMount;
+  const [staleAtFirst] = useState(query.isStale);
+  const old = staleAtFirst && !query.isFetchedAfterMount;
   const withheld = refusal !== null || (freshOnly && old && !wasUnreachable);
   const data = withheld ? undefined : query.data;
   const readAt = query.dataUpdatedAt + serverClockLead();
@@ -99,9 +100,12 @@ export function usePages<Row>(options: PagedQuery<Row>): PagedRead<Row> {
     [hash],
   );
   const data = useMemo(() => pages?.flatMap((page) => page.rows), [pages]);
-  const { error, dataUpdatedAt, isFetchedAfterMount, refetch } = query;
+  const { error, dataUpdatedAt, isFetchedAfterMount, isStale, refetch } = query;
   const loadMore = (): void => {
     if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
   };
-  return { ...useRead({ data, error, dataUpdatedAt, isFetchedAfterMount, refetch }), loadMore };
+  return {
+    ...useRead({ data, error, dataUpdatedAt, isFetchedAfterMount, isStale, refetch }),
+    loadMore,
+  };
 }

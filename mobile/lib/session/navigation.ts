@@ -19,7 +19,7 @@ export function useGoBack(): () => void {
   return () => (router.canGoBack() ? router.back() : goHome());
 }
 
-/** The shift named in the route, or else the tablet's own, which stays in view once closed. */
+/** The shift named in the route, or else the tablet's own. */
 export function useShiftInView(): string | undefined {
   const [ownId] = useState(useTill().shift?.id);
   return useLocalSearchParams<{ shiftId?: string }>().shiftId ?? ownId;

@@ -31,18 +31,11 @@ export const useSession = create<SessionState>(() => ({
   closedElsewhereId: null,
 }));
 
-function signedIn(till: Till | null): Till {
-  if (!till) throw new Error('This screen needs a session');
-  return till;
-}
-
 /** For screens behind the session gate. */
 export function useTill(): Till {
-  return signedIn(useSession((state) => state.till));
-}
-
-export function currentTill(): Till {
-  return signedIn(useSession.getState().till);
+  const till = useSession((state) => state.till);
+  if (!till) throw new Error('This screen needs a session');
+  return till;
 }
 
 /** The open shift's store, or else the remembered one if it is this user's. */

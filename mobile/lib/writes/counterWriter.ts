@@ -1,39 +1,21 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { router } from 'expo-router';
-import { create } from 'zustand';
 import type { Booking, Change } from '../api/calls';
 import { isOnline } from '../api/connection';
 import { reportProblem } from '../crash';
 import { i18n } from '../i18n';
-import { readShiftAhead, rememberShift, rereadOpenCard } from '../reads/queries';
+import { planRereading, rememberShift } from '../reads/queries';
 import { readClient } from '../reads/readCache';
 import { sendAsUser } from '../session/session';
-import { currentTill, useSession } from '../session/till';
+import { useSession } from '../session/till';
 import { noteShift, refreshTill } from '../session/tillSync';
 import { mintUuid } from '../storage/device';
 import { openJournal } from './journal';
-import { createWriter, type Outcome, type WritePhase, type Writer } from './writer';
+import { AT_REST, useWrites, type Receipt } from './writeState';
+import { createWriter, type Outcome, type Writer } from './writer';
 
-export interface Receipt {
-  serial: number;
-  booking: Exclude<Booking, { kind: 'shift' }>;
-  /** It answers a request that was interrupted, maybe before a restart or by another user. */
-  earlier: boolean;
-}
-
-interface WriteState {
-  phase: WritePhase;
-  receipt: Receipt | null;
-  /** News that no screen is waiting for, such as an interrupted request coming to nothing. */
-  news: string | null;
-}
-
-const AT_REST: WriteState = { phase: 'idle', receipt: null, news: null };
-
-export const useWrites = create<WriteState>(() => AT_REST);
-
-export const isInDoubt = ({ phase }: WriteState): boolean =>
-  phase === 'checking' || phase === 'settling';
+/** Long enough for the receipt to be drawn first. */
+const REREAD_DELAY_MS = 400;
 
 let writer: Writer | null = null;
 let receipts = 0;
@@ -58,20 +40,20 @@ export type Ending = { made: true } | { made: false; reason: string | null };
 
 const NO_WORD: Ending = { made: false, reason: null };
 
-function present(outcome: Outcome | null): Ending {
+function present(outcome: Outcome | null, awaited: boolean): Ending {
   if (!outcome || outcome.kind === 'interrupted') return NO_WORD;
+  const earlier = outcome.earlier || !awaited || useWrites.getState().inBackground;
+  useWrites.setState({ inBackground: false });
   if (outcome.kind === 'booked') {
-    show(outcome.booking, outcome.earlier);
-    rereadOpenCard();
-    const { shift } = currentTill();
-    if (shift) readShiftAhead(shift.id);
+    setTimeout(planRereading(), REREAD_DELAY_MS);
+    show(outcome.booking, earlier);
     return { made: true };
   }
   // A refusal means that something changed elsewhere: a balance, a limit, the shift.
   void readClient.invalidateQueries();
   void refreshTill(sendAsUser);
   const reason = outcome.kind === 'refused' ? outcome.refusal.message : null;
-  if (outcome.earlier) {
+  if (earlier) {
     useWrites.setState({ news: [i18n.t('writes.earlierCameToNothing'), reason].join(' ').trim() });
     return NO_WORD;
   }
@@ -96,8 +78,11 @@ export function dismissNews(): void {
   acknowledge();
 }
 
-/** Makes a change and leads to its receipt. */
-export async function makeChange(change: Change<Booking>): Promise<Ending> {
+/** Makes a change and leads to its receipt. `isAwaited` says whether its screen is still there. */
+export async function makeChange(
+  change: Change<Booking>,
+  isAwaited: () => boolean,
+): Promise<Ending> {
   const active = writer;
   if (!active) return NO_WORD;
   if (!isOnline()) return { made: false, reason: i18n.t('writes.offline') };
@@ -110,7 +95,7 @@ export async function makeChange(change: Change<Booking>): Promise<Ending> {
     return { made: false, reason: i18n.t('writes.storageFailed') };
   }
   // If the session is over, the next one finds the request in the journal and tells its outcome.
-  return writer === active && useSession.getState().till ? present(outcome) : NO_WORD;
+  return writer === active && useSession.getState().till ? present(outcome, isAwaited()) : NO_WORD;
 }
 
 /** Starts a session's writer, which first settles whatever an earlier one left in doubt. */
@@ -125,7 +110,7 @@ export function startWriter(merchantId: string): () => void {
     signal,
   });
   writer = started;
-  started.recover().then((outcome) => !signal.aborted && present(outcome), reportProblem);
+  started.recover().then((outcome) => !signal.aborted && present(outcome, false), reportProblem);
   return () => {
     session.abort();
     writer = null;

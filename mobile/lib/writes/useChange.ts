@@ -2,7 +2,8 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Booking, Change } from '../api/calls';
 import { useOnline } from '../api/connection';
-import { isInDoubt, makeChange, useWrites } from './counterWriter';
+import { makeChange } from './counterWriter';
+import { isInDoubt, useWrites } from './writeState';
 
 export interface ChangeControl {
   submit: (change: Change<Booking>) => Promise<void>;
@@ -18,8 +19,8 @@ export interface ChangeControl {
 export function useChange(): ChangeControl {
   const { t } = useTranslation();
   const online = useOnline();
-  const inDoubt = useWrites(isInDoubt);
   const [busy, setBusy] = useState(false);
+  const waiting = useWrites((writes) => (busy ? isInDoubt(writes) : writes.phase !== 'idle'));
   const inHand = useRef(false);
   const [refusal, setRefusal] = useState<string | null>(null);
   const mounted = useRef(false);
@@ -33,19 +34,18 @@ export function useChange(): ChangeControl {
     inHand.current = true;
     setBusy(true);
     setRefusal(null);
-    const ending = await makeChange(change);
+    const ending = await makeChange(change, () => mounted.current);
     // The screen lingers for a moment after a booking, and a late second tap must not repeat it.
     if (ending.made) return;
     inHand.current = false;
     setBusy(false);
-    if (mounted.current) setRefusal(ending.reason);
-    else if (ending.reason !== null) useWrites.setState({ news: ending.reason });
+    setRefusal(ending.reason);
   }
 
   return {
     submit,
     busy,
-    blocked: !online ? t('writes.offline') : inDoubt ? t('writes.checking') : null,
+    blocked: !online ? t('writes.offline') : waiting ? t('writes.checking') : null,
     refusal,
     clearRefusal: () => setRefusal(null),
   };

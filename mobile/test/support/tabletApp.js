@@ -19,8 +19,7 @@ export async function startServer() {
 
 export function launchApp() {
   const { renderRouter } = require('expo-router/testing-library');
-  // The router's test kit swaps in Reanimated's mock, which lacks this hook.
-  require('react-native-reanimated').useReducedMotion = () => false;
+
   renderRouter(path.join(ROOT, 'mobile/app'));
   jest.useRealTimers();
 }

@@ -162,6 +162,7 @@ export const batchSchema = batchPreviewSchema.extend({
   userName: z.string(),
   amountEach: cents,
   state: z.enum(['pending', 'done', 'partial']),
+  voidedCount: z.int().describe('How many of the sold cards have been voided since.'),
   createdAt: time,
 });
 

@@ -1,15 +1,19 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { ActionButton, AppText } from '@/components/ui';
 import { useKeyTarget } from '@/lib/reader/useKeyTarget';
 import { palette } from '@/lib/theme';
-import { isInDoubt, useWrites } from '@/lib/writes/counterWriter';
+import { useHardwareBack } from '@/lib/useHardwareBack';
+import { useWrites } from '@/lib/writes/writeState';
+import type { WritePhase } from '@/lib/writes/writer';
 
-function Cover({ onHide }: { onHide: () => void }): ReactElement {
+function Cover({ phase }: { phase: WritePhase }): ReactElement {
   const { t } = useTranslation();
-  const settling = useWrites((writes) => writes.phase === 'settling');
   useKeyTarget({});
+  useHardwareBack(() => true);
+  if (phase === 'sending')
+    return <View className="absolute inset-0" onStartShouldSetResponder={() => true} />;
   return (
     <View className="absolute inset-0 items-center justify-center bg-scrim p-4">
       <View
@@ -25,12 +29,16 @@ function Cover({ onHide }: { onHide: () => void }): ReactElement {
         <AppText size="lead" colour="ink-soft" className="text-center">
           {t('writes.checkingAdvice')}
         </AppText>
-        {settling && (
+        {phase === 'settling' && (
           <>
             <AppText colour="ink-muted" className="text-center">
               {t('writes.settlingAdvice')}
             </AppText>
-            <ActionButton look="outlined" label={t('writes.hide')} onPress={onHide} />
+            <ActionButton
+              look="outlined"
+              label={t('writes.hide')}
+              onPress={() => useWrites.setState({ inBackground: true })}
+            />
           </>
         )}
       </View>
@@ -38,15 +46,8 @@ function Cover({ onHide }: { onHide: () => void }): ReactElement {
   );
 }
 
-/** Covers the app while nobody knows whether a change was made. */
-export function DoubtCover({ children }: { children: ReactNode }): ReactElement {
-  const inDoubt = useWrites(isInDoubt);
-  const [hidden, setHidden] = useState(false);
-  if (hidden && !inDoubt) setHidden(false);
-  return (
-    <View className="flex-1">
-      {children}
-      {inDoubt && !hidden && <Cover onHide={() => setHidden(true)} />}
-    </View>
-  );
+/** Holds the screen still while a change is on its way, and says so once it is in doubt. */
+export function WriteCover(): ReactElement | null {
+  const phase = useWrites((writes) => (writes.inBackground ? 'idle' : writes.phase));
+  return phase === 'idle' ? null : <Cover phase={phase} />;
 }
