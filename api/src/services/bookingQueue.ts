@@ -4,7 +4,7 @@ import type { Context } from './context';
 import { keyOfToken } from './tokens';
 
 const LANES = 4;
-const LARGEST_GROUP = 64;
+const LARGEST_GROUP = 8;
 /** A group that takes longer, as when it waits on a lock, no longer keeps others out of its lane. */
 const SLOW_GROUP_MS = 50;
 
