@@ -3,16 +3,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Print from 'expo-print';
 import { Platform } from 'react-native';
-import {
-  keys,
-  launchApp,
-  pause,
-  scan,
-  sees,
-  seesField,
-  startServer,
-  tap,
-} from './support/tabletApp';
+import { keys, launchApp, scan, sees, seesField, startServer, tap } from './support/tabletApp';
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn(), selectPrinterAsync: jest.fn() }));
 jest.mock('expo-audio', () => ({}));
@@ -33,7 +24,6 @@ async function signIn(userCode) {
 async function confirm(label, registerStep) {
   await tap(label);
   await sees(registerStep);
-  await pause(400);
 }
 
 const setNetwork = (isConnected) =>

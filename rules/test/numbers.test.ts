@@ -5,6 +5,7 @@ import {
   passesLuhn,
   readPhone,
   scrubNumbers,
+  scrubProse,
   stepCardNumber,
 } from '../src';
 
@@ -56,4 +57,22 @@ test.each([
 
 test('codes forgive case and spaces', () => {
   expect(foldCode(' Clerk\u00a01 ')).toBe('clerk1');
+});
+
+test.each([
+  '202/555/0143',
+  '202–555–0143',
+  '202.555.0143',
+  '２０２５５５0143',
+  '6035/7100/0000/0143',
+])('a reason does not keep "%s"', (number) => {
+  expect(scrubProse(`Call ${number} today`)).toBe('Call ••••0143 today');
+});
+
+test.each([
+  'Duplicate of 2027-01-06 10:30 sale',
+  'Keyed 250.00 (25.00) 2 times',
+  'On 1/6/2027 1030 hours',
+])('the reason "%s" is kept as written', (reason) => {
+  expect(scrubProse(reason)).toBe(reason);
 });

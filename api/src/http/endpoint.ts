@@ -45,7 +45,7 @@ function clientRefIn(body: unknown): string | undefined {
   return clientRefField.safeParse((body as { clientRef?: unknown } | null)?.clientRef).data;
 }
 
-/** The guards answer in one order everywhere: session, role, first result, input. */
+/** The guards answer in one order everywhere: session, first result, role, input. */
 export function guardedEndpoint<Params, Query, Body, Reply>(
   outline: GuardedOutline<Params, Query, Body, Reply>,
   handle: (
@@ -56,10 +56,12 @@ export function guardedEndpoint<Params, Query, Body, Reply>(
 ): Endpoint {
   const respond: Endpoint['respond'] = async (context, token, raw) => {
     const caller = await identifyCaller(context, token);
-    if (outline.access === 'manager' && caller.role !== 'manager') {
-      throw new Refused(forbidden('Only a manager can do this.'));
+    function run(): Promise<Reply> {
+      if (outline.access === 'manager' && caller.role !== 'manager') {
+        throw new Refused(forbidden('Only a manager can do this.'));
+      }
+      return handle(context, caller, orRefuse(readInput(outline, raw)));
     }
-    const run = (): Promise<Reply> => handle(context, caller, orRefuse(readInput(outline, raw)));
     const clientRef = outline.once && clientRefIn(raw.body);
     return clientRef
       ? answerOnce(context, { merchantId: caller.merchantId, clientRef }, run)

@@ -13,7 +13,7 @@ export const cardRoutes = [
       params: z.object({ number: cardNumberField }),
       reply: cardReply,
     },
-    ({ database }, { merchantId }, { params }) => describeCard(database, { merchantId, ...params }),
+    ({ database }, caller, { params }) => describeCard(database, caller, params.number),
   ),
   guardedEndpoint(
     {

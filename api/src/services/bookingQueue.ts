@@ -27,7 +27,9 @@ export function createBookingQueue(context: Context): BookingQueue {
   function takeGroup(): Waiting[] {
     const busyCards = new Set([...lanes].flat().flatMap(cardOf));
     const free = line.filter((waiting) => !cardOf(waiting).some((card) => busyCards.has(card)));
-    const group = new Set(free.slice(0, LARGEST_GROUP));
+    // One merchant to a group, so that a wait on its locks holds up no other merchant.
+    const own = free.filter(({ key }) => key.merchantId === free[0]?.key.merchantId);
+    const group = new Set(own.slice(0, LARGEST_GROUP));
     line = line.filter((waiting) => !group.has(waiting));
     return [...group];
   }

@@ -3,6 +3,7 @@ import type { Card, CardReply, GuestAccount, Transaction } from '@giftcards/rule
 import type { Database } from '../database/connection';
 import { CARD_STATE, LEDGER_ROW, type LedgerRow } from '../database/ledgerRows';
 import { statement } from '../database/statement';
+import type { Caller } from './caller';
 import { toTransaction } from './entries';
 import { invalidField, Refused } from './refused';
 
@@ -46,11 +47,26 @@ function toCard(row: CardRow): Card {
   return { number, merchantId, kind, state, balance, points, accountId, activatedAt };
 }
 
-export async function describeCard(database: Database, key: CardKey): Promise<CardReply> {
+/** Another store's row lacks the two fields that would reach that store's tablet or request. */
+function asSeenBy({ till, deviceId }: Caller, transaction: Transaction): Transaction {
+  const own =
+    transaction.deviceId === deviceId ||
+    (till?.callerIsOfStore && transaction.storeId === till.storeId);
+  return own ? transaction : { ...transaction, deviceId: '', clientRef: '' };
+}
+
+export async function describeCard(
+  database: Database,
+  caller: Caller,
+  number: string,
+): Promise<CardReply> {
+  const key = { merchantId: caller.merchantId, number };
   const [[card], rows] = await Promise.all([readCard(database, key), readRecent(database, key)]);
   if (!card) throw new Refused(CARD_NOT_IN_PROGRAM);
   const listed = (list: string): Transaction[] =>
-    rows.filter((row) => row.list === list).map((row) => toTransaction(row, row.voided_by));
+    rows
+      .filter((row) => row.list === list)
+      .map((row) => asSeenBy(caller, toTransaction(row, row.voided_by)));
   return { ...toCard(card), recent: listed('all'), recentVisits: listed('visits') };
 }
 

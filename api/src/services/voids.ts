@@ -1,4 +1,4 @@
-import { allow, judgeVoid, scrubNumbers } from '@giftcards/rules';
+import { allow, judgeVoid, scrubProse } from '@giftcards/rules';
 import type { CardEffect, CardOperation, Verdict, VoidTarget } from '@giftcards/rules';
 import type { Booking } from '../database/book';
 import { SEEN_CARD, voidOf, type SeenCard } from '../database/ledgerRows';
@@ -41,7 +41,7 @@ export function judgeVoidOf(
 
 /** A reader can type a whole card into the reason field. */
 export function tidyReason(reason: string): string {
-  return scrubNumbers(reason.trim());
+  return scrubProse(reason.trim());
 }
 
 /** The reversal goes on the original's shift while that is open, so its till still reconciles. */

@@ -109,7 +109,14 @@ export function BulkList({
         {summary}
         <View className="min-h-16 flex-1">
           {rows.length === 0 ? (
-            !phone && <Placeholder icon={Layers} title={t('bulk.empty')} advice={emptyAdvice} />
+            phone ? (
+              <AppText
+                colour="ink-muted"
+                className="px-4"
+              >{`${t('bulk.empty')}. ${emptyAdvice}`}</AppText>
+            ) : (
+              <Placeholder icon={Layers} title={t('bulk.empty')} advice={emptyAdvice} />
+            )
           ) : (
             <FlashList
               testID="bulk-list"

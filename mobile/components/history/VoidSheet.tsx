@@ -1,4 +1,4 @@
-import { MAX_REASON_LENGTH, scrubNumbers } from '@giftcards/rules';
+import { MAX_REASON_LENGTH, scrubProse } from '@giftcards/rules';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +21,7 @@ export function VoidSheet({ title, summary, onConfirm, onCancel }: Props): React
   const [usual, setUsual] = useState('');
   const typed = useScanProofText('', holdsScan);
   // Digits typed slowly enough to pass for a person's still never leave the tablet whole.
-  const own = scrubNumbers(typed.value.replace(/\s+/g, ' ').trim());
+  const own = scrubProse(typed.value.replace(/\s+/g, ' ').trim());
   const reason = [usual, own].filter(Boolean).join(': ').slice(0, MAX_REASON_LENGTH);
   return (
     <Sheet icon={Undo2} tone="danger" title={title} advice={summary} onCancel={onCancel}>

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { VoidBatchButton, VoidButton } from '@/components/history/VoidButtons';
@@ -21,9 +21,7 @@ import { putAwayReceipt } from '@/lib/writes/counterWriter';
 import { useWrites, type Receipt } from '@/lib/writes/writeState';
 import { PrintButton } from './PrintButton';
 import { SlipView } from './SlipView';
-
-/** A second tap meant for Confirm must not land on a receipt's button. */
-const DOUBLE_TAP_MS = 350;
+import { TapGuard } from './TapGuard';
 
 function ReceiptPanes({ receipt }: { receipt: Receipt }): ReactElement {
   const { t } = useTranslation();
@@ -46,12 +44,6 @@ function ReceiptPanes({ receipt }: { receipt: Receipt }): ReactElement {
     clearEntry();
     return () => putAwayReceipt(receipt);
   }, [receipt]);
-
-  const [settled, setSettled] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   function startAt(route: string): void {
     goHome();
@@ -76,7 +68,7 @@ function ReceiptPanes({ receipt }: { receipt: Receipt }): ReactElement {
 
   const undone = booking.kind === 'batchVoid' || transaction?.type === 'void';
   const outcome = (
-    <Panel className={`grow ${settled ? '' : 'pointer-events-none'}`}>
+    <Panel className="grow">
       {earlier && (
         <Notice tone="caution" text={t('receipt.earlier')} advice={t('receipt.earlierAdvice')} />
       )}
@@ -127,6 +119,7 @@ function ReceiptPanes({ receipt }: { receipt: Receipt }): ReactElement {
       {booking.kind === 'batch' && booking.batch.cardCount > 0 && (
         <VoidBatchButton batch={booking.batch} />
       )}
+      <TapGuard />
     </Panel>
   );
 

@@ -1,10 +1,9 @@
 import { isOnline } from '../api/connection';
 import { readCardAhead } from '../reads/queries';
+import { UNNOTICED_MS } from '../theme/motion';
 import { setEntry, setEntryWhen, type Desk } from './entry';
 
-/** A wait this short goes unnoticed, and spares drawing a spinner that would only slow the card. */
-const UNNOTICED_MS = 150;
-
+/** Opens a card once it is read, or with a spinner if that takes long enough to notice. */
 export async function presentCard(
   desk: Desk,
   cardNumber: string | null,

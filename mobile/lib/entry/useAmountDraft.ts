@@ -1,12 +1,10 @@
 import { centsToDecimal, readAmount, type AmountReading } from '@giftcards/rules';
 import { useMemo, useRef, useState } from 'react';
-import { keyStream, type Burst } from '../reader/keyStream';
+import { keyStream, STALL_MS, type Burst } from '../reader/keyStream';
 import { couldBeAmount, isShortScan } from '../reader/typedOrScanned';
 import { useKeyTarget } from '../reader/useKeyTarget';
 
 const LONGEST_DRAFT = 14;
-/** A wireless reader can stall mid-scan. Keys this soon after an unfinished scan are its tail. */
-const STALL_MS = 1000;
 
 interface Draft {
   text: string;

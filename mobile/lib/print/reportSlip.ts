@@ -44,7 +44,7 @@ export function reportSlip(till: Till, shift: Shift, figures: PosFigures | null)
   const { totals } = shift;
   const money = (cents: number): string => showMoney(cents, currency);
   const byWhom = (time: string, name: string | null): string =>
-    `${showTime(time, 'full', storeOf(till, shift.storeId)?.timezone)} · ${name}`;
+    `${showTime(time, 'full', storeOf(till, shift.storeId)?.timezone)}\n${name}`;
   const tallyLine = (type: CardOperation, { count, amount }: Tally): SlipLine => ({
     label: `${t(`types.plural.${type}`)} (${count})`,
     value: type === 'rewardRedeem' ? '–' : money(amount),

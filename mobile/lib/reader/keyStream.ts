@@ -3,6 +3,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 /** Input with no terminator ends after this much silence. */
 export const SILENCE_MS = 400;
+/** A wireless reader can stall mid-scan. Keys this soon after an unfinished scan are its tail. */
+export const STALL_MS = 1000;
 const MACHINE_MS_PER_KEY = 30;
 const MIN_TRACK_WAIT_MS = 60;
 

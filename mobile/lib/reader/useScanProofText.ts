@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { keyStream, SILENCE_MS } from './keyStream';
+import { keyStream, SILENCE_MS, STALL_MS } from './keyStream';
 
 export interface ScanProofText {
   value: string;
@@ -21,7 +21,8 @@ function insertion(before: string, after: string): string {
 export function useScanProofText(initial: string, isScan: (run: string) => boolean): ScanProofText {
   const [{ value, droppedScan }, setState] = useState({ value: initial, droppedScan: false });
   const run = useRef({ before: initial, lastKeyAt: -Infinity, scanning: false });
-  const inRun = (): boolean => Date.now() - run.current.lastKeyAt < SILENCE_MS;
+  const inRun = (): boolean =>
+    Date.now() - run.current.lastKeyAt < (run.current.scanning ? STALL_MS : SILENCE_MS);
 
   function onChangeText(text: string): void {
     const { before, scanning } = inRun() ? run.current : { before: value, scanning: false };

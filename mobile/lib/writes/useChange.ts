@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Booking, Change } from '../api/calls';
 import { useOnline } from '../api/connection';
+import { UNNOTICED_MS } from '../theme/motion';
 import { makeChange } from './counterWriter';
 import { isInDoubt, useWrites } from './writeState';
 
@@ -20,8 +21,10 @@ export function useChange(): ChangeControl {
   const { t } = useTranslation();
   const online = useOnline();
   const [busy, setBusy] = useState(false);
-  const waiting = useWrites((writes) => (busy ? isInDoubt(writes) : writes.phase !== 'idle'));
   const inHand = useRef(false);
+  const waiting = useWrites((writes) =>
+    inHand.current ? isInDoubt(writes) : writes.phase !== 'idle',
+  );
   const [refusal, setRefusal] = useState<string | null>(null);
   const mounted = useRef(false);
   useEffect(() => {
@@ -32,9 +35,10 @@ export function useChange(): ChangeControl {
   async function submit(change: Change<Booking>): Promise<void> {
     if (inHand.current) return;
     inHand.current = true;
-    setBusy(true);
+    const spinner = setTimeout(() => setBusy(true), UNNOTICED_MS);
     setRefusal(null);
     const ending = await makeChange(change, () => mounted.current);
+    clearTimeout(spinner);
     // The screen lingers for a moment after a booking, and a late second tap must not repeat it.
     if (ending.made) return;
     inHand.current = false;

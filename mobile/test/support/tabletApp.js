@@ -26,7 +26,6 @@ export function launchApp() {
 
 export const sees = (text) => waitFor(() => screen.getAllByText(text)[0], PATIENCE);
 export const seesField = (label) => waitFor(() => screen.getByLabelText(label), PATIENCE);
-export const pause = (ms) => act(() => new Promise((resolve) => setTimeout(resolve, ms)));
 
 export async function tap(name, role = 'button') {
   const control = await waitFor(() => {

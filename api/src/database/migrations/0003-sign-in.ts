@@ -56,6 +56,7 @@ begin
     set ended_because = case when new.disabled then 'account_disabled' else 'password_changed' end
     where merchant_id = new.merchant_id and user_id = new.id and ended_because is null;
   delete from sign_in_throttles where user_id = new.id;
+  delete from known_tablets where merchant_id = new.merchant_id and user_id = new.id;
   return null;
 end $$;
 
