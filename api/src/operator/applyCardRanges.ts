@@ -11,6 +11,13 @@ const CARDS_PER_STATEMENT = 25_000;
 type WantedRange = ProgramFile['cardRanges'][number];
 type StoredRange = Row<'card_ranges'> & CardSpan & { merchantCode: string };
 
+/** Cards already issued that are to become another kind. `at` is the range's place in the file. */
+export interface KindChange {
+  stored: StoredRange;
+  kind: CardKind;
+  at: number;
+}
+
 /** Loyalty-only cards are never sold, so they are issued active. */
 function issuedAs(kind: CardKind): RawBuilder<unknown> {
   const active = kind === 'loyalty';
@@ -45,20 +52,30 @@ function clashes(program: ProgramFile, merchantId: string, stored: StoredRange[]
   return problems;
 }
 
-async function changeKind(
-  { database, merchantId, changes }: Applying,
-  stored: StoredRange,
-  kind: CardKind,
-  at: number,
+export function isCardOf({ first, last }: CardSpan): RawBuilder<boolean> {
+  return sql`(number between ${first} and ${last} and length(number) = ${first.length})`;
+}
+
+async function refuseIfUsed(
+  { database, merchantId }: Applying,
+  { stored, at }: KindChange,
 ): Promise<void> {
-  const { numAffectedRows } = await sql`
+  const used = await sql`
+    select from cards where merchant_id = ${merchantId} and ${isCardOf(stored)} and revision > 0
+    limit 1`.execute(database);
+  if (used.rows.length === 0) return;
+  const message = `cannot change from "${stored.kind}": cards of this range have held money or points`;
+  throw new ProgramRefused([{ path: ['cardRanges', at, 'kind'], message }]);
+}
+
+/** The cards must be locked, or a sale could land between the check and the change. */
+export async function changeKind(applying: Applying, change: KindChange): Promise<void> {
+  const { database, merchantId, changes } = applying;
+  const { stored, kind } = change;
+  await refuseIfUsed(applying, change);
+  await sql`
     update cards set (kind, state, activated_at) = (${issuedAs(kind)})
-    where merchant_id = ${merchantId} and number between ${stored.first} and ${stored.last}
-      and length(number) = ${stored.first.length} and revision = 0`.execute(database);
-  if (Number(numAffectedRows) !== stored.card_count) {
-    const message = `cannot change from "${stored.kind}": cards of this range have held money or points`;
-    throw new ProgramRefused([{ path: ['cardRanges', at, 'kind'], message }]);
-  }
+    where merchant_id = ${merchantId} and ${isCardOf(stored)}`.execute(database);
   changes.push(`Changed the cards from ${stored.first}: kind "${stored.kind}" → "${kind}"`);
 }
 
@@ -84,7 +101,11 @@ async function issueCards(
   changes.push(`Added ${counted(count - alreadyIssued, 'card')} of kind "${kind}", ${span}`);
 }
 
-export async function applyCardRanges(applying: Applying, program: ProgramFile): Promise<void> {
+/** Issues the new cards. It locks no existing card, and returns what must still be done to those. */
+export async function applyCardRanges(
+  applying: Applying,
+  program: ProgramFile,
+): Promise<KindChange[]> {
   const { database, merchantId } = applying;
   const everyRange = await database
     .selectFrom('card_ranges')
@@ -94,10 +115,16 @@ export async function applyCardRanges(applying: Applying, program: ProgramFile):
     .execute();
   refuseIfAny(clashes(program, merchantId, everyRange));
 
+  const kindChanges: KindChange[] = [];
   for (const [at, wanted] of program.cardRanges.entries()) {
     const stored = everyRange.find((each) => isSameRange(each, merchantId, wanted));
     if (stored?.kind === wanted.kind && stored.card_count === wanted.count) continue;
-    if (stored && stored.kind !== wanted.kind) await changeKind(applying, stored, wanted.kind, at);
+    if (stored && stored.kind !== wanted.kind) {
+      const change = { stored, kind: wanted.kind, at };
+      // Checked early too, so that a range in use is not locked only to be refused.
+      await refuseIfUsed(applying, change);
+      kindChanges.push(change);
+    }
     const alreadyIssued = stored?.card_count ?? 0;
     if (alreadyIssued < wanted.count) await issueCards(applying, wanted, alreadyIssued);
 
@@ -112,4 +139,5 @@ export async function applyCardRanges(applying: Applying, program: ProgramFile):
       .onConflict((clash) => clash.columns(['merchant_id', 'first_number']).doUpdateSet(extent))
       .execute();
   }
+  return kindChanges;
 }

@@ -1,5 +1,5 @@
 import { foldCode, groupThousands } from '@giftcards/rules';
-import type { Insertable } from 'kysely';
+import type { Updateable } from 'kysely';
 import type { Database } from '../database/connection';
 import type { Tables } from '../database/tables';
 
@@ -39,12 +39,12 @@ export function differences(stored: Columns, wanted: Columns): string {
 
 /**
  * Adds the entries that are new and updates those that differ, matching by code. Returns the id of
- * every row that the merchant now has in the table, by folded code.
+ * every row that the merchant now has in the table, by folded code. An undefined column is left be.
  */
 export async function applyEntries<Table extends keyof typeof CODED_TABLES>(
   { database, merchantId, changes }: Applying,
   table: Table,
-  entries: Omit<Insertable<Tables[Table]>, 'merchant_id'>[],
+  entries: Updateable<Tables[Table]>[],
 ): Promise<Map<string, string>> {
   const { noun, codeColumn } = CODED_TABLES[table];
   const rows = database.withTables<{ rows: Columns }>();

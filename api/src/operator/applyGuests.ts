@@ -3,11 +3,20 @@ import { counted, type Applying } from './applyEntries';
 import { refuseIfAny } from './operatorError';
 import type { ProgramFile } from './programFileSchema';
 
-/** Gives each listed guest exactly the listed cards, set-wise, since guests come in thousands. */
+/** A card that is to join a guest's account, or to leave one. */
+export interface CardLink {
+  number: string;
+  accountId: string | null;
+}
+
+/**
+ * Adds the new guests, set-wise, since guests come in thousands. It locks no card, and returns the
+ * links that would give each listed guest exactly the listed cards.
+ */
 export async function applyGuests(
   { database, merchantId, changes }: Applying,
   guests: ProgramFile['guests'],
-): Promise<void> {
+): Promise<CardLink[]> {
   const phones = guests.map((guest) => guest.phone);
   const links = guests.flatMap(({ phone, cardNumbers }, at) =>
     cardNumbers.map((number, nth) => ({ phone, number, path: ['guests', at, 'cardNumbers', nth] })),
@@ -29,9 +38,10 @@ export async function applyGuests(
   const added = await sql`
     insert into guest_accounts (merchant_id, phone)
     select ${merchantId}, unnest(${phones}::text[]) on conflict do nothing`.execute(database);
+  const addedCount = Number(added.numAffectedRows);
+  if (addedCount > 0) changes.push(`Added ${counted(addedCount, 'guest')}`);
 
-  // Cards are locked in the order that batches lock them, so the two cannot deadlock.
-  const moved = await sql<{ linked: boolean }>`
+  const moving = await sql<CardLink>`
     with guest as (
       select id, phone from guest_accounts
       where merchant_id = ${merchantId} and phone in (select unnest(${phones}::text[]))
@@ -42,21 +52,25 @@ export async function applyGuests(
       select number, guest.id
       from unnest(${numbers}::text[], ${links.map((link) => link.phone)}::text[]) link (number, phone)
       join guest using (phone) full join held using (number)
-    ), locked as (
-      select cards.number, wanted.id from cards join wanted using (number)
-      where merchant_id = ${merchantId} and account_id is distinct from wanted.id
-      order by cards.number for no key update of cards
     )
-    update cards set account_id = locked.id from locked
-    where merchant_id = ${merchantId} and cards.number = locked.number
-    returning account_id is not null as linked`.execute(database);
-  const linked = moved.rows.filter((row) => row.linked).length;
+    select number, wanted.id as "accountId" from cards join wanted using (number)
+    where merchant_id = ${merchantId} and account_id is distinct from wanted.id`.execute(database);
+  return moving.rows;
+}
 
-  for (const [verb, count, noun] of [
-    ['Added', Number(added.numAffectedRows), 'guest'],
-    ['Linked', linked, 'guest card'],
-    ['Unlinked', moved.rows.length - linked, 'guest card'],
-  ] as const) {
-    if (count > 0) changes.push(`${verb} ${counted(count, noun)}`);
-  }
+export async function linkCards(
+  { database, merchantId, changes }: Applying,
+  links: CardLink[],
+): Promise<void> {
+  const numbers = links.map((link) => link.number);
+  const accountIds = links.map((link) => link.accountId);
+  await sql`
+    update cards set account_id = link.id
+    from unnest(${numbers}::text[], ${accountIds}::uuid[]) link (number, id)
+    where merchant_id = ${merchantId} and cards.number = link.number`.execute(database);
+
+  const linked = accountIds.filter((id) => id !== null).length;
+  const unlinked = links.length - linked;
+  if (linked > 0) changes.push(`Linked ${counted(linked, 'guest card')}`);
+  if (unlinked > 0) changes.push(`Unlinked ${counted(unlinked, 'guest card')}`);
 }

@@ -1,10 +1,12 @@
 import { foldCode } from '@giftcards/rules';
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';
-import { applyCardRanges } from './applyCardRanges';
+import type { Row } from '../database/tables';
+import { applyCardRanges, changeKind } from './applyCardRanges';
 import { applyEntries, differences, type Applying } from './applyEntries';
-import { applyGuests } from './applyGuests';
-import { applyStaff, type StaffOutcome } from './applyStaff';
+import { applyGuests, linkCards } from './applyGuests';
+import { holdOffBookings, lockChangingCards } from './applyLocks';
+import { applyStaff, planStaff, type StaffOutcome } from './applyStaff';
 import { ProgramRefused } from './operatorError';
 import { checkProgram } from './programFileChecks';
 import type { ProgramFile } from './programFileSchema';
@@ -15,21 +17,10 @@ export interface AppliedProgram extends StaffOutcome {
   changes: string[];
 }
 
-async function hasLedger(database: Database, merchantId: string): Promise<boolean> {
-  const first = database
-    .selectFrom('transactions')
-    .select('id')
-    .where('merchant_id', '=', merchantId)
-    .limit(1);
-  return (await first.executeTakeFirst()) !== undefined;
-}
+type MerchantColumns = Omit<Row<'merchants'>, 'id' | 'status'> & Partial<Row<'merchants'>>;
 
-async function applyMerchant(
-  database: Database,
-  merchant: ProgramFile['merchant'],
-  changes: string[],
-): Promise<string> {
-  const wanted = {
+function columnsOf(merchant: ProgramFile['merchant']): MerchantColumns {
+  return {
     code: merchant.code,
     code_key: foldCode(merchant.code),
     name: merchant.name,
@@ -42,26 +33,44 @@ async function applyMerchant(
     points_per_dollar: merchant.pointsPerDollar,
     card_prefixes: merchant.cardPrefixes,
   };
+}
+
+async function findOrAddMerchant(
+  database: Database,
+  wanted: MerchantColumns,
+  changes: string[],
+): Promise<Row<'merchants'>> {
   const stored = await database
     .selectFrom('merchants')
     .selectAll()
     .where('code_key', '=', wanted.code_key)
     .executeTakeFirst();
-  if (!stored) {
-    const adding = database.insertInto('merchants').values(wanted).returning('id');
-    changes.push(`Added merchant ${merchant.code}`);
-    return (await adding.executeTakeFirstOrThrow()).id;
-  }
-  if (stored.currency !== wanted.currency && (await hasLedger(database, stored.id))) {
-    const message = `cannot change from ${stored.currency}: cards have held money or points`;
-    throw new ProgramRefused([{ path: ['merchant', 'currency'], message }]);
-  }
+  if (stored) return stored;
+  changes.push(`Added merchant ${wanted.code}`);
+  return database.insertInto('merchants').values(wanted).returningAll().executeTakeFirstOrThrow();
+}
+
+async function updateMerchant(
+  { database, changes }: Applying,
+  stored: Row<'merchants'>,
+  wanted: MerchantColumns,
+): Promise<void> {
   const changed = differences(stored, wanted);
-  if (changed) {
-    await database.updateTable('merchants').set(wanted).where('id', '=', stored.id).execute();
-    changes.push(`Changed merchant ${merchant.code}: ${changed}`);
-  }
-  return stored.id;
+  if (!changed) return;
+  await database.updateTable('merchants').set(wanted).where('id', '=', stored.id).execute();
+  changes.push(`Changed merchant ${wanted.code}: ${changed}`);
+}
+
+async function refuseIfCurrencyUsed(database: Database, stored: Row<'merchants'>): Promise<void> {
+  const booked = await database
+    .selectFrom('transactions')
+    .select('id')
+    .where('merchant_id', '=', stored.id)
+    .limit(1)
+    .executeTakeFirst();
+  if (!booked) return;
+  const message = `cannot change from ${stored.currency}: cards have held money or points`;
+  throw new ProgramRefused([{ path: ['merchant', 'currency'], message }]);
 }
 
 /**
@@ -78,19 +87,36 @@ export async function applyProgram(
     // One apply at a time, so that two merchants cannot both take a range.
     await sql`lock table card_ranges in exclusive mode`.execute(database);
     const changes: string[] = [];
-    const merchantId = await applyMerchant(database, program.merchant, changes);
-    const applying = { database, merchantId, changes, onProgress };
+    const wanted = columnsOf(program.merchant);
+    const stored = await findOrAddMerchant(database, wanted, changes);
+    const applying = { database, merchantId: stored.id, changes, onProgress };
+    const onCards: Applying = { ...applying, changes: [] };
+    const currencyChanges = stored.currency !== wanted.currency;
+    if (currencyChanges) await refuseIfCurrencyUsed(database, stored);
 
+    // The long work comes first, and locks nothing that a tablet needs.
+    const { firstHashes, ...staff } = await planStaff(applying, program.staff);
+    const kindChanges = await applyCardRanges(onCards, program);
+    const links = await applyGuests(onCards, program.guests);
+
+    if (currencyChanges) {
+      await holdOffBookings(applying);
+      await refuseIfCurrencyUsed(database, stored);
+    }
+    await lockChangingCards(onCards, kindChanges, links);
+    for (const change of kindChanges) await changeKind(onCards, change);
+    await linkCards(onCards, links);
+
+    await updateMerchant(applying, stored, wanted);
     const storeIds = await applyEntries(applying, 'stores', program.stores);
-    const staff = await applyStaff(applying, program.staff, storeIds);
+    await applyStaff(applying, program.staff, firstHashes, storeIds);
     const rewards = program.rewards.map(({ pointCost, ...rest }) => ({
       ...rest,
       point_cost: pointCost,
     }));
     await applyEntries(applying, 'rewards', rewards);
     await applyEntries(applying, 'products', program.products);
-    await applyCardRanges(applying, program);
-    await applyGuests(applying, program.guests);
-    return { merchantId, merchantCode: program.merchant.code, changes, ...staff };
+    changes.push(...onCards.changes);
+    return { merchantId: stored.id, merchantCode: wanted.code, changes, ...staff };
   });
 }

@@ -15,6 +15,11 @@ export interface StaffOutcome {
   staffLeftOut: string[];
 }
 
+export interface StaffPlan extends StaffOutcome {
+  /** For new users only, by folded code: a stored hash may be replaced while `apply` runs. */
+  firstHashes: Map<string, string>;
+}
+
 function refuseUnknownStores(staff: StaffEntry[], storeIds: Map<string, string>): void {
   refuseIfAny(
     staff.flatMap(({ stores }, at) =>
@@ -48,19 +53,17 @@ async function assignStores(
   return rows.length > 0;
 }
 
-export async function applyStaff(
-  applying: Applying,
+/** Does the slow hashing, and locks nothing. */
+export async function planStaff(
+  { database, merchantId }: Applying,
   staff: StaffEntry[],
-  storeIds: Map<string, string>,
-): Promise<StaffOutcome> {
-  refuseUnknownStores(staff, storeIds);
-  const stored = await applying.database
+): Promise<StaffPlan> {
+  const stored = await database
     .selectFrom('staff')
-    .select(['code_key', 'user_code', 'disabled', 'password_hash'])
-    .where('merchant_id', '=', applying.merchantId)
+    .select(['code_key', 'user_code', 'disabled'])
+    .where('merchant_id', '=', merchantId)
     .orderBy('code_key')
     .execute();
-  const storedHashes = new Map(stored.map((user) => [user.code_key, user.password_hash]));
   const generatedPasswords: StaffOutcome['generatedPasswords'] = [];
 
   function firstHash({ userCode, password }: StaffEntry): Promise<string> {
@@ -70,28 +73,40 @@ export async function applyStaff(
     return hashPassword(generated);
   }
 
-  const rows = await Promise.all(
-    staff.map(async (user) => ({
-      user_code: user.userCode,
-      code_key: foldCode(user.userCode),
-      display_name: user.displayName,
-      role: user.role,
-      disabled: user.disabled,
-      password_hash: storedHashes.get(foldCode(user.userCode)) ?? (await firstHash(user)),
-    })),
-  );
+  const known = new Set(stored.map((user) => user.code_key));
+  const hashing = staff
+    .filter((user) => !known.has(foldCode(user.userCode)))
+    .map(async (user) => [foldCode(user.userCode), await firstHash(user)] as const);
+  const firstHashes = new Map(await Promise.all(hashing));
+
+  const listed = new Set(staff.map((user) => foldCode(user.userCode)));
+  const leftOut = stored.filter((user) => !user.disabled && !listed.has(user.code_key));
+  return { firstHashes, generatedPasswords, staffLeftOut: leftOut.map((user) => user.user_code) };
+}
+
+export async function applyStaff(
+  applying: Applying,
+  staff: StaffEntry[],
+  firstHashes: StaffPlan['firstHashes'],
+  storeIds: Map<string, string>,
+): Promise<void> {
+  refuseUnknownStores(staff, storeIds);
+  const rows = staff.map((user) => ({
+    user_code: user.userCode,
+    code_key: foldCode(user.userCode),
+    display_name: user.displayName,
+    role: user.role,
+    disabled: user.disabled,
+    password_hash: firstHashes.get(foldCode(user.userCode)),
+  }));
   const userIds = await applyEntries(applying, 'staff', rows);
 
   for (const { userCode, stores } of staff) {
     const key = foldCode(userCode);
     const ids = stores.flatMap((store) => storeIds.get(foldCode(store)) ?? []);
     const moved = await assignStores(applying, userIds.get(key) as string, ids);
-    if (moved && storedHashes.has(key)) {
+    if (moved && !firstHashes.has(key)) {
       applying.changes.push(`Changed user ${userCode}: stores → ${stores.join(', ') || 'none'}`);
     }
   }
-
-  const listed = new Set(rows.map((user) => user.code_key));
-  const leftOut = stored.filter((user) => !user.disabled && !listed.has(user.code_key));
-  return { generatedPasswords, staffLeftOut: leftOut.map((user) => user.user_code) };
 }
