@@ -1,5 +1,5 @@
 // `npm run docs:screenshots` remakes the staff guide's pictures.
-// With a folder and a size, such as `-- /tmp/shots 390x844`, it pictures every screen there.
+// With a folder and a size, such as `-- shots 390x844`, it pictures every screen there.
 import { chromium } from '@playwright/test';
 import { startStandIn } from '../api/test/standIn';
 import { launchOptions, WEB_ROOT } from './support/browser';

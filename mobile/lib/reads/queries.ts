@@ -17,6 +17,7 @@ import { useSession } from '../session/till';
 import { fingerprint } from '../storage/device';
 import {
   fetchOrThrow,
+  JUST_READ_MS,
   pagedQuery,
   STORED,
   UNSTORED,
@@ -27,8 +28,6 @@ import {
   type Read,
 } from './read';
 import { readClient } from './readCache';
-
-const JUST_READ_MS = 500;
 
 /** A card with no full number in it, which is all that the cache may hold. */
 export type SeenCard = Omit<CardReply, 'number'> & { last4: string };

@@ -27,6 +27,9 @@ export interface PagedRead<Row> extends Read<Row[]> {
   loadMore: () => void;
 }
 
+/** A read this recent is as good as a new one. */
+export const JUST_READ_MS = 500;
+
 export const STORED = { meta: { stored: true } };
 export const UNSTORED = { gcTime: 0 };
 
@@ -38,7 +41,7 @@ export async function fetchOrThrow<Value>(call: Call<Value>): Promise<Value> {
 
 type QueryFacts<Data> = Pick<
   UseQueryResult<Data>,
-  'data' | 'error' | 'dataUpdatedAt' | 'isFetchedAfterMount' | 'isStale'
+  'data' | 'error' | 'dataUpdatedAt' | 'isFetchedAfterMount'
 > & { refetch: () => Promise<unknown> };
 
 /** With `freshOnly`, an older copy shows only once the server has proved out of reach. */
@@ -48,7 +51,7 @@ export function useRead<Data>(query: QueryFacts<Data>, { freshOnly = false } = {
   const unreachable = !online || (query.error !== null && !refusal);
   const [wasUnreachable, setWasUnreachable] = useState(false);
   if (unreachable && !wasUnreachable) setWasUnreachable(true);
-  const [staleAtFirst] = useState(query.isStale);
+  const [staleAtFirst] = useState(() => Date.now() - query.dataUpdatedAt > JUST_READ_MS);
   const old = staleAtFirst && !query.isFetchedAfterMount;
   const withheld = refusal !== null || (freshOnly && old && !wasUnreachable);
   const data = withheld ? undefined : query.data;
@@ -100,12 +103,12 @@ export function usePages<Row>(options: PagedQuery<Row>): PagedRead<Row> {
     [hash],
   );
   const data = useMemo(() => pages?.flatMap((page) => page.rows), [pages]);
-  const { error, dataUpdatedAt, isFetchedAfterMount, isStale, refetch } = query;
+  const { error, dataUpdatedAt, isFetchedAfterMount, refetch } = query;
   const loadMore = (): void => {
     if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
   };
   return {
-    ...useRead({ data, error, dataUpdatedAt, isFetchedAfterMount, isStale, refetch }),
+    ...useRead({ data, error, dataUpdatedAt, isFetchedAfterMount, refetch }),
     loadMore,
   };
 }
