@@ -1,9 +1,9 @@
 import { createRequire } from 'node:module';
 import { expect, test } from '@playwright/test';
 import { readCardInput } from '@giftcards/rules';
-import { FRAME, type Shot } from '../bench/scanCamera';
-import type { CardArt } from '../bench/scanCard';
-import { SYMBOLOGIES, zxingBinary } from '../bench/scanSymbols';
+import { FRAME, type Shot } from '../bench/scan/camera';
+import type { CardArt } from '../bench/scan/card';
+import { SYMBOLOGIES, zxingBinary } from '../bench/scan/symbols';
 import { pictureOf } from './support/fakeCamera';
 
 // Playwright loads the app's files as CommonJS.
