@@ -107,7 +107,7 @@ export function BulkList({
       </View>
       <Panel flush className={wide ? 'flex-1' : 'grow'}>
         {summary}
-        <View className="min-h-16 flex-1">
+        <View className="h-16 grow">
           {rows.length === 0 ? (
             phone ? (
               <AppText

@@ -22,7 +22,17 @@ const GROUPS: { folder: string; needs: Access; routes: string[] }[] = [
   { folder: '(public)', needs: 'signedOut', routes: ['sign-in'] },
 ];
 
-/** A slot mounts only the screen in front: it alone hears the reader, and no guest lingers behind. */
+/** Only the screen in front is mounted: it alone hears the reader, and no guest lingers behind. */
+function FrontScreen(): ReactElement {
+  // Without this wrapper, the screen is never told that it has the focus.
+  const { NavigationContent } = Navigator.useContext();
+  return (
+    <NavigationContent>
+      <Slot />
+    </NavigationContent>
+  );
+}
+
 export function GatedRoutes(): ReactElement {
   const access = useAccess();
   return (
@@ -34,7 +44,7 @@ export function GatedRoutes(): ReactElement {
           ))}
         </Stack.Protected>
       ))}
-      <Slot />
+      <FrontScreen />
     </Navigator>
   );
 }
