@@ -108,7 +108,8 @@ test('Settings names the tablet and prints a test', async ({ counter }) => {
   await counter.tap('Settings');
   await counter.sees(await counter.deviceId());
   await counter.sees(/^\d+\.\d+\.\d+$/);
-  await counter.sees('Not asked yet');
+  // Which of the two depends on whether the test machine has a camera.
+  await counter.sees(/^(Not asked yet|None found)$/);
   await counter.tap('Test print');
   await expect.poll(() => words(counter.printed[0])).toContain('The printer works');
 });
