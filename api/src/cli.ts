@@ -10,6 +10,7 @@ import { passwordCommand } from './commands/password';
 import { reportCommand } from './commands/report';
 import { serveCommand } from './commands/serve';
 import { dataOption } from './commands/settings';
+import { onLostOutput } from './commands/terminal';
 import { verifyCommand } from './commands/verify';
 import { describeFailure } from './operator/operatorError';
 
@@ -38,13 +39,18 @@ for (const command of [
   program.addCommand(command.copyInheritedSettings(program));
 }
 
+function fail(error: unknown): void {
+  console.error(describeFailure(error));
+  process.exitCode = EXIT.failed;
+}
+
+onLostOutput(fail);
 try {
   await program.parseAsync();
 } catch (error) {
   if (error instanceof CommanderError) {
     process.exitCode = error.exitCode && EXIT.wrongUsage;
   } else {
-    console.error(describeFailure(error));
-    process.exitCode = EXIT.failed;
+    fail(error);
   }
 }

@@ -33,8 +33,8 @@ async function cards(
     throw new OperatorError(`The range has only ${counted(issued, 'card')} from this one on.`);
   await pipeline(cardMakerCsv(number, count), process.stdout, { end: false }).catch(
     (error: NodeJS.ErrnoException) => {
-      // A reader that has seen enough, as `head` does, closes the pipe.
-      if (error.code !== 'EPIPE') throw error;
+      // `onLostOutput` has already heard of a failed write.
+      if (error.syscall !== 'write') throw error;
     },
   );
 }

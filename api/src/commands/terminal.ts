@@ -7,6 +7,14 @@ export function say(...lines: string[]): void {
   console.log(lines.join('\n'));
 }
 
+/** Unheard, a failed write would crash the command or, through `console.log`, pass for success. */
+export function onLostOutput(report: (error: Error) => void): void {
+  process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+    // A reader that has seen enough, as `head` does, closes the pipe.
+    if (error.code !== 'EPIPE') report(error);
+  });
+}
+
 /** Notes go to standard error. Those that differ only after a colon show once a second. */
 export function progress(note: string): void {
   const [subject = ''] = note.split(': ');

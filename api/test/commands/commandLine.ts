@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -56,6 +56,15 @@ export function useCommandLine() {
     launch,
     startServer,
     run: (...args: Parameters<typeof launch>) => launch(...args).ended,
+    /** Runs a line of bash, in which `giftcards` is the command. */
+    shell(line: string) {
+      const giftcards = `giftcards() { "${process.execPath}" "${join(build, 'cli.js')}" "$@"; }`;
+      return spawnSync('bash', ['-o', 'pipefail', '-c', `${giftcards}; ${line}`], {
+        cwd,
+        env: { ...process.env, ...WITHOUT_SETTINGS },
+        encoding: 'utf8',
+      });
+    },
     /** Saves a program file and returns its name. */
     save(program: object, name = 'program.json') {
       writeFileSync(join(cwd, name), JSON.stringify(program, null, 2));

@@ -1,0 +1,30 @@
+import { existsSync } from 'node:fs';
+import { beforeAll, describe, expect, test } from 'vitest';
+import { uniqueMerchant } from '../support/merchants';
+import { useCommandLine } from './commandLine';
+
+const { run, save, shell, startServer } = useCommandLine();
+const { program, code, card } = uniqueMerchant();
+
+beforeAll(async () => {
+  await startServer(['serve']);
+  await run(['apply', save(program)]);
+});
+
+describe.each([
+  ['cards', card(0)],
+  ['report', `${code} --from 2027-03-01 --to 2027-03-31`],
+  ['password', `${code} clerk1`],
+])('giftcards %s', (command, args) => {
+  test('ends quietly when its reader has gone', () => {
+    const { status, stderr } = shell(`giftcards ${command} ${args} | true`);
+    expect(stderr).not.toContain('EPIPE');
+    expect(status).toBe(0);
+  });
+
+  test.runIf(existsSync('/dev/full'))('fails in one line when the disk is full', () => {
+    const { status, stderr } = shell(`giftcards ${command} ${args} > /dev/full`);
+    expect(stderr.replace(/.*…\n/g, '')).toBe('ENOSPC: no space left on device, write\n');
+    expect(status).toBe(1);
+  });
+});
