@@ -1,9 +1,9 @@
 import { execSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
-import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFailed, onTestFinished, test, vi } from 'vitest';
 import { ok, tabletOnShift } from '../../api/test/support/tablet';
 
 const ROOT = resolve(import.meta.dirname, '../..');
@@ -67,4 +67,23 @@ test('giftcards serve sells a card of the example program', async () => {
     'npx --no giftcards apply node_modules/gift-card-processing/examples/juniper.json',
   );
   await expectToSellAndServeTheApp(await start('serve'), /clerk1 +(\S+)$/m.exec(applied)![1]!);
+});
+
+test('SIGTERM to npx stops the server that it started', async () => {
+  const npx = spawn('npx', ['--no', 'giftcards', 'serve', '--port', '0'], {
+    cwd: folder,
+    env,
+    stdio: ['ignore', 'pipe', 'inherit'],
+    // A group of its own, so that a failure leaves no server behind.
+    detached: true,
+  });
+  onTestFailed(() => void process.kill(-npx.pid!));
+  const relayFile = join(folder, 'giftcards-data/server.json');
+  npx.stdout.resume();
+  await vi.waitUntil(() => existsSync(relayFile), { timeout: 120_000 });
+
+  npx.kill();
+  // The server holds the other end of this pipe for as long as it lives.
+  await vi.waitUntil(() => npx.stdout.closed, { timeout: 30_000 });
+  expect(existsSync(relayFile)).toBe(false);
 });

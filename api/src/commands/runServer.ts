@@ -9,6 +9,7 @@ import { openLedger, type LedgerHome, type OpenLedger } from '../operator/ledger
 import { OperatorError } from '../operator/operatorError';
 import { offerRelay } from '../operator/taskRelay';
 import { buildServer } from '../server';
+import { stopAsked } from './stopAsked';
 import { progress } from './terminal';
 
 /** The build puts the web app beside the bundled command. */
@@ -42,13 +43,6 @@ async function listen(app: FastifyInstance, { host, port }: ServerPlan): Promise
     if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
     throw new OperatorError(`Port ${port} is in use. Choose another with --port.`);
   }
-}
-
-/** A repeated signal changes nothing: npm passes on the Ctrl+C that the terminal has also sent. */
-function stopAsked(): Promise<void> {
-  return new Promise((resolve) => {
-    for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => resolve());
-  });
 }
 
 /** Serves until asked to stop, then finishes the requests in hand and closes the database. */
