@@ -10,7 +10,7 @@ import { passwordCommand } from './commands/password';
 import { reportCommand } from './commands/report';
 import { serveCommand } from './commands/serve';
 import { dataOption } from './commands/settings';
-import { onLostOutput } from './commands/terminal';
+import { onLostOutput, outputWritten } from './commands/terminal';
 import { verifyCommand } from './commands/verify';
 import { describeFailure } from './operator/operatorError';
 
@@ -52,5 +52,8 @@ try {
     process.exitCode = error.exitCode && EXIT.wrongUsage;
   } else {
     fail(error);
+    // pg leaves its socket open after a sign-in that it gave up on, which would hold us for a minute.
+    await outputWritten();
+    process.exit();
   }
 }

@@ -15,6 +15,13 @@ export function onLostOutput(report: (error: Error) => void): void {
   });
 }
 
+/** Exiting sooner would cut short what a slow reader has yet to take. */
+export async function outputWritten(): Promise<void> {
+  for (const stream of [process.stdout, process.stderr]) {
+    await new Promise((resolve) => stream.write('', resolve));
+  }
+}
+
 /** Notes go to standard error. Those that differ only after a colon show once a second. */
 export function progress(note: string): void {
   const [subject = ''] = note.split(': ');

@@ -35,10 +35,13 @@ async function connect(home: LedgerHome, onProgress: OnProgress): Promise<OpenLe
 }
 
 function explained(error: NodeJS.ErrnoException): Error {
-  if (error.code === 'ERR_INVALID_URL') {
+  if (error.code === 'ERR_INVALID_URL' || error instanceof URIError) {
     return new OperatorError(
-      'DATABASE_URL is not a valid URL. Percent-encode any # / or ? in its password.',
+      'DATABASE_URL is not a valid URL. Percent-encode any # / ? or % in its password.',
     );
+  }
+  if (error.message.includes('client password must be')) {
+    return new OperatorError('PostgreSQL asks for a password, and DATABASE_URL has none.');
   }
   if (/previously executed migration .* is missing/.test(error.message)) {
     return new OperatorError('A newer release has upgraded this database. Install that release.');

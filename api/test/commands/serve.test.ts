@@ -5,9 +5,10 @@ import { request } from 'node:http';
 import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
 import { sql } from 'kysely';
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { uniqueMerchant } from '../support/merchants';
 import { ok, Tablet, tabletOnShift } from '../support/tablet';
+import { findPostgres, startTemporaryPostgres } from '../temporaryPostgres';
 import { DATABASES, useServedLedger } from './bothDatabases';
 import { PATIENCE, useCommandLine } from './commandLine';
 
@@ -76,11 +77,23 @@ describe('the embedded database under the command line', { timeout: 120_000 }, (
   test.each([
     ['mysql://127.0.0.1/cards', 'must start with postgres://'],
     ['postgres://user:se#cr/et@127.0.0.1/cards', 'Percent-encode'],
+    ['postgres://user:100%easy@127.0.0.1/cards', 'Percent-encode'],
   ])('DATABASE_URL=%s is refused without being repeated', async (url, message) => {
     const { status, err } = await run(['verify'], { DATABASE_URL: url });
     expect(status).toBe(1);
     expect(err).toContain(message);
     expect(err).not.toContain('127.0.0.1');
+  });
+
+  test.runIf(findPostgres())('a DATABASE_URL without its password ends the command', async () => {
+    const cluster = await startTemporaryPostgres({ authentication_timeout: '10min' });
+    onTestFinished(cluster.close);
+    const url = new URL(cluster.url);
+    url.password = '';
+    expect(await run(['verify'], { DATABASE_URL: url.href, PGPASSWORD: '' })).toMatchObject({
+      status: 1,
+      err: 'PostgreSQL asks for a password, and DATABASE_URL has none.\n',
+    });
   });
 
   test('help exits 0 and a mistake in usage exits 2', async () => {
