@@ -67,6 +67,7 @@ export async function writeBackup(
   { file }: { file: string },
 ): Promise<void> {
   if (existsSync(file)) throw new OperatorError(`${file} exists. A backup never replaces a file.`);
+  if (!existsSync(dirname(file))) throw new OperatorError(`There is no folder ${dirname(file)}.`);
   const draft = `${file}.${randomUUID()}.partial`;
   try {
     await inSnapshot(database, (snapshot) =>

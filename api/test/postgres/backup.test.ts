@@ -45,6 +45,10 @@ test('a backup taken while serving restores into PostgreSQL, where the shift goe
     status: 1,
     err: expect.stringContaining('never replaces'),
   });
+  expect(await run(['backup', 'absent/night.sql'])).toMatchObject({
+    status: 1,
+    err: expect.stringMatching(/^There is no folder .*absent\.\n$/),
+  });
   expect(statSync(join(cwd, 'night.sql')).mode & 0o077).toBe(0);
   expect(readdirSync(cwd).filter((name) => name.startsWith('night'))).toHaveLength(1);
   const verified = (await run(['verify'])).out;
