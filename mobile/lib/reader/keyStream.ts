@@ -26,7 +26,7 @@ export interface KeyTarget {
 }
 
 export interface KeyStream {
-  /** The burst so far, and for whom; shown only while it still looks like typing. */
+  /** The burst as of its last lull, and for whom; shown only while it still looks like typing. */
   pending: StoreApi<{ text: string; target: KeyTarget | undefined }>;
   /** The newest target gets the keys until it is released. */
   claim: (target: KeyTarget) => () => void;
@@ -56,6 +56,7 @@ export function createKeyStream(): KeyStream {
   let firstKeyAt = 0;
   let lastKeyAt = -Infinity;
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let echo: ReturnType<typeof setTimeout> | undefined;
   let waiting: (() => void)[] = [];
 
   const msPerKey = (): number => (lastKeyAt - firstKeyAt) / Math.max(1, text.length - 1);
@@ -64,6 +65,7 @@ export function createKeyStream(): KeyStream {
 
   function finish(ending: Burst['ending']): void {
     clearTimeout(timer);
+    clearTimeout(echo);
     if (text === '') return;
     const machineFast = text.length > 1 && msPerKey() < MACHINE_MS_PER_KEY;
     const burst = { text, ending, machineFast, startedAt: firstKeyAt };
@@ -80,7 +82,9 @@ export function createKeyStream(): KeyStream {
     lastKeyAt = Date.now();
     // One key past the limit is enough for the parser to refuse it.
     text = (text + keys).slice(0, MAX_CARD_INPUT_LENGTH + 1);
-    pending.setState({ text, target: targets.at(-1) });
+    // Drawing each of a reader's keys would hold up the rest, until the scan passed for typing.
+    clearTimeout(echo);
+    echo = setTimeout(() => pending.setState({ text, target: targets.at(-1) }), MACHINE_MS_PER_KEY);
   }
 
   function finishAfter(ms: number, ending: Burst['ending']): void {

@@ -55,3 +55,18 @@ test('a person typing in groups is not cut short at 16 digits that check', () =>
   }
   expect(step).toEqual({ number: '6035717472832992452' });
 });
+
+test.each([
+  ['a reader', 5, []],
+  ['a person', 150, ['6', '60', '603']],
+])('of the keys from %s, at %i ms each, the screen echoes %j', (_who, msPerKey, expected) => {
+  const stream = createKeyStream();
+  const echoes = [];
+  stream.pending.subscribe(({ text }) => text && echoes.push(text));
+  for (const key of '603\r') {
+    stream.type(key);
+    vi.advanceTimersByTime(msPerKey);
+  }
+  vi.runAllTimers();
+  expect(echoes).toEqual(expected);
+});
