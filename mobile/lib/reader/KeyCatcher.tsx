@@ -3,6 +3,8 @@ import { TextInput } from 'react-native';
 import { keyStream } from './keyStream';
 
 const REFOCUS_MS = 200;
+/** Not classes, which Tailwind makes only for `components/`. */
+const UNSEEN = { position: 'absolute', width: 1, height: 1, opacity: 0 } as const;
 
 /** Mounted fields, newest last. A sheet is a window of its own, and brings its own. */
 const fields: TextInput[] = [];
@@ -62,7 +64,7 @@ function CatchingField({ onFocus, onSpent }: FieldProps): ReactElement {
       autoComplete="off"
       showSoftInputOnFocus={false}
       submitBehavior="submit"
-      className="absolute h-px w-px opacity-0"
+      style={UNSEEN}
       disableKeyboardShortcuts
       onFocus={onFocus}
       onBlur={onBlur}
