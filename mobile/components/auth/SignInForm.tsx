@@ -1,7 +1,7 @@
 import { MAX_CODE_LENGTH, MAX_PASSWORD_LENGTH, signInRequest } from '@giftcards/rules';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 import { ActionButton, Notice, RoundButton, TextField, Wobble } from '@/components/ui';
@@ -30,6 +30,10 @@ export function SignInForm({ merchantCode, userCode = '', onSignedIn }: Props): 
   };
   const inputs = useRef<Partial<Record<Field, TextInput | null>>>({});
   const [firstBlank] = useState(() => FIELDS.find((field) => texts[field].value === ''));
+  // `autoFocus` reports back too late to keep the key catcher from taking the focus.
+  useEffect(() => {
+    if (firstBlank) inputs.current[firstBlank]?.focus();
+  }, [firstBlank]);
   const [submitted, setSubmitted] = useState(false);
   const [revealed, setRevealed] = useState(false);
   const credentials = {
