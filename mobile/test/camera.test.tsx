@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { openSettings } from 'expo-linking';
-import { AppState, Platform } from 'react-native';
+import { AppState, Platform, ScrollView } from 'react-native';
 import { useCameraAccess, Viewfinder } from '@/components/camera';
 import { useFacing } from '@/lib/camera/facing';
 import '@/lib/i18n';
@@ -288,6 +288,12 @@ describe('permission', () => {
     expect(camera()).toBeNull();
     await press('Allow camera');
     expect(camera()).not.toBeNull();
+  });
+
+  test('can be given by one tap while the key catcher has the focus', async () => {
+    mockDevice.permission = NOT_ASKED;
+    await open();
+    expect(screen.UNSAFE_getByType(ScrollView).props.keyboardShouldPersistTaps).toBe('handled');
   });
 
   test('denied, then blocked, then granted in Settings', async () => {

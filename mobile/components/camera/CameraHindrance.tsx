@@ -56,6 +56,7 @@ export function CameraHindrance({ hindrance, onRetry, onTypeInstead }: Props): R
 
   return (
     <ScrollView
+      keyboardShouldPersistTaps="handled"
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       contentContainerClassName="grow items-center justify-center gap-3 p-3"
     >
