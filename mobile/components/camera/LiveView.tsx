@@ -13,7 +13,8 @@ import { useCardWatch } from '@/lib/camera/useCardWatch';
 import { AimingFrame } from './AimingFrame';
 import { SightingCaption } from './SightingCaption';
 
-const PICTURE_SHAPE = { aspectRatio: 4 / 3 };
+/** Not an `aspectRatio`, which Yoga would keep in a low pane by narrowing the picture. */
+const TALLEST_PICTURE = 3 / 4;
 
 interface Props {
   prefixes: readonly string[];
@@ -27,13 +28,18 @@ export function LiveView({ prefixes, facing, continuous, onCard, onFault }: Prop
   const { t } = useTranslation();
   const [abilities, setAbilities] = useState<CameraAbilities | null>(null);
   const [torch, setTorch] = useState(false);
+  const [maxHeight, setMaxHeight] = useState<number>();
   const { sighting, start, see, takeAgain } = useCardWatch({ prefixes, continuous }, onCard);
 
   return (
     <View className="flex-1 gap-2 bg-ink p-3">
       {/* Filling a tall pane would crop away half of what the camera sees and reads. */}
       <View className="absolute inset-0 items-center justify-center">
-        <View className="max-h-full w-full" style={PICTURE_SHAPE}>
+        <View
+          className="h-full w-full"
+          style={{ maxHeight }}
+          onLayout={({ nativeEvent }) => setMaxHeight(nativeEvent.layout.width * TALLEST_PICTURE)}
+        >
           <CameraFeed
             facing={facing}
             torch={torch}
