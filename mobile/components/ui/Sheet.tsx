@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
-
+import { KeyboardAvoidingView, Modal, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 import { KeyCatcher } from '@/lib/reader/KeyCatcher';
 import { useKeyTarget } from '@/lib/reader/useKeyTarget';
 import { useFormFactor, type Tone } from '@/lib/theme';
@@ -22,6 +22,20 @@ interface Props {
   children?: ReactNode;
 }
 
+/** While a Modal is up or fading out, iOS shows neither a second one nor the printer picker. */
+function Layer({
+  title,
+  onCancel,
+  children,
+}: Pick<Props, 'title' | 'onCancel' | 'children'>): ReactElement {
+  if (Platform.OS === 'ios') return <FullWindowOverlay>{children}</FullWindowOverlay>;
+  return (
+    <Modal transparent aria-label={title} animationType="fade" onRequestClose={onCancel}>
+      {children}
+    </Modal>
+  );
+}
+
 /** A question over the screen. It is open for as long as it is mounted. */
 export function Sheet(props: Props): ReactElement {
   const { t } = useTranslation();
@@ -32,13 +46,7 @@ export function Sheet(props: Props): ReactElement {
   // Scans end here, rather than on the screen underneath.
   useKeyTarget({});
   return (
-    <Modal
-      transparent
-      aria-label={props.title}
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={props.onCancel}
-    >
+    <Layer title={props.title} onCancel={props.onCancel}>
       <KeyboardAvoidingView behavior="padding" className="flex-1 bg-scrim">
         <ScrollView
           ref={scroller}
@@ -68,6 +76,6 @@ export function Sheet(props: Props): ReactElement {
         </ScrollView>
       </KeyboardAvoidingView>
       <KeyCatcher />
-    </Modal>
+    </Layer>
   );
 }
