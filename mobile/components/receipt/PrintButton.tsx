@@ -2,9 +2,10 @@ import Printer from 'lucide-react-native/icons/printer';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Sheet } from '@/components/ui';
-import { printSlip } from '@/lib/print/printer';
+import { pairPrinter, printSlip } from '@/lib/print/printer';
 import { asReprint } from '@/lib/print/receiptSlips';
 import type { Slip } from '@/lib/print/slip';
+import { usePreferences } from '@/lib/storage/preferences';
 
 interface Props {
   slip: Slip;
@@ -25,8 +26,11 @@ export function PrintButton({
   className,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const [status, setStatus] = useState<'idle' | 'printing' | 'failed'>('idle');
+  const [status, setStatus] = useState<'idle' | 'printing' | 'failed'>(
+    atOnce ? 'printing' : 'idle',
+  );
   const [printed, setPrinted] = useState(false);
+  const isPaired = usePreferences(({ printer }) => printer !== null);
   const isCopy = reprint || printed;
 
   function send(): void {
@@ -42,6 +46,11 @@ export function PrintButton({
   function print(): void {
     setStatus('printing');
     send();
+  }
+
+  function printElsewhere(): void {
+    setStatus('printing');
+    pairPrinter().then(send, () => setStatus('failed'));
   }
 
   const sendUnasked = useEffectEvent(send);
@@ -69,6 +78,9 @@ export function PrintButton({
           onCancel={() => setStatus('idle')}
         >
           <ActionButton label={t('print.retry')} onPress={print} />
+          {isPaired && (
+            <ActionButton look="tinted" label={t('settings.pair')} onPress={printElsewhere} />
+          )}
         </Sheet>
       )}
     </>

@@ -1,0 +1,73 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import * as Print from 'expo-print';
+import { Modal, Platform } from 'react-native';
+import { PrintButton } from '@/components/receipt/PrintButton';
+import { usePreferences } from '@/lib/storage/preferences';
+import '@/lib/i18n';
+
+jest.mock('expo-print', () => ({ printAsync: jest.fn(), selectPrinterAsync: jest.fn() }));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+const SLIP = {
+  heading: 'Juniper Grill',
+  subheading: 'Downtown',
+  title: 'Sale',
+  marks: [],
+  sections: [],
+};
+const GONE = { name: 'Old printer', url: 'ipp://old.local/ipp' };
+const REPLACEMENT = { name: 'New printer', url: 'ipp://new.local/ipp' };
+
+const button = (name) => screen.queryByRole('button', { name });
+const press = (name) => act(async () => fireEvent.press(button(name)));
+
+async function failToPrint() {
+  Print.printAsync.mockRejectedValueOnce(new Error('Provided printer is not available.'));
+  render(<PrintButton slip={SLIP} />);
+  await press('Print');
+}
+
+beforeEach(() => {
+  Print.printAsync.mockReset();
+  usePreferences.setState({ printer: Platform.OS === 'ios' ? GONE : null });
+});
+
+test('a print that starts by itself cannot be started again meanwhile', () => {
+  Print.printAsync.mockReturnValue(new Promise(() => {}));
+  render(<PrintButton atOnce slip={SLIP} />);
+  expect(Print.printAsync).toHaveBeenCalledTimes(1);
+  expect(button('Print')).toBeDisabled();
+});
+
+if (Platform.OS === 'ios') {
+  test('a failed print puts no Modal in the way of the printer picker', async () => {
+    await failToPrint();
+    expect(button('Retry printing')).toBeEnabled();
+    expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+  });
+
+  test('a printer that is gone can be replaced without leaving the receipt', async () => {
+    await failToPrint();
+    Print.selectPrinterAsync
+      .mockRejectedValueOnce(new Error('Cancelled'))
+      .mockResolvedValueOnce(REPLACEMENT);
+    await press('Pair a printer');
+    expect(usePreferences.getState().printer).toEqual(GONE);
+    await press('Pair a printer');
+    expect(Print.printAsync.mock.calls.map(([job]) => job.printerUrl)).toEqual([
+      GONE.url,
+      REPLACEMENT.url,
+    ]);
+    expect(button('Reprint')).toBeEnabled();
+  });
+} else {
+  test('a failed print offers no pairing, and Back skips it', async () => {
+    await failToPrint();
+    expect(button('Pair a printer')).toBeNull();
+    fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+    expect(button('Retry printing')).toBeNull();
+  });
+}
