@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { SERVER_ADDRESS } from './address';
 import { calls } from './calls';
@@ -42,9 +43,16 @@ export function watchConnection(): () => void {
     useLink.setState({ networkUp: isConnected !== false });
     probe();
   });
+  // iOS does not tell a sleeping app that the network is back, so the server is asked instead.
+  const waking = AppState.addEventListener('change', (state) => {
+    if (state !== 'active' || useLink.getState().networkUp) return;
+    useLink.setState({ networkUp: true, serverAnswers: false });
+    probe();
+  });
   const timer = setInterval(probe, PROBE_EVERY_MS);
   return () => {
     stopListening();
+    waking.remove();
     clearInterval(timer);
   };
 }

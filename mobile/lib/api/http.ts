@@ -41,6 +41,27 @@ export function interpret<Value>(
   return { kind: 'refused', status, refusal, retryAfterSeconds };
 }
 
+async function fetchAnswer<Value>(
+  endpoint: Endpoint,
+  call: Call<Value>,
+  signal: AbortSignal,
+): Promise<Answer<Value>> {
+  const response = await fetch(endpoint.address + call.path, {
+    method: call.body ? 'POST' : 'GET',
+    headers: {
+      ...(call.body && { 'content-type': 'application/json' }),
+      ...(endpoint.token && { authorization: `Bearer ${endpoint.token}` }),
+    },
+    body: call.body && JSON.stringify(call.body),
+    signal,
+  });
+  const retryAfter = Number(response.headers.get('retry-after')) || null;
+  const answer = interpret(response.status, await response.json(), call.schema, retryAfter);
+  const serverTime = Date.parse(response.headers.get('date') ?? '');
+  if (answer.kind !== 'unknown' && serverTime) endpoint.onServerTime?.(serverTime);
+  return answer;
+}
+
 /** The app's one HTTP client. It never throws and never retries. */
 export async function exchange<Value>(
   endpoint: Endpoint,
@@ -48,21 +69,12 @@ export async function exchange<Value>(
 ): Promise<Answer<Value>> {
   const abort = new AbortController();
   const timer = setTimeout(() => abort.abort(), endpoint.timeoutMs ?? REQUEST_TIMEOUT_MS);
+  // On Android, a body that is aborted just as it arrives neither resolves nor rejects.
+  const timedOut = new Promise<never>((_, reject) =>
+    abort.signal.addEventListener('abort', reject),
+  );
   try {
-    const response = await fetch(endpoint.address + call.path, {
-      method: call.body ? 'POST' : 'GET',
-      headers: {
-        ...(call.body && { 'content-type': 'application/json' }),
-        ...(endpoint.token && { authorization: `Bearer ${endpoint.token}` }),
-      },
-      body: call.body && JSON.stringify(call.body),
-      signal: abort.signal,
-    });
-    const retryAfter = Number(response.headers.get('retry-after')) || null;
-    const answer = interpret(response.status, await response.json(), call.schema, retryAfter);
-    const serverTime = Date.parse(response.headers.get('date') ?? '');
-    if (answer.kind !== 'unknown' && serverTime) endpoint.onServerTime?.(serverTime);
-    return answer;
+    return await Promise.race([fetchAnswer(endpoint, call, abort.signal), timedOut]);
   } catch {
     return { kind: 'unknown' };
   } finally {
