@@ -70,6 +70,7 @@ const config: ExpoConfig = {
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     './plugins/withKeyboardReaders',
+    './plugins/withAddressWarning',
     ...(firebaseFiles.android || firebaseFiles.ios ? crashReports : []),
   ],
   experiments: { baseUrl: '/app' },

@@ -17,9 +17,9 @@ const PLACEHOLDERS = {
 };
 
 describe.each([
-  ['without', {}],
-  ['with', PLACEHOLDERS],
-])('expo prebuild %s Firebase files', (given, files) => {
+  ['without', {}, 'http://gift.example.com'],
+  ['with', PLACEHOLDERS, 'https://gift.example.com'],
+])('expo prebuild %s Firebase files', (given, files, address) => {
   const firebase = given === 'with';
   const copy = fs.mkdtempSync(join(tmpdir(), 'giftcards-prebuild-'));
   const app = join(copy, 'mobile');
@@ -34,18 +34,19 @@ describe.each([
       EXPO_NO_TELEMETRY: '1',
       CI: '1',
       GIFTCARDS_APP_ID: APP_ID,
+      EXPO_PUBLIC_API_URL: address,
     };
     const program = join(ROOT, 'node_modules/expo/bin', tool);
-    return (await promisify(execFile)(process.execPath, [program, ...args], { cwd: app, env }))
-      .stdout;
+    return promisify(execFile)(process.execPath, [program, ...args], { cwd: app, env });
   }
 
+  let warnings = '';
   beforeAll(async () => {
     const filter = (path: string) => !LEFT_BEHIND.test(basename(path));
     fs.cpSync(join(ROOT, 'mobile'), app, { recursive: true, filter });
     fs.symlinkSync(join(ROOT, 'node_modules'), join(copy, 'node_modules'), 'junction');
     for (const [name, content] of Object.entries(files)) fs.writeFileSync(join(app, name), content);
-    await expoTool('cli', 'prebuild', '--no-install');
+    warnings = (await expoTool('cli', 'prebuild', '--no-install')).stderr;
   });
   afterAll(() => fs.rmSync(copy, { recursive: true, force: true }));
 
@@ -89,6 +90,13 @@ describe.each([
     );
   });
 
+  test('warns of an address only if a release build cannot use it', () => {
+    const warned = [...warnings.matchAll(/(android|ios).*EXPO_PUBLIC_API_URL/g)];
+    expect(warned.map((match) => match[1]).sort()).toEqual(
+      address.startsWith('https:') ? [] : ['android', 'ios'],
+    );
+  });
+
   test(`${firebase ? 'sets up' : 'leaves out'} Crashlytics`, async () => {
     expect({
       gradle: read('android/app/build.gradle').includes('com.google.firebase.crashlytics'),
@@ -112,7 +120,7 @@ describe.each([
         '--platform',
         platform,
       );
-      const linked = Object.keys(JSON.parse(found).dependencies);
+      const linked = Object.keys(JSON.parse(found.stdout).dependencies);
       expect(linked).toContain('react-native-svg');
       expect(linked.filter((name) => name.includes('firebase')).sort()).toEqual(
         firebase ? FIREBASE_PACKAGES : [],
