@@ -1,7 +1,7 @@
 const { palette } = require('./lib/theme/palette');
 
 module.exports = {
-  content: ['./components/**/*.tsx'],
+  content: ['./{components,lib}/**/*.tsx'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {

@@ -9,7 +9,6 @@ import { movesPoints, showPointsChange, transactionTitle } from '@/lib/print/rec
 interface Props {
   transaction: Transaction;
   chosen?: boolean;
-
   onOpen: (transaction: Transaction) => void;
 }
 
@@ -29,7 +28,6 @@ export const TransactionRow = memo(function TransactionRow({
     <Touchable
       testID="transaction-row"
       onPress={() => onOpen(transaction)}
-
       className={`min-h-16 flex-row items-center gap-3 border-t border-line px-5 web:focus-visible:-outline-offset-4 ${chosen ? 'bg-accent-tint' : 'bg-paper'}`}
     >
       <View className="flex-1">

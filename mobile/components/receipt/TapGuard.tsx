@@ -10,5 +10,6 @@ export function TapGuard(): ReactElement | null {
     const timer = setTimeout(() => setGuarding(false), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
   }, []);
-  return guarding ? <View className="absolute inset-0" /> : null;
+  // A tablet drops a view that draws nothing, unless it is told not to.
+  return guarding ? <View collapsable={false} className="absolute inset-0" /> : null;
 }

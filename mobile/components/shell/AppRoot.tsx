@@ -6,7 +6,6 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
-
 import { startCrashReports } from '@/lib/crash';
 import { KeyCatcher } from '@/lib/reader/KeyCatcher';
 import { readClient } from '@/lib/reads/readCache';

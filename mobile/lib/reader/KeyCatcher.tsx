@@ -3,7 +3,7 @@ import { TextInput } from 'react-native';
 import { keyStream } from './keyStream';
 
 const REFOCUS_MS = 200;
-/** Not classes, which Tailwind makes only for `components/`. */
+/** The field holds whole scans, bank cards' too. */
 const UNSEEN = { position: 'absolute', width: 1, height: 1, opacity: 0 } as const;
 
 /** Mounted fields, newest last. A sheet is a window of its own, and brings its own. */

@@ -11,7 +11,6 @@ export const palette = {
   'ink-soft': '#374151',
   'ink-muted': '#636A77',
   accent: '#B03B1A',
-
   'accent-bright': '#EB592E',
   'accent-tint': '#FEF0EB',
   'accent-wash': '#FCDACD',
