@@ -1,7 +1,8 @@
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 import { SignInForm } from '@/components/auth/SignInForm';
 import { KeyCatcher } from '@/lib/reader/KeyCatcher';
+import { keyStream } from '@/lib/reader/keyStream';
 import '@/lib/i18n';
 
 let focused;
@@ -36,4 +37,15 @@ test('a sign-in form that appears with the catcher keeps the focus', () => {
     </>,
   );
   expect(focused.props['aria-label']).toBe('User ID');
+});
+
+test("a reader's Tab, which arrives as a loss of focus, ends the scan at once", () => {
+  render(<KeyCatcher />);
+  const onBurst = jest.fn();
+  const release = keyStream.claim({ onBurst });
+  const field = screen.getByTestId('key-catcher', { includeHiddenElements: true });
+  fireEvent.changeText(field, '6035710000000018');
+  fireEvent(field, 'blur');
+  release();
+  expect(onBurst.mock.calls).toMatchObject([[{ text: '6035710000000018', ending: 'tab' }]]);
 });

@@ -42,7 +42,7 @@ function CatchingField({ onFocus, onSpent }: FieldProps): ReactElement {
 
   // A reader's Tab is not typed: it moves the focus, which must come straight back.
   function onBlur(): void {
-    if (fields.at(-1) !== input.current || keyStream.pending.getState().text === '') return;
+    if (fields.at(-1) !== input.current || !keyStream.isInBurst()) return;
     keyStream.terminate('tab');
     input.current?.focus();
   }

@@ -36,6 +36,7 @@ export interface KeyStream {
   /** Returns whether the key belongs to a burst, and so must not press anything. */
   terminate: (key: 'enter' | 'tab') => boolean;
   enterAlone: () => void;
+  isInBurst: () => boolean;
   isQuiet: () => boolean;
   /** A scan went into a text field instead; its trailing Enter still presses nothing. */
   noteScanElsewhere: () => void;
@@ -109,6 +110,7 @@ export function createKeyStream(): KeyStream {
 
   return {
     pending,
+    isInBurst: () => text !== '',
     isQuiet,
     noteScanElsewhere: () => void (lastKeyAt = Date.now()),
     claim(target) {
