@@ -1,3 +1,5 @@
+import { groupThousands } from './money';
+
 /** `pointsPerDollar` has at most this many decimals. */
 export const POINT_RATE_DECIMALS = 4;
 export const MAX_POINT_RATE = 10_000;
@@ -11,5 +13,5 @@ export function pointsEarned(centsSpent: number, pointsPerDollar: number): numbe
 }
 
 export function showPoints(points: number): string {
-  return `${points.toLocaleString('en-US')} ${Math.abs(points) === 1 ? 'point' : 'points'}`;
+  return `${groupThousands(String(points))} ${Math.abs(points) === 1 ? 'point' : 'points'}`;
 }

@@ -1,4 +1,4 @@
-import { maskCard, type CardState } from '@giftcards/rules';
+import { groupThousands, maskCard, type CardState } from '@giftcards/rules';
 import Gift from 'lucide-react-native/icons/gift';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -60,7 +60,7 @@ export function CardFace({
     ...(card.kind === 'loyalty' ? [] : [{ label: t('card.balance'), value: money(card.balance) }]),
     ...(card.kind === 'gift'
       ? []
-      : [{ label: t('card.points'), value: card.points.toLocaleString('en-US') }]),
+      : [{ label: t('card.points'), value: groupThousands(String(card.points)) }]),
   ];
   const spacing = phone ? 'gap-1 px-4 py-2' : wide ? 'min-h-56 gap-4 p-6' : 'gap-3 p-5';
   return (
