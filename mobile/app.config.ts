@@ -73,7 +73,7 @@ const config: ExpoConfig = {
     './plugins/withAddressWarning',
     ...(firebaseFiles.android || firebaseFiles.ios ? crashReports : []),
   ],
-  experiments: { baseUrl: '/app' },
+  experiments: { baseUrl: '/app', reactCompiler: true },
 };
 
 export default config;

@@ -4,6 +4,13 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  // Our own code goes through the React Compiler, as it does in a build.
+  transform: {
+    'mobile/(components|lib)/.+\\.tsx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+    ],
+  },
   testMatch: ['<rootDir>/test/*.test.ts?(x)'],
   setupFilesAfterEnv: ['<rootDir>/test/support/nativeModules.js'],
   resolver: 'react-native-worklets/jest/resolver',

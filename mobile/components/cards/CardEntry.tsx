@@ -25,7 +25,8 @@ interface Props {
 export function CardEntry({ onCard, continuous = false, label, onMisread }: Props): ReactElement {
   const { t } = useTranslation();
   const { cardPrefixes } = useTill().program;
-  const [tab, setTab] = useState<Tab>(usePreferences.getState().cameraFirst ? 'camera' : 'number');
+  const cameraFirst = usePreferences((preferences) => preferences.cameraFirst);
+  const [tab, setTab] = useState<Tab>(cameraFirst ? 'camera' : 'number');
   const draft = useCardNumberDraft({
     onCard,
     onMisread,

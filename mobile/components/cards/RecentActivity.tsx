@@ -5,8 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { TransactionRow } from '@/components/history/TransactionRow';
 import { AppText, Panel } from '@/components/ui';
 
-const SHOWN = 5;
-
 function openTransaction({ id }: Transaction): void {
   router.push({ pathname: '/transaction', params: { id } });
 }
@@ -29,7 +27,7 @@ export function RecentActivity({
           {t('card.noRecent')}
         </AppText>
       )}
-      {transactions.slice(0, SHOWN).map((transaction) => (
+      {transactions.map((transaction) => (
         <TransactionRow key={transaction.id} transaction={transaction} onOpen={openTransaction} />
       ))}
     </Panel>

@@ -1,3 +1,6 @@
+// `NavigationContent` learns of a new screen only by being drawn again, which the compiler would skip.
+'use no memo';
+
 import { Navigator, Slot, Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useAccess, type Access } from '@/lib/session/till';

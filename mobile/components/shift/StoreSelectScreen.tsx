@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import StoreIcon from 'lucide-react-native/icons/store';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Page } from '@/components/shell/Page';
 import { ActionButton, ListRow, Notice, Panel, Placeholder, Tag } from '@/components/ui';
 import { useStores } from '@/lib/reads/queries';
@@ -36,7 +35,6 @@ export function StoreSelectScreen(): ReactElement {
         />
         {shiftElsewhere !== null && <Notice tone="caution" text={shiftElsewhere} />}
         {shift && <Notice tone="neutral" text={t('stores.locked')} />}
-
         {stores.map((store) => (
           <ListRow
             key={store.id}
