@@ -36,12 +36,15 @@ test('each card succeeds or fails on its own, in the order sent, as the preview 
   expect((await till.card(card(1))).balance).toBe(500);
 });
 
-test('500 cards make one batch, and 501 are refused', async () => {
+test('500 cards make one batch, even with one repeated, and 501 are refused', async () => {
   const till = await world.onShift();
   expect((await till.batch(cards(501), 500)).message).toBe(
     'cardNumbers must hold at most 500 cards.',
   );
-  expect(await ok(till.batch(cards(500), 500))).toMatchObject({ state: 'done', total: 250_000 });
+  expect(await ok(till.batch([...cards(500), ...cards(1)], 500))).toMatchObject({
+    state: 'done',
+    total: 250_000,
+  });
   expect((await till.shift()).totals.sell).toEqual({ count: 500, amount: 250_000 });
 });
 

@@ -91,7 +91,11 @@ export const batchPreviewRequest = z.object({
   cardNumbers: z
     .array(cardNumberField, 'must be a list')
     .min(1, 'must hold at least one card')
-    .max(MAX_BATCH_CARDS, `must hold at most ${MAX_BATCH_CARDS} cards`),
+    .refine(
+      (numbers) => new Set(numbers).size <= MAX_BATCH_CARDS,
+      `must hold at most ${MAX_BATCH_CARDS} cards`,
+    )
+    .describe(`At most ${MAX_BATCH_CARDS} cards. A repeated number counts once.`),
   amountEach: amount,
 });
 
