@@ -1,6 +1,6 @@
 import type { CardEffect } from '@giftcards/rules';
 import type { Database } from './connection';
-import { ENTRY_COLUMNS, SEEN_CARD, type LedgerEntry, type SeenCard } from './ledgerRows';
+import { CARD_STATE, ENTRY_COLUMNS, type LedgerEntry, type SeenCard } from './ledgerRows';
 import { statement } from './statement';
 
 /** A judged change to a card. */
@@ -23,15 +23,21 @@ export function cardAfter({ entry, card, effect }: Booking): SeenCard {
   };
 }
 
-/** All that the bookings do to one card. */
-interface CardMove {
+/** One card, as all of its bookings leave it. */
+interface CardMove extends SeenCard {
   merchant_id: string;
   number: string;
-  seen: SeenCard;
-  next: SeenCard;
+  /** Its mark when the first of them was judged. */
+  seen: string;
   sold_at: Date | null;
   shift_ids: string[];
 }
+
+/** A card's standing as one text, which `MARK` makes again in SQL, from `cards c`. */
+function markOf({ kind, state, balance, points, revision }: SeenCard): string {
+  return `${kind} ${state} ${balance} ${points} ${revision}`;
+}
+const MARK = `concat_ws(' ', c.kind, ${CARD_STATE}, c.balance, c.points, c.revision)`;
 
 function movesOf(bookings: Booking[]): CardMove[] {
   const moves = new Map<string, CardMove>();
@@ -41,8 +47,8 @@ function movesOf(bookings: Booking[]): CardMove[] {
     moves.set(number, {
       merchant_id,
       number,
-      seen: earlier?.seen ?? booking.card,
-      next: cardAfter(booking),
+      seen: earlier?.seen ?? markOf(booking.card),
+      ...cardAfter(booking),
       sold_at: type === 'sell' ? created_at : (earlier?.sold_at ?? null),
       shift_ids: [...new Set(earlier?.shift_ids).add(shift_id).add(booking.tillShiftId)],
     });
@@ -57,7 +63,8 @@ const COLUMNS = ENTRY_COLUMNS.join(', ');
 const LOCKING = `
   moves as (
     select * from json_to_recordset($moves) as move (merchant_id uuid, number text collate "C",
-      seen jsonb, next jsonb, sold_at timestamptz, shift_ids uuid[])
+      seen text, state card_state, balance bigint, points bigint, revision bigint,
+      sold_at timestamptz, shift_ids uuid[])
   ), held as (
     select shift.id
     from (select distinct unnest(shift_ids) as id, merchant_id from moves order by id) wanted,
@@ -66,12 +73,12 @@ const LOCKING = `
         and state <> 'closed' for no key update
     ) shift
   ), locked as (
-    select move.*, shifts_open and latest.card::jsonb = move.seen as unchanged
+    select move.*, shifts_open and latest.mark = move.seen as unchanged
     from (
       select *, shift_ids <@ array(select id from held) as shifts_open from moves order by number
     ) move,
     lateral (
-      select ${SEEN_CARD} as card from cards c
+      select ${MARK} as mark from cards c
       where c.merchant_id = move.merchant_id and c.number = move.number for no key update
     ) latest
   )`;
@@ -81,11 +88,8 @@ const lock = statement<{ moves: string }, object>(`with ${LOCKING} select from l
 const write = statement<object, { number: string }>(`
   with ${LOCKING}, moved as (
     update cards set
-      state = (next ->> 'state')::card_state,
-      balance = (next -> 'balance')::bigint,
-      points = (next -> 'points')::bigint,
-      revision = (next -> 'revision')::bigint,
-      activated_at = case when next ->> 'state' = 'active' then coalesce(sold_at, activated_at) end
+      state = move.state, balance = move.balance, points = move.points, revision = move.revision,
+      activated_at = case when move.state = 'active' then coalesce(sold_at, activated_at) end
     from locked move
     where unchanged and cards.merchant_id = move.merchant_id and cards.number = move.number
     returning cards.number

@@ -1,7 +1,7 @@
 import type { Reward, TransactionRequest } from '@giftcards/rules';
 import type { Database } from '../database/connection';
 import { SEEN_CARD, type SeenCard } from '../database/ledgerRows';
-import { statement } from '../database/statement';
+import { statement, type Statement } from '../database/statement';
 import { callerSql, type CallerRow } from './caller';
 import { asId } from './ids';
 import type { TokenKey } from './tokens';
@@ -24,13 +24,22 @@ export interface Facts {
   original: Original | null;
 }
 
-const read = statement<{ asked: string }, Facts>(`
-  select
-    ${callerSql('a.merchant', 'a.token')} as caller,
-    (select true from first_results
-      where merchant_id = a.merchant and client_ref = a.ref) as answered,
-    (select ${SEEN_CARD} from cards c
-      where c.merchant_id = a.merchant and c.number = a.card) as card,
+function reading(particulars: string): Statement<{ asked: string }, Facts> {
+  return statement(`
+    select
+      ${callerSql('a.merchant', 'a.token')} as caller,
+      (select true from first_results
+        where merchant_id = a.merchant and client_ref = a.ref) as answered,
+      (select ${SEEN_CARD} from cards c
+        where c.merchant_id = a.merchant and c.number = a.card) as card,
+      ${particulars}
+    from rows from (json_to_recordset($asked) as (
+      merchant uuid, token text, ref uuid, card text, reward uuid, products uuid[], original uuid
+    )) with ordinality a
+    order by ordinality`);
+}
+
+const readAll = reading(`
     case when a.reward is not null then (
       select json_build_object('id', id, 'name', name, 'pointCost', point_cost, 'active', active)
       from rewards where merchant_id = a.merchant and id = a.reward) end as reward,
@@ -39,11 +48,11 @@ const read = statement<{ asked: string }, Facts>(`
       where merchant_id = a.merchant and id = any(a.products)) end as "productNames",
     case when a.original is not null then (
       select ${ORIGINAL} from transactions t
-      where t.merchant_id = a.merchant and t.id = a.original) end as original
-  from rows from (json_to_recordset($asked) as (
-    merchant uuid, token text, ref uuid, card text, reward uuid, products uuid[], original uuid
-  )) with ordinality a
-  order by ordinality`);
+      where t.merchant_id = a.merchant and t.id = a.original) end as original`);
+
+// PostgreSQL sets up every subquery at each call, whether or not a row needs it.
+const readForGifts = reading(`null as reward, null as "productNames", null as original`);
+const GIFT_TYPES = new Set(['sell', 'load', 'redeem']);
 
 function question({ key, request }: Asked): object {
   const items = request.type === 'visit' ? request.items : undefined;
@@ -60,5 +69,6 @@ function question({ key, request }: Asked): object {
 
 /** One row for each request, in order, all from one snapshot. */
 export function readFacts(database: Database, group: Asked[]): Promise<Facts[]> {
+  const read = group.every(({ request }) => GIFT_TYPES.has(request.type)) ? readForGifts : readAll;
   return read(database, { asked: JSON.stringify(group.map(question)) });
 }

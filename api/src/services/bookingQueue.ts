@@ -3,8 +3,9 @@ import { bookGroup, type Waiting } from './bookingGroup';
 import type { Context } from './context';
 import { keyOfToken } from './tokens';
 
-const LANES = 4;
-const LARGEST_GROUP = 8;
+const LANES = 3;
+/** One group that took the whole line would leave the other lanes idle. */
+const LARGEST_GROUP = 12;
 /** A group that takes longer, as when it waits on a lock, no longer keeps others out of its lane. */
 const SLOW_GROUP_MS = 50;
 
