@@ -185,6 +185,23 @@ test('opening and closing a shift survive lost replies', async ({ counter, serve
   await expect(counter.button(/this tablet/)).toHaveCount(1);
 });
 
+test('a card whose sale was voided is not shown offline with its money', async ({
+  counter,
+  page,
+}) => {
+  const number = counter.merchant.card(0);
+  await counter.start();
+  await counter.transact('Sell', number, '25');
+  await expect.poll(counter.storage).toMatch(/balance\\":2500/);
+  await counter.voidIt();
+  await counter.sees('off the register');
+  await counter.done();
+  await expect.poll(counter.storage).not.toMatch(/balance\\":2500/);
+  await page.context().setOffline(true);
+  await counter.openCard(number);
+  await expect(counter.face).toContainText('Inactive');
+});
+
 test('with the server out of reach, saved reads show as stale, also after a restart', async ({
   counter,
   merchant,

@@ -55,14 +55,17 @@ export function rememberShift(shift: Shift): void {
   readClient.setQueryData(queryKey, shift);
 }
 
-/** Returns a job that brings the saved copies of the open card and the shift up to date. */
-export function planRereading(): () => void {
-  const openCards = readClient.getQueryCache().findAll({ queryKey: ['card'], type: 'active' });
-  return () => {
-    const shift = useSession.getState().till?.shift;
-    if (shift) readShiftAhead(shift.id);
-    void readClient.refetchQueries({ predicate: (query) => openCards.includes(query) });
-  };
+/** Brings the saved copies of the shift, and of any cards with these endings, up to date. */
+export function readAgain(cardEndings: string[]): void {
+  const shift = useSession.getState().till?.shift;
+  if (shift) readShiftAhead(shift.id);
+  void readClient.refetchQueries({
+    queryKey: ['card'],
+    // A copy from before a restart has no number to ask with.
+    predicate: ({ options, state }) =>
+      options.queryFn !== undefined &&
+      cardEndings.includes((state.data as SeenCard | undefined)?.last4 ?? ''),
+  });
 }
 
 function cardQuery(number: string): { queryKey: string[]; queryFn: () => Promise<SeenCard> } {

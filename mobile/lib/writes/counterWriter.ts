@@ -4,7 +4,7 @@ import type { Booking, Change } from '../api/calls';
 import { isOnline } from '../api/connection';
 import { reportProblem } from '../crash';
 import { i18n } from '../i18n';
-import { planRereading, rememberShift } from '../reads/queries';
+import { readAgain, rememberShift } from '../reads/queries';
 import { readClient } from '../reads/readCache';
 import { sendAsUser } from '../session/session';
 import { useSession } from '../session/till';
@@ -35,6 +35,13 @@ function show(booking: Booking, earlier: boolean): void {
   }
 }
 
+function cardEndingsOf(booking: Booking): string[] {
+  if (booking.kind === 'shift') return [];
+  if (booking.kind === 'transaction') return [booking.transaction.cardLast4];
+  const { results } = booking.kind === 'batch' ? booking.batch : booking.batchVoid;
+  return results.map((result) => result.cardLast4);
+}
+
 /** How a change ended, for the screen that asked for it. */
 export type Ending = { made: true } | { made: false; reason: string | null };
 
@@ -45,7 +52,7 @@ function present(outcome: Outcome | null, awaited: boolean): Ending {
   const earlier = outcome.earlier || !awaited || useWrites.getState().inBackground;
   useWrites.setState({ inBackground: false });
   if (outcome.kind === 'booked') {
-    setTimeout(planRereading(), REREAD_DELAY_MS);
+    setTimeout(() => readAgain(cardEndingsOf(outcome.booking)), REREAD_DELAY_MS);
     show(outcome.booking, earlier);
     return { made: true };
   }
