@@ -1,10 +1,12 @@
 import type { Page } from '@playwright/test';
 import { checkDigitFor } from '@giftcards/rules';
 import { SYMBOLOGIES } from '../bench/scan/symbols';
+import { expectAccessible } from './support/accessibility';
 import { launchOptions } from './support/browser';
 import type { Counter } from './support/counter';
 import { FakeCamera, watchDevices } from './support/fakeCamera';
 import { expect, test as base } from './support/fixtures';
+import { SCREEN_SIZES } from './support/tour';
 
 type Devices = Awaited<ReturnType<typeof watchDevices>>;
 
@@ -42,6 +44,7 @@ const testWithoutCamera = base.extend({
 });
 
 const AIM = 'Hold the barcode in the frame';
+const FOREIGN = `700000000000123${checkDigitFor('700000000000123')}`;
 
 async function startScanning(counter: Counter) {
   await counter.start();
@@ -147,15 +150,14 @@ test('another program’s card is named once, never sent, and the camera keeps l
   page,
   server,
 }) => {
-  const foreign = `700000000000123${checkDigitFor('700000000000123')}`;
   await startScanning(counter);
-  await camera.show(foreign);
+  await camera.show(FOREIGN);
   await counter.sees('Card not in this program');
   await page.waitForTimeout(2500);
   await camera.show(counter.merchant.card(0));
   await expect(counter.face).toBeVisible();
   await expect.poll(devices.sounds).toEqual(['refused', 'read']);
-  expect(JSON.stringify(server.requests)).not.toContain(foreign);
+  expect(JSON.stringify(server.requests)).not.toContain(FOREIGN);
 });
 
 test('the camera is let go on another tab, another screen and in the background', async ({
@@ -249,6 +251,29 @@ test.describe('without permission', () => {
     await counter.sees('Scan cards with the camera');
     await expect(counter.button('Allow camera')).toBeVisible();
     expect(await devices.camerasOn()).toBe(0);
+  });
+
+  test('the camera’s screens meet WCAG AA at every size', async ({
+    counter,
+    camera,
+    context,
+    page,
+  }, about) => {
+    async function check(screen: string, sign: string) {
+      for (const size of SCREEN_SIZES) {
+        await page.setViewportSize(size);
+        await counter.sees(sign);
+        await expectAccessible(page, `${screen} at ${size.width}`);
+        await page.screenshot({ path: about.outputPath(`${screen}-${size.width}.png`) });
+      }
+    }
+    await counter.start();
+    await counter.tab('Camera');
+    await check('blocked', 'Camera access is off');
+    await context.grantPermissions(['camera']);
+    await check('looking', AIM);
+    await camera.show(FOREIGN);
+    await check('foreign', 'Card not in this program');
   });
 });
 

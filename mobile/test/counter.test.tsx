@@ -7,6 +7,9 @@ import { keys, launchApp, scan, sees, seesField, startServer, tap } from './supp
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn(), selectPrinterAsync: jest.fn() }));
 jest.mock('expo-audio', () => ({}));
+jest.mock('expo-camera/build/ExpoCameraManager', () => ({
+  getCameraPermissionsAsync: async () => ({ status: 'undetermined', canAskAgain: true }),
+}));
 
 const CARD = '6035710000000018';
 const PRINTER = { name: 'Counter printer', url: 'ipp://printer.local/ipp' };
@@ -60,6 +63,9 @@ test('a shift from sign-in to cash-up', async () => {
   await tap('Done');
 
   await tap('Add Value');
+  await tap('Camera', 'tab');
+  await sees('Scan cards with the camera');
+  await tap('Type the number');
   await keys(CARD);
   await tap('Find card');
   await sees('Amount to add');

@@ -6,6 +6,7 @@ import { Panel, Segments } from '@/components/ui';
 import { useCardNumberDraft } from '@/lib/entry/useCardNumberDraft';
 import { useTill } from '@/lib/session/till';
 import { usePreferences } from '@/lib/storage/preferences';
+import { useFormFactor } from '@/lib/theme';
 import { CardFault } from './CardFault';
 import { NumberEntry } from './NumberEntry';
 import { PhoneLookup } from './PhoneLookup';
@@ -24,6 +25,7 @@ interface Props {
 /** Takes a card by reader, keypad, camera or phone number. A reader works on every tab. */
 export function CardEntry({ onCard, continuous = false, label, onMisread }: Props): ReactElement {
   const { t } = useTranslation();
+  const { wide, phone } = useFormFactor();
   const { cardPrefixes } = useTill().program;
   const cameraFirst = usePreferences((preferences) => preferences.cameraFirst);
   const [tab, setTab] = useState<Tab>(cameraFirst ? 'camera' : 'number');
@@ -58,7 +60,7 @@ export function CardEntry({ onCard, continuous = false, label, onMisread }: Prop
         <CardFault fault={draft.fault} />
       )}
       {tab === 'camera' && (
-        <View className="min-h-80 grow">
+        <View className={`grow ${wide || phone ? 'min-h-80' : 'min-h-[448px]'}`}>
           <Viewfinder
             prefixes={cardPrefixes}
             onCard={onCard}
