@@ -55,7 +55,12 @@ export function AmountPad(props: Props): ReactElement {
 
   return (
     <>
-      <AmountReadout large label={label} text={draft.text} faulty={tone === 'danger'} />
+      <AmountReadout
+        large
+        label={label}
+        text={draft.text}
+        faulty={tone === 'danger' && change.blocked === null}
+      />
       {presets.length > 0 && (
         <View className="flex-row gap-2">
           {presets.map(({ cents, label: face }) => (

@@ -36,6 +36,12 @@ export interface OnCard {
 
 const refused = (note: string): Plan => ({ note, tone: 'danger' });
 
+/** An amount under the minimum is no mistake yet: every "25" starts as "2". */
+function underMinimum(program: Program, amount: number): Plan | null {
+  const obstacle = amount < program.minLoad && loadLimitObstacle(program, amount);
+  return obstacle ? { note: obstacle.message, tone: 'caution' } : null;
+}
+
 export function loadPresets(program: Program): Preset[] {
   const usual = USUAL_AMOUNTS.filter((cents) => !loadLimitObstacle(program, cents));
   const amounts =
@@ -71,6 +77,7 @@ export function planGift(on: OnCard, type: 'sell' | 'load' | 'redeem', amount: n
       },
     };
   }
+  if (type !== 'redeem') return underMinimum(program, amount) ?? refused(verdict.refusal.message);
   if (verdict.refusal.code !== 'insufficient_balance' || card.balance === 0)
     return refused(verdict.refusal.message);
   return {
@@ -122,7 +129,7 @@ export function planBatch(
 ): Plan {
   const { program, shiftId, cardNumbers, preview } = on;
   const obstacle = loadLimitObstacle(program, amountEach);
-  if (obstacle) return refused(obstacle.message);
+  if (obstacle) return underMinimum(program, amountEach) ?? refused(obstacle.message);
   if (!preview) return { tone: 'neutral', note: t('bulk.checking') };
   if (preview.cardCount === 0) return refused(t('bulk.noneSellable'));
   const figures = {
