@@ -150,6 +150,8 @@ export async function tour(
   await counter.tap('Another card');
 
   await counter.tap('Settings');
+  await counter.sees('Device ID');
+  await expect(counter.text('Checking…')).toBeHidden();
   await stop('settings', 'Device ID');
   await counter.tap('Reader test');
   await counter.isOn('Reader test');
@@ -158,6 +160,7 @@ export async function tour(
   await counter.visit('/shift');
   await stop('shift-open', 'Net redemptions');
   await counter.visit('/report');
+  await expect(counter.slip).toContainText('Voided loads (1)−$15.00');
   await stop('report-clerk', 'A manager closes the shift');
   await counter.tap('Hand over to a manager');
   await stop('hand-over', 'Manager sign-in');

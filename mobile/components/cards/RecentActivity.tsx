@@ -28,7 +28,12 @@ export function RecentActivity({
         </AppText>
       )}
       {transactions.map((transaction) => (
-        <TransactionRow key={transaction.id} transaction={transaction} onOpen={openTransaction} />
+        <TransactionRow
+          key={transaction.id}
+          ofOneCard
+          transaction={transaction}
+          onOpen={openTransaction}
+        />
       ))}
     </Panel>
   );

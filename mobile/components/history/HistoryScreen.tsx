@@ -78,7 +78,7 @@ function ShiftHistory({ shiftId }: { shiftId: string }): ReactElement {
             </View>
           )}
         </Panel>
-        {(wide || chosen) && (
+        {((wide && read.data?.length !== 0) || chosen) && (
           <View className="flex-1">
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
               <Panel className="grow">

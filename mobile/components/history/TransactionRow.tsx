@@ -9,12 +9,15 @@ import { movesPoints, showPointsChange, transactionTitle } from '@/lib/print/rec
 interface Props {
   transaction: Transaction;
   chosen?: boolean;
+  /** In one card's own list, the clerk's name takes the place of the number. */
+  ofOneCard?: boolean;
   onOpen: (transaction: Transaction) => void;
 }
 
 export const TransactionRow = memo(function TransactionRow({
   transaction,
   chosen = false,
+  ofOneCard = false,
   onOpen,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -24,6 +27,7 @@ export const TransactionRow = memo(function TransactionRow({
   const figure = movesPoints(transaction)
     ? showPointsChange(transaction.pointsDelta)
     : money(balanceChangeOf(transaction), { plus: true });
+  const source = ofOneCard ? transaction.userName : maskCard(transaction.cardLast4);
   return (
     <Touchable
       testID="transaction-row"
@@ -38,7 +42,7 @@ export const TransactionRow = memo(function TransactionRow({
           size="small"
           colour="ink-muted"
           numberOfLines={1}
-        >{`${maskCard(transaction.cardLast4)} · ${time(transaction.createdAt)}`}</AppText>
+        >{`${source} · ${time(transaction.createdAt)}`}</AppText>
       </View>
       {voided && <Tag tone="danger" label={t('slip.markVoided')} />}
       {transaction.fromEarlierShift && <Tag tone="caution" label={t('history.earlierShift')} />}

@@ -45,9 +45,9 @@ export function reportSlip(till: Till, shift: Shift, figures: PosFigures | null)
   const money = (cents: number): string => showMoney(cents, currency);
   const byWhom = (time: string, name: string | null): string =>
     `${showTime(time, 'full', storeOf(till, shift.storeId)?.timezone)}\n${name}`;
-  const tallyLine = (type: CardOperation, { count, amount }: Tally): SlipLine => ({
-    label: `${t(`types.plural.${type}`)} (${count})`,
-    value: type === 'rewardRedeem' ? '–' : money(amount),
+  const tallyLine = (type: CardOperation, { count, amount }: Tally, voided = false): SlipLine => ({
+    label: `${t(`types.${voided ? 'voided' : 'plural'}.${type}`)} (${count})`,
+    value: type === 'rewardRedeem' ? '–' : money(voided ? -amount : amount),
   });
   const undone = OPERATIONS.filter((type) => totals.void[type].count > 0);
 
@@ -68,7 +68,7 @@ export function reportSlip(till: Till, shift: Shift, figures: PosFigures | null)
       { lines: OPERATIONS.map((type) => tallyLine(type, totals[type])) },
       {
         title: `${t('types.plural.void')} (${totals.void.count})`,
-        lines: undone.map((type) => tallyLine(type, totals.void[type])),
+        lines: undone.map((type) => tallyLine(type, totals.void[type], true)),
       },
       {
         lines: [

@@ -12,7 +12,7 @@ p { margin: 0 }
 .mark { display: inline-block; margin: .4em .2em 0; padding: .1em .6em; border: 2px solid; font-weight: bold; text-transform: uppercase }
 section { padding: .5em 0; border-top: 1px dashed }
 .line { display: flex; justify-content: space-between; gap: 1em; break-inside: avoid }
-.line span + span { flex: none; max-width: 62%; text-align: end; white-space: pre-line }
+.line span + span { flex: 1 0 3em; max-width: 70%; overflow-wrap: break-word; text-align: end; white-space: pre-line }
 .strong { font-weight: bold }
 .flagged { margin: .2em 0; padding: .1em .3em; border: 2px solid; font-weight: bold }`;
 
