@@ -15,7 +15,7 @@ export interface Reconciliation {
 }
 
 /** One line's POS figure less the shift's net. A blank counts as 0 only against a net of 0. */
-export function lineVariance(posFigure: number | null | undefined, net: number): number | null {
+function lineVariance(posFigure: number | null | undefined, net: number): number | null {
   if (posFigure == null) return net === 0 ? 0 : null;
   return posFigure - net;
 }

@@ -7,7 +7,7 @@ import { transactionTypeSchema } from './objects';
 export const MAX_CODE_LENGTH = 64;
 export const MAX_PASSWORD_LENGTH = 128;
 export const MAX_REASON_LENGTH = 200;
-export const MAX_VISIT_ITEMS = 200;
+const MAX_VISIT_ITEMS = 200;
 export const MAX_ITEM_QUANTITY = 999;
 
 // Schemas carry their own messages because the app ships without zod's message catalogue.
@@ -41,7 +41,7 @@ export const passwordField = z
   .string('must be text')
   .min(1, 'must not be blank')
   .max(MAX_PASSWORD_LENGTH, `must be at most ${MAX_PASSWORD_LENGTH} characters`);
-export const reasonField = textField(MAX_REASON_LENGTH);
+const reasonField = textField(MAX_REASON_LENGTH);
 
 const amount = wholeNumber(0, MAX_AMOUNT, ' of cents');
 const posFigure = wholeNumber(-MAX_POS_TOTAL, MAX_POS_TOTAL, ' of cents').nullish();
