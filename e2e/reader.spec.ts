@@ -326,3 +326,18 @@ test('a failed scan in Bulk Sell is not hidden by the next good one', async ({
   await counter.sees('1 scan was not read');
   await counter.sees('At #2.');
 });
+
+test('a tap straight after typing counts after it', async ({ counter, merchant, page }) => {
+  await counter.start();
+  for (const [typed, tapped, amount] of [
+    ['2', '5', '$25.00'],
+    ['255', 'Erase', '$25.00'],
+    ['7', '$50', '$50.00'],
+  ] as const) {
+    await counter.openCard(merchant.card(0));
+    await page.keyboard.type(typed);
+    await counter.tap(tapped);
+    await expect(counter.readout('Amount to sell')).toHaveText(amount);
+    await counter.tap('Another card');
+  }
+});

@@ -2,6 +2,7 @@ import Delete from 'lucide-react-native/icons/delete';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { keyStream } from '@/lib/reader/keyStream';
 import { palette } from '@/lib/theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -20,11 +21,14 @@ interface Props {
   onCorner: () => void;
 }
 
+/** Keys typed just before a tap are not judged yet, and must count first. */
+const inTurn = (press: () => void) => (): void => keyStream.afterBurst(press);
+
 /** Our own keys, because a paired reader hides the system's keyboard. */
 export const Keypad = memo(function Keypad(props: Props): ReactElement {
   const { t } = useTranslation();
   const digitKey = (digit: string): ReactElement => (
-    <Touchable key={digit} className={KEY} onPress={() => props.onDigit(digit)}>
+    <Touchable key={digit} className={KEY} onPress={inTurn(() => props.onDigit(digit))}>
       <AppText size="title">{digit}</AppText>
     </Touchable>
   );
@@ -36,7 +40,7 @@ export const Keypad = memo(function Keypad(props: Props): ReactElement {
         </View>
       ))}
       <View className={ROW}>
-        <Touchable aria-label={props.cornerName} className={KEY} onPress={props.onCorner}>
+        <Touchable aria-label={props.cornerName} className={KEY} onPress={inTurn(props.onCorner)}>
           <AppText size={props.cornerFace.length > 1 ? 'body' : 'title'} strong colour="ink-soft">
             {props.cornerFace}
           </AppText>
@@ -45,8 +49,8 @@ export const Keypad = memo(function Keypad(props: Props): ReactElement {
         <Touchable
           aria-label={t('keypad.erase')}
           className={KEY}
-          onPress={props.onErase}
-          onLongPress={props.onClear}
+          onPress={inTurn(props.onErase)}
+          onLongPress={inTurn(props.onClear)}
         >
           <Delete color={palette['ink-soft']} size={26} />
         </Touchable>

@@ -107,7 +107,7 @@ export function useAmountDraft(options: Options): AmountDraft {
     text,
     reading: readAmount(text, { signed }),
     keys,
-    choose: (cents) => update(() => preset(cents)),
+    choose: (cents) => keyStream.afterBurst(() => update(() => preset(cents))),
     flipSign: () =>
       update((now) => ({
         text: now.text.startsWith('-') ? now.text.slice(1) : `-${now.text}`,
