@@ -341,3 +341,17 @@ test('a tap straight after typing counts after it', async ({ counter, merchant, 
     await counter.tap('Another card');
   }
 });
+
+test('a scan with no terminator joins the batch when Enter amount follows it', async ({
+  counter,
+  merchant,
+}) => {
+  await counter.start();
+  await counter.tap('Bulk Sell');
+  await counter.sees('No cards yet');
+  await counter.scan(merchant.card(0));
+  await counter.scan(merchant.card(1), { end: '' });
+  await counter.tap('Enter amount');
+  await counter.tap('$10');
+  await expect(counter.button(/^Confirm/)).toHaveText('Confirm 2 cards for $20.00');
+});

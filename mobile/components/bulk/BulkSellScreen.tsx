@@ -9,6 +9,7 @@ import { Page } from '@/components/shell/Page';
 import { ActionButton, Notice, Panel, RoundButton, Segments, Sheet } from '@/components/ui';
 import { editBulkCards, NO_BULK_CARDS } from '@/lib/entry/bulkCards';
 import { loadHint, loadPresets, planBatch } from '@/lib/entry/plans';
+import { keyStream } from '@/lib/reader/keyStream';
 import { useBatchPreview } from '@/lib/reads/queries';
 import { useGoBack } from '@/lib/session/navigation';
 import { useOpenShift, useTill } from '@/lib/session/till';
@@ -121,7 +122,7 @@ export function BulkSellScreen(): ReactElement {
         className="flex-1"
         label={t('bulk.toAmount')}
         disabled={!hasCards}
-        onPress={() => setPricing(true)}
+        onPress={() => keyStream.afterBurst(() => setPricing(true))}
       />
     </>
   );
