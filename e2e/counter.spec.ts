@@ -355,3 +355,24 @@ test('a close that another manager beat says whose figures stand, and prints not
   await expect(counter.slip).toContainText('Variance+$1.00');
   expect(counter.printed).toEqual([]);
 });
+
+test('Close shift first learns what happened since the report was opened', async ({
+  counter,
+  merchant,
+  otherTill,
+  page,
+}) => {
+  await counter.start('manager1');
+  await counter.visit(`/report?shiftId=${otherTill.shiftId}`);
+  await counter.sees('Balanced with the register');
+  await ok(otherTill.sell(merchant.card(0), 4000));
+  await counter.keys('0');
+  await counter.tap('Close shift');
+  await expect(page.getByRole('dialog')).toContainText('Variance −$40.00');
+  await expect(counter.button('Close and print')).toBeEnabled();
+
+  await counter.tap('Cancel');
+  await ok(otherTill.close(otherTill.shiftId, { posGiftSales: 4000 }));
+  await counter.tap('Close shift');
+  await counter.sees('Someone else closed it first');
+});

@@ -9,6 +9,7 @@ import { ActionButton, Keypad, Notice, RoundButton, Sheet, Touchable } from '@/c
 import { changes } from '@/lib/api/calls';
 import { keepPosFigures, keptPosFigures } from '@/lib/entry/posFigures';
 import { useAmountDraft, type AmountDraft } from '@/lib/entry/useAmountDraft';
+import { rereadShift } from '@/lib/reads/queries';
 import { useTill } from '@/lib/session/till';
 import type { ChangeControl } from '@/lib/writes/useChange';
 import { VarianceNotice } from './VarianceNotice';
@@ -34,6 +35,7 @@ export function Reconciliation({ shift, change, buttons, onClosing }: Props): Re
   const [line, setLine] = useState<Line>('posSales');
   const [scanIgnored, setScanIgnored] = useState(false);
   const [asking, setAsking] = useState(false);
+  const [rereading, setRereading] = useState(false);
   const shared = {
     signed: true,
     onScan: () => setScanIgnored(true),
@@ -65,6 +67,14 @@ export function Reconciliation({ shift, change, buttons, onClosing }: Props): Re
   );
   const obstacle = typo ?? change.blocked;
   const problem = obstacle ?? change.refusal;
+  const canClose = obstacle === null && !rereading && reconcileShift(shift.totals, figures).ok;
+
+  // Another tablet may have sold or voided on this shift since the report was read.
+  function ask(): void {
+    setAsking(true);
+    setRereading(true);
+    void rereadShift(shift.id).then(() => setRereading(false));
+  }
 
   function close(print: boolean): void {
     setAsking(false);
@@ -107,9 +117,9 @@ export function Reconciliation({ shift, change, buttons, onClosing }: Props): Re
       {buttons(figures)}
       <ActionButton
         label={t('shift.close')}
-        disabled={obstacle !== null || !reconcileShift(shift.totals, figures).ok}
+        disabled={!canClose}
         busy={change.busy}
-        onPress={() => drafts[line].whenSettled(() => setAsking(true))}
+        onPress={() => drafts[line].whenSettled(ask)}
       />
       {asking && (
         <Sheet
@@ -119,8 +129,19 @@ export function Reconciliation({ shift, change, buttons, onClosing }: Props): Re
           onCancel={() => setAsking(false)}
         >
           <VarianceNotice totals={shift.totals} figures={figures} />
-          <ActionButton large label={t('report.closeAndPrint')} onPress={() => close(true)} />
-          <ActionButton look="tinted" label={t('report.closeOnly')} onPress={() => close(false)} />
+          {obstacle !== null && <Notice text={obstacle} />}
+          <ActionButton
+            large
+            label={t('report.closeAndPrint')}
+            disabled={!canClose}
+            onPress={() => close(true)}
+          />
+          <ActionButton
+            look="tinted"
+            label={t('report.closeOnly')}
+            disabled={!canClose}
+            onPress={() => close(false)}
+          />
         </Sheet>
       )}
     </>

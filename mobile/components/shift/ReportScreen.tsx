@@ -28,7 +28,8 @@ function Report({ shift }: { shift: Shift }): ReactElement {
   const change = useChange();
   const closed = shift.state === 'closed';
   const [closedBefore] = useState(closed);
-  const [printOnClose, setPrintOnClose] = useState(false);
+  const [ownClose, setOwnClose] = useState<{ print: boolean } | null>(null);
+  const closedHere = closed && ownClose !== null && change.refusal === null;
   const slip = reportSlip(till, shift, closed ? shift : null);
 
   function openHistory(): void {
@@ -44,7 +45,7 @@ function Report({ shift }: { shift: Shift }): ReactElement {
         className="flex-1"
         slip={reportSlip(till, shift, figures)}
         reprint={closedBefore}
-        atOnce={closed && printOnClose && change.refusal === null}
+        atOnce={closedHere && ownClose.print}
       />
       <ActionButton
         className="flex-1"
@@ -64,15 +65,18 @@ function Report({ shift }: { shift: Shift }): ReactElement {
         title={t('report.isClosed')}
         advice={t('report.closeAdvice')}
       />
-      {change.refusal !== null && (
-        <Notice text={change.refusal} advice={t('report.closedByOther')} />
-      )}
+      {!closedBefore && !closedHere && <Notice text={t('report.closedByOther')} />}
       <VarianceNotice totals={shift.totals} figures={shift} />
       {buttons(shift)}
       <ActionButton large label={t('common.done')} onPress={goHome} />
     </>
   ) : till.identity.role === 'manager' ? (
-    <Reconciliation shift={shift} change={change} buttons={buttons} onClosing={setPrintOnClose} />
+    <Reconciliation
+      shift={shift}
+      change={change}
+      buttons={buttons}
+      onClosing={(print) => setOwnClose({ print })}
+    />
   ) : (
     <>
       <Placeholder

@@ -43,9 +43,13 @@ function historyQuery(shiftId: string, type: TransactionType | null): PagedQuery
   });
 }
 
+export function rereadShift(shiftId: string): Promise<void> {
+  return readClient.prefetchQuery(shiftQuery(shiftId));
+}
+
 /** Reads a shift's report and latest history ahead, so that they are there when offline. */
 export function readShiftAhead(shiftId: string): void {
-  void readClient.prefetchQuery(shiftQuery(shiftId));
+  void rereadShift(shiftId);
   void readClient.prefetchInfiniteQuery({ ...historyQuery(shiftId, null), pages: 1 });
 }
 
