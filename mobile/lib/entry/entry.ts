@@ -46,3 +46,8 @@ export async function setEntryWhen(ready: Promise<unknown>, entry: Entry): Promi
 export function clearEntry(): void {
   setEntry(NOBODY);
 }
+
+/** Forgets a guest who was left at any other desk. */
+export function keepEntryOnlyAt(desk: Desk): void {
+  useEntry.setState((entry) => (entry.desk === desk ? entry : NOBODY));
+}
