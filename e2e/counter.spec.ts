@@ -377,3 +377,24 @@ test('Close shift first learns what happened since the report was opened', async
   await counter.tap('Close shift');
   await counter.sees('Someone else closed it first');
 });
+
+test('the rest of a bill moves to whichever card is scanned last', async ({
+  counter,
+  merchant,
+  otherTill,
+}) => {
+  const { card } = merchant;
+  await ok(otherTill.batch([card(0), card(1), card(2)], 3000));
+  await counter.start();
+  await counter.openCard(card(0));
+  await counter.keys('47');
+  await counter.confirm(/^Redeem full balance/);
+  await counter.tap('Pay the rest with another card');
+  await counter.openCard(card(1));
+  await counter.scan(card(2));
+  await expect(counter.face).toContainText(card(2).slice(-4));
+  await counter.confirm('Confirm redeeming $17.00');
+
+  expect((await otherTill.card(card(1))).balance).toBe(3000);
+  expect((await otherTill.card(card(2))).balance).toBe(1300);
+});

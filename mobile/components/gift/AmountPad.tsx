@@ -17,7 +17,7 @@ interface Props {
   initialCents?: number | null;
   plan: (cents: number) => Plan;
   change: ChangeControl;
-  /** Gets scans that arrive before any amount. Later ones are ignored. */
+  /** Gets scans that arrive before the clerk enters an amount. Later ones are ignored. */
   onScan?: (burst: Burst) => void;
   children?: ReactNode;
 }
@@ -42,8 +42,8 @@ export function AmountPad(props: Props): ReactElement {
 
   const draft = useAmountDraft({
     initialCents,
-    onScan: (burst, draftIsEmpty) =>
-      draftIsEmpty && props.onScan ? props.onScan(burst) : setScanIgnored(true),
+    onScan: (burst, nothingEntered) =>
+      nothingEntered && props.onScan ? props.onScan(burst) : setScanIgnored(true),
     onEnter: (reading) => confirm(reading, true),
     onEdit() {
       setScanIgnored(false);

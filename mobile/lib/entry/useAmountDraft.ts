@@ -17,7 +17,7 @@ interface Options {
   /** POS totals can be negative, and larger than any one amount. */
   signed?: boolean;
   enabled?: boolean;
-  onScan: (burst: Burst, draftIsEmpty: boolean) => void;
+  onScan: (burst: Burst, nothingEntered: boolean) => void;
   onEnter?: (reading: AmountReading) => void;
   onTab?: () => void;
   onEdit?: () => void;
@@ -54,6 +54,7 @@ export function useAmountDraft(options: Options): AmountDraft {
   const [draft, setDraft] = useState<Draft>(() =>
     initialCents != null ? preset(initialCents) : { text: '', source: 'keypad' },
   );
+  const [initial] = useState(draft);
   // Keys can arrive faster than React draws, so handlers work on this copy.
   const latest = useRef({ draft, scans: 0, scanStalledAt: -Infinity });
   const [onEdit] = useState(() => options.onEdit);
@@ -82,7 +83,7 @@ export function useAmountDraft(options: Options): AmountDraft {
     if (isTail || !couldBeAmount(text, wholeDigits) || isShortScan(burst)) {
       latest.current.scans++;
       latest.current.scanStalledAt = burst.ending === 'silence' ? Date.now() : -Infinity;
-      options.onScan(burst, latest.current.draft.text === '');
+      options.onScan(burst, latest.current.draft === initial || latest.current.draft.text === '');
       return;
     }
     const pasted = burst.ending === 'paste';
