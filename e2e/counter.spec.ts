@@ -398,3 +398,21 @@ test('the rest of a bill moves to whichever card is scanned last', async ({
   expect((await otherTill.card(card(1))).balance).toBe(3000);
   expect((await otherTill.card(card(2))).balance).toBe(1300);
 });
+
+test('among many stores, the one whose shifts are listed is in view', async ({
+  counter,
+  merchant,
+  server,
+}) => {
+  const { program } = merchant;
+  const manager = program.staff.find(({ userCode }) => userCode === 'manager1')!;
+  for (let gate = 1; gate <= 12; gate++) {
+    program.stores.push({ ...program.stores[0]!, code: `airport${gate}`, name: `Airport ${gate}` });
+    manager.stores.push(`airport${gate}`);
+  }
+  await server.apply(program);
+  await counter.start('manager1');
+  await counter.tap('Shift');
+  await counter.tap('Store shifts');
+  await expect(counter.button('Downtown')).toBeInViewport();
+});
