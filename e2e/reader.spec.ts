@@ -355,3 +355,12 @@ test('a scan with no terminator joins the batch when Enter amount follows it', a
   await counter.tap('$10');
   await expect(counter.button(/^Confirm/)).toHaveText('Confirm 2 cards for $20.00');
 });
+
+test('Enter confirms an amount that Backspace corrected', async ({ counter, merchant, page }) => {
+  await counter.start();
+  await counter.openCard(merchant.card(0));
+  await page.keyboard.type('256');
+  await page.keyboard.press('Backspace');
+  await page.keyboard.press('Enter');
+  await expect(counter.slip).toContainText('Amount$25.00');
+});

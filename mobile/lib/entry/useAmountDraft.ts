@@ -47,6 +47,8 @@ function extended(draft: Draft, keys: string): string {
   return text.replace(/^(-?)0+(?=\d)/, '$1').slice(0, LONGEST_DRAFT);
 }
 
+const shortened = (draft: Draft): string => extended(draft, '').slice(0, -1);
+
 /** An amount being entered by keypad or keyboard. A scan never becomes part of it. */
 export function useAmountDraft(options: Options): AmountDraft {
   const { initialCents, signed = false, enabled = true } = options;
@@ -71,7 +73,7 @@ export function useAmountDraft(options: Options): AmountDraft {
     const keys: AmountKeys = {
       onDigit: (key) => edit((now) => extended(now, key)),
       onCorner: () => edit((now) => extended(now, extended(now, '').includes('.') ? '' : '.')),
-      onErase: () => edit((now) => extended(now, '').slice(0, -1)),
+      onErase: () => edit(shortened),
       onClear: () => edit(() => ''),
     };
     return { update, keys };
@@ -97,7 +99,7 @@ export function useAmountDraft(options: Options): AmountDraft {
   const typing = useKeyTarget(
     {
       onBurst,
-      onErase: keys.onErase,
+      onErase: () => update((now) => ({ text: shortened(now), source: 'keyboard' })),
       onEnter: () => latest.current.draft.source === 'keyboard' && options.onEnter?.(read()),
     },
     { enabled, preview: (text) => (couldBeAmount(text, wholeDigits) ? text : '') },

@@ -134,6 +134,8 @@ export function createKeyStream(): KeyStream {
     },
     erase() {
       finish('silence');
+      // No reader erases, so the next Enter is a person's.
+      lastKeyAt = -Infinity;
       targets.at(-1)?.onErase?.();
     },
     terminate,
