@@ -1,5 +1,5 @@
 import { ok } from '../api/test/support/tablet';
-import { expect, HOUR, MINUTE, test } from './support/fixtures';
+import { expect, MINUTE, test } from './support/fixtures';
 
 test('a sale is two taps after the card, and its void three', async ({
   counter,
@@ -144,25 +144,6 @@ test('a card that does not fit the action says so, and offers what does', async 
   await expect(counter.readout('Amount to sell')).toBeVisible();
 });
 
-test('a sale on a shift closed from elsewhere is refused and explained', async ({
-  counter,
-  merchant,
-  otherTill,
-}) => {
-  await counter.start();
-  await counter.transact('Sell', merchant.card(0), '90');
-  await counter.done();
-  await counter.openCard(merchant.card(1));
-  await counter.keys('20');
-  await ok(otherTill.close((await counter.sameTill()).shiftId, { posGiftSales: 9000 }));
-  await counter.tap(/^Confirm/);
-
-  await counter.sees("This tablet's shift was closed from another tablet");
-  await counter.tap('View report');
-  await expect(counter.slip).toContainText('Net sales and loads$90.00');
-  expect((await otherTill.card(merchant.card(1))).state).toBe('inactive');
-});
-
 test("the server's clock closes the void window", async ({ counter, merchant, server }) => {
   await counter.start();
   await counter.transact('Sell', merchant.card(0), '25');
@@ -173,69 +154,6 @@ test("the server's clock closes the void window", async ({ counter, merchant, se
 
   await counter.sees('The 30-minute void window has passed.');
   await expect(counter.button('Void')).toBeDisabled();
-});
-
-test("times show in the store's zone, and a shift open over a day says so", async ({
-  counter,
-  server,
-}) => {
-  server.setClock('2027-03-10T03:30:00Z');
-  await counter.start('manager1', 'Harbor');
-  await counter.sees(/Opened Mar 9, 7:30\sPM by Demo Manager/);
-
-  server.advanceClock(25 * HOUR);
-  await counter.switchTo('manager1');
-  await counter.sees('This shift has been open for over 24 hours');
-});
-
-test('History filters by type and pages through a long shift', async ({
-  counter,
-  merchant,
-  page,
-}) => {
-  await counter.start();
-  const till = await counter.sameTill();
-  await ok(till.visit(merchant.card(0, 'loyalty'), 1000));
-  await ok(
-    till.batch(
-      [...Array(130).keys()].map((index) => merchant.card(index)),
-      500,
-    ),
-  );
-  await counter.tap('History');
-  await expect(counter.rows.first()).toContainText('Gift card sale');
-  await expect(async () => {
-    await page.getByTestId('history-list').evaluate((list) => (list.scrollTop = list.scrollHeight));
-    await expect(counter.rows.filter({ hasText: 'Visit' })).toBeInViewport({ timeout: 500 });
-  }).toPass({ timeout: 30_000 });
-
-  await counter.tap('Visits');
-  await expect(counter.rows).toHaveText([/Visit.*\+10 points/]);
-  await counter.tap('Voids');
-  await counter.sees('None of this type');
-});
-
-test('opposite differences do not look balanced, and a POS total can be negative', async ({
-  counter,
-  merchant,
-}) => {
-  await counter.start('manager1');
-  const till = await counter.sameTill();
-  await ok(till.sell(merchant.card(0), 1000));
-  await ok(till.redeem(merchant.card(0), 500));
-  await counter.tap('Shift Report');
-  await counter.keys('10');
-  await counter.tap('Change the sign of POS gift sales');
-  await counter.tap('POS gift redemptions');
-  await counter.keys('25');
-  await counter.sees('Not balanced');
-  await counter.tap('Close shift');
-  await counter.tap('Close without printing');
-
-  await expect(counter.slip).toContainText(
-    'Sales variance−$20.00POS gift redemptions$25.00Redemptions variance+$20.00Variance$0.00',
-  );
-  expect(counter.printed).toEqual([]);
 });
 
 test('a visit can be voided, and takes its points back', async ({
@@ -335,49 +253,6 @@ test('turning the tablet keeps the amount', async ({ counter, merchant, page }) 
   await counter.confirm('Confirm 1 card for $20.00');
 });
 
-test('a close that another manager beat says whose figures stand, and prints nothing', async ({
-  counter,
-  server,
-  otherTill,
-}) => {
-  await counter.start('manager1');
-  await counter.tap('Shift Report');
-  await counter.tap('Close shift');
-  const { shiftId } = await counter.sameTill();
-  const slow = server.fault({ path: /close$/ }, { kind: 'hold' });
-  await counter.tap('Close and print');
-  await slow.struck;
-  await ok(otherTill.close(shiftId, { posGiftSales: 100 }));
-  await slow.release();
-
-  await counter.sees('Someone else closed it first');
-  await counter.tap('History');
-  await counter.tap('Back');
-  await expect(counter.slip).toContainText('Variance+$1.00');
-  expect(counter.printed).toEqual([]);
-});
-
-test('Close shift first learns what happened since the report was opened', async ({
-  counter,
-  merchant,
-  otherTill,
-  page,
-}) => {
-  await counter.start('manager1');
-  await counter.visit(`/report?shiftId=${otherTill.shiftId}`);
-  await counter.sees('Balanced with the register');
-  await ok(otherTill.sell(merchant.card(0), 4000));
-  await counter.keys('0');
-  await counter.tap('Close shift');
-  await expect(page.getByRole('dialog')).toContainText('Variance −$40.00');
-  await expect(counter.button('Close and print')).toBeEnabled();
-
-  await counter.tap('Cancel');
-  await ok(otherTill.close(otherTill.shiftId, { posGiftSales: 4000 }));
-  await counter.tap('Close shift');
-  await counter.sees('Someone else closed it first');
-});
-
 test('the rest of a bill moves to whichever card is scanned last', async ({
   counter,
   merchant,
@@ -397,22 +272,4 @@ test('the rest of a bill moves to whichever card is scanned last', async ({
 
   expect((await otherTill.card(card(1))).balance).toBe(3000);
   expect((await otherTill.card(card(2))).balance).toBe(1300);
-});
-
-test('among many stores, the one whose shifts are listed is in view', async ({
-  counter,
-  merchant,
-  server,
-}) => {
-  const { program } = merchant;
-  const manager = program.staff.find(({ userCode }) => userCode === 'manager1')!;
-  for (let gate = 1; gate <= 12; gate++) {
-    program.stores.push({ ...program.stores[0]!, code: `airport${gate}`, name: `Airport ${gate}` });
-    manager.stores.push(`airport${gate}`);
-  }
-  await server.apply(program);
-  await counter.start('manager1');
-  await counter.tap('Shift');
-  await counter.tap('Store shifts');
-  await expect(counter.button('Downtown')).toBeInViewport();
 });

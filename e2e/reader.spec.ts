@@ -69,36 +69,6 @@ test('19 digits are not cut short where the first 16 check', async ({
   expect(new Set(lookups.map(({ path }) => path))).toEqual(new Set([`/cards/${long}`]));
 });
 
-test('typing is grouped, checked before any request, and can be pasted', async ({
-  counter,
-  merchant,
-  server,
-  page,
-  context,
-}) => {
-  const number = merchant.card(0);
-  await counter.start();
-  await counter.keys(number.slice(0, -1) + ((Number(number.at(-1)) + 1) % 10));
-  await expect(counter.readout('Card number')).toHaveText(/^\d{4} \d{4} \d{4} \d{4}$/);
-  await counter.tap('Find card');
-  await counter.sees('That number has a mistake in it');
-  expect(server.requests.some(({ path }) => path.startsWith('/cards/'))).toBe(false);
-  await counter.tap('Erase');
-  await counter.keys(number.at(-1)!);
-  await counter.tap('Find card');
-  await counter.tap('Another card');
-
-  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
-  await page.evaluate(
-    (text) => navigator.clipboard.writeText(text),
-    ` ${number.replace(/.{4}/g, '$&-').slice(0, -1)} `,
-  );
-  await counter.tap('Paste');
-  await counter.tap('Another card');
-  await page.keyboard.press('ControlOrMeta+v');
-  await expect(counter.face).toContainText(number.slice(-4));
-});
-
 test('a bank card is never sent, shown or stored', async ({ counter, server, page }) => {
   await counter.start();
   const presentings = [
@@ -218,20 +188,6 @@ test('a scan never becomes a void reason', async ({ counter, merchant, page }) =
   await expect(counter.slip).toContainText('ReasonRang up twice');
 });
 
-test('a person on a real keyboard types an amount, pauses, and presses Enter', async ({
-  counter,
-  merchant,
-  page,
-}) => {
-  await counter.start();
-  await counter.openCard(merchant.card(0));
-  await counter.tap('1');
-  await page.keyboard.type('2.5', { delay: 500 });
-  await page.waitForTimeout(SILENCE);
-  await page.keyboard.press('Enter');
-  await expect(counter.slip).toContainText('Amount$12.50');
-});
-
 test("on a receipt, the next guest's card opens and the same card does not", async ({
   counter,
   merchant,
@@ -300,20 +256,6 @@ test('short codes and the tail of a stalled scan move no money', async ({
   expect(changesSeen(server)).toHaveLength(before);
 });
 
-test('Tab moves from one POS total to the next, and both outlast a look at History', async ({
-  counter,
-}) => {
-  await counter.start('manager1');
-  await counter.tap('Shift Report');
-  await counter.sees('From the register');
-  await counter.scan('95', { delay: 60, end: 'Tab' });
-  await counter.scan('20', { delay: 60 });
-  await counter.tap('History');
-  await counter.tap('Back');
-  await expect(counter.readout('POS gift sales')).toHaveText('$95.00');
-  await expect(counter.readout('POS gift redemptions')).toHaveText('$20.00');
-});
-
 test('a failed scan in Bulk Sell is not hidden by the next good one', async ({
   counter,
   merchant,
@@ -325,21 +267,6 @@ test('a failed scan in Bulk Sell is not hidden by the next good one', async ({
   await counter.sees('2 cards');
   await counter.sees('1 scan was not read');
   await counter.sees('At #2.');
-});
-
-test('a tap straight after typing counts after it', async ({ counter, merchant, page }) => {
-  await counter.start();
-  for (const [typed, tapped, amount] of [
-    ['2', '5', '$25.00'],
-    ['255', 'Erase', '$25.00'],
-    ['7', '$50', '$50.00'],
-  ] as const) {
-    await counter.openCard(merchant.card(0));
-    await page.keyboard.type(typed);
-    await counter.tap(tapped);
-    await expect(counter.readout('Amount to sell')).toHaveText(amount);
-    await counter.tap('Another card');
-  }
 });
 
 test('a scan with no terminator joins the batch when Enter amount follows it', async ({
@@ -354,13 +281,4 @@ test('a scan with no terminator joins the batch when Enter amount follows it', a
   await counter.tap('Enter amount');
   await counter.tap('$10');
   await expect(counter.button(/^Confirm/)).toHaveText('Confirm 2 cards for $20.00');
-});
-
-test('Enter confirms an amount that Backspace corrected', async ({ counter, merchant, page }) => {
-  await counter.start();
-  await counter.openCard(merchant.card(0));
-  await page.keyboard.type('256');
-  await page.keyboard.press('Backspace');
-  await page.keyboard.press('Enter');
-  await expect(counter.slip).toContainText('Amount$25.00');
 });

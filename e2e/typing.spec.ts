@@ -1,0 +1,85 @@
+import { expect, test } from './support/fixtures';
+
+const SILENCE = 600;
+
+test('typing is grouped, checked before any request, and can be pasted', async ({
+  counter,
+  merchant,
+  server,
+  page,
+  context,
+}) => {
+  const number = merchant.card(0);
+  await counter.start();
+  await counter.keys(number.slice(0, -1) + ((Number(number.at(-1)) + 1) % 10));
+  await expect(counter.readout('Card number')).toHaveText(/^\d{4} \d{4} \d{4} \d{4}$/);
+  await counter.tap('Find card');
+  await counter.sees('That number has a mistake in it');
+  expect(server.requests.some(({ path }) => path.startsWith('/cards/'))).toBe(false);
+  await counter.tap('Erase');
+  await counter.keys(number.at(-1)!);
+  await counter.tap('Find card');
+  await counter.tap('Another card');
+
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.evaluate(
+    (text) => navigator.clipboard.writeText(text),
+    ` ${number.replace(/.{4}/g, '$&-').slice(0, -1)} `,
+  );
+  await counter.tap('Paste');
+  await counter.tap('Another card');
+  await page.keyboard.press('ControlOrMeta+v');
+  await expect(counter.face).toContainText(number.slice(-4));
+});
+
+test('a person on a real keyboard types an amount, pauses, and presses Enter', async ({
+  counter,
+  merchant,
+  page,
+}) => {
+  await counter.start();
+  await counter.openCard(merchant.card(0));
+  await counter.tap('1');
+  await page.keyboard.type('2.5', { delay: 500 });
+  await page.waitForTimeout(SILENCE);
+  await page.keyboard.press('Enter');
+  await expect(counter.slip).toContainText('Amount$12.50');
+});
+
+test('Tab moves from one POS total to the next, and both outlast a look at History', async ({
+  counter,
+}) => {
+  await counter.start('manager1');
+  await counter.tap('Shift Report');
+  await counter.sees('From the register');
+  await counter.scan('95', { delay: 60, end: 'Tab' });
+  await counter.scan('20', { delay: 60 });
+  await counter.tap('History');
+  await counter.tap('Back');
+  await expect(counter.readout('POS gift sales')).toHaveText('$95.00');
+  await expect(counter.readout('POS gift redemptions')).toHaveText('$20.00');
+});
+
+test('a tap straight after typing counts after it', async ({ counter, merchant, page }) => {
+  await counter.start();
+  for (const [typed, tapped, amount] of [
+    ['2', '5', '$25.00'],
+    ['255', 'Erase', '$25.00'],
+    ['7', '$50', '$50.00'],
+  ] as const) {
+    await counter.openCard(merchant.card(0));
+    await page.keyboard.type(typed);
+    await counter.tap(tapped);
+    await expect(counter.readout('Amount to sell')).toHaveText(amount);
+    await counter.tap('Another card');
+  }
+});
+
+test('Enter confirms an amount that Backspace corrected', async ({ counter, merchant, page }) => {
+  await counter.start();
+  await counter.openCard(merchant.card(0));
+  await page.keyboard.type('256');
+  await page.keyboard.press('Backspace');
+  await page.keyboard.press('Enter');
+  await expect(counter.slip).toContainText('Amount$25.00');
+});
