@@ -146,6 +146,17 @@ test('deep links are gated by session, store, shift and role', async ({ counter 
   await counter.isHome();
 });
 
+test('keys that come with the focus stay in the password', async ({ counter, page }) => {
+  await counter.visit();
+  await counter.field('Password').evaluate(async (field) => {
+    field.focus();
+    document.execCommand('insertText', false, 'qu');
+    await new Promise((resolve) => setTimeout(resolve));
+  });
+  await page.keyboard.type('ick');
+  await expect(counter.field('Password')).toHaveValue('quick');
+});
+
 test('Switch user keeps the merchant code and lands in the open shift', async ({
   counter,
   merchant,

@@ -92,7 +92,8 @@ export function SignInForm({ merchantCode, userCode = '', onSignedIn }: Props): 
             maxLength={secret ? MAX_PASSWORD_LENGTH : MAX_CODE_LENGTH}
             enterKeyHint={secret ? 'go' : 'next'}
             secureTextEntry={secret && !revealed}
-            selectTextOnFocus={secret}
+            // A browser selects a moment later, which would take in a quick typist's first keys.
+            selectTextOnFocus={secret && credentials.password !== ''}
             trailing={secret && reveal}
           />
         );
