@@ -3,8 +3,9 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import camera from '@/locales/camera.en.json';
 import en from '@/locales/en.json';
+import records from '@/locales/records.en.json';
 
-const translation = { ...en, camera };
+const translation = { ...en, ...records, camera };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

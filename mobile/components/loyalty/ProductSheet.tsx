@@ -39,7 +39,7 @@ export function ProductSheet({ products, quantities, onChange, onClose }: Props)
         <AppText className="flex-1">{name}</AppText>
         <RoundButton
           icon={Minus}
-          label={t('loyalty.removeOne', { name })}
+          label={t('products.removeOne', { name })}
           disabled={quantity === 0}
           onPress={step(-1)}
         />
@@ -48,7 +48,7 @@ export function ProductSheet({ products, quantities, onChange, onClose }: Props)
         </AppText>
         <RoundButton
           icon={Plus}
-          label={t('loyalty.addOne', { name })}
+          label={t('products.addOne', { name })}
           disabled={quantity === MAX_ITEM_QUANTITY}
           onPress={step(1)}
         />
@@ -59,20 +59,22 @@ export function ProductSheet({ products, quantities, onChange, onClose }: Props)
   return (
     <Sheet
       icon={ShoppingBag}
-      title={t('loyalty.products')}
+      title={t('products.title')}
       cancelLabel={t('common.done')}
       onCancel={onClose}
     >
       {products.length > SHOWN && (
         <TextField
-          label={t('loyalty.search')}
+          label={t('products.search')}
           value={search.value}
           onChangeText={search.onChangeText}
         />
       )}
       {shown.map(productRow)}
-      {matches.length === 0 && <AppText colour="ink-muted">{t('loyalty.noProducts')}</AppText>}
-      {unshown > 0 && <AppText colour="ink-muted">{t('loyalty.more', { count: unshown })}</AppText>}
+      {matches.length === 0 && <AppText colour="ink-muted">{t('products.none')}</AppText>}
+      {unshown > 0 && (
+        <AppText colour="ink-muted">{t('products.more', { count: unshown })}</AppText>
+      )}
     </Sheet>
   );
 }
