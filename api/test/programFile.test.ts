@@ -2,8 +2,8 @@ import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, expect, test } from 'vitest';
-import { readProgramSource, withProgramSource } from '../src/operator/programFile';
-import { checkProgram } from '../src/operator/programFileChecks';
+import { readProgramSource, withProgramSource } from '../src/operator/provisioning/programFile';
+import { checkProgram } from '../src/operator/provisioning/programFileChecks';
 
 const EXAMPLE = readFileSync(
   new URL('../../examples/juniper.json', import.meta.url),

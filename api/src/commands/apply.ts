@@ -1,6 +1,6 @@
 import { Command } from 'commander';
-import { readProgramSource, withProgramSource } from '../operator/programFile';
-import { checkProgram } from '../operator/programFileChecks';
+import { readProgramSource, withProgramSource } from '../operator/provisioning/programFile';
+import { checkProgram } from '../operator/provisioning/programFileChecks';
 import { run } from './settings';
 import { aligned, say } from './terminal';
 

@@ -1,9 +1,9 @@
 import { pipeline } from 'node:stream/promises';
 import { stepCardNumber } from '@giftcards/rules';
 import { Command } from 'commander';
-import { counted } from '../operator/applyEntries';
+import { counted } from '../operator/provisioning/applyEntries';
 import { OperatorError } from '../operator/operatorError';
-import { MAX_RANGE_CARDS } from '../operator/programFileSchema';
+import { MAX_RANGE_CARDS } from '../operator/provisioning/programFileSchema';
 import { cardNumberArgument, numberFrom, run } from './settings';
 
 const CARDS_PER_WRITE = 10_000;

@@ -1,8 +1,8 @@
 import { text } from 'node:stream/consumers';
 import { Command } from 'commander';
-import { generatePassword } from '../operator/generatedPassword';
+import { generatePassword } from '../operator/provisioning/generatedPassword';
 import { OperatorError } from '../operator/operatorError';
-import { newPassword } from '../operator/programFileSchema';
+import { newPassword } from '../operator/provisioning/programFileSchema';
 import { run } from './settings';
 import { say } from './terminal';
 

@@ -5,9 +5,9 @@ import type { FastifyInstance } from 'fastify';
 import { connectPostgres, type Database } from '../database/connection';
 import { keepEmbeddedTidy } from '../database/embeddedUpkeep';
 import { serveWebApp } from '../http/webApp';
-import { openLedger, type LedgerHome, type OpenLedger } from '../operator/ledgerHome';
+import { openDatabase, type DatabaseLocation, type OpenDatabase } from '../operator/openDatabase';
 import { OperatorError } from '../operator/operatorError';
-import { offerRelay } from '../operator/taskRelay';
+import { offerRelay } from '../operator/relay/taskRelay';
 import { buildServer } from '../server';
 import { stopAsked } from './stopAsked';
 import { progress } from './terminal';
@@ -17,7 +17,7 @@ const WEB_FOLDER = fileURLToPath(new URL('web', import.meta.url));
 const DRAIN_MS = 25_000;
 
 export interface ServerPlan {
-  home: LedgerHome;
+  location: DatabaseLocation;
   host: string;
   port: number;
   logLevel: string;
@@ -26,12 +26,12 @@ export interface ServerPlan {
   announce: (port: number, database: Database) => Promise<void>;
 }
 
-async function openForServing(home: LedgerHome): Promise<OpenLedger> {
-  const ledger = await openLedger(home, progress);
-  if ('folder' in home) return ledger;
+async function openForServing(location: DatabaseLocation): Promise<OpenDatabase> {
+  const ledger = await openDatabase(location, progress);
+  if ('folder' in location) return ledger;
   // Migrations may take their time; answers to tablets may not.
   await ledger.close();
-  const database = connectPostgres(home.url, { serving: true });
+  const database = connectPostgres(location.url, { serving: true });
   return { database, close: () => database.destroy() };
 }
 
@@ -47,8 +47,8 @@ async function listen(app: FastifyInstance, { host, port }: ServerPlan): Promise
 
 /** Serves until asked to stop, then finishes the requests in hand and closes the database. */
 export async function runServer(plan: ServerPlan): Promise<void> {
-  const { home } = plan;
-  const { database, close } = await openForServing(home);
+  const { location } = plan;
+  const { database, close } = await openForServing(location);
   const stopping = stopAsked();
   const app = buildServer({ database, logger: { level: plan.logLevel } });
   const closers: (() => Promise<void>)[] = [() => app.close()];
@@ -56,9 +56,9 @@ export async function runServer(plan: ServerPlan): Promise<void> {
     if (existsSync(WEB_FOLDER)) await serveWebApp(app, WEB_FOLDER);
     else console.error('The web app is not built, so only the API is served.');
     await plan.prepare?.(app, database);
-    if ('folder' in home) {
+    if ('folder' in location) {
       closers.push(keepEmbeddedTidy(database, (err) => app.log.warn({ err }, 'not tidied')));
-      closers.push(await offerRelay(home.folder, database));
+      closers.push(await offerRelay(location.folder, database));
     }
     await plan.announce(await listen(app, plan), database);
     await stopping;

@@ -1,7 +1,7 @@
 import { isIPv6 } from 'node:net';
 import { Command, Option } from 'commander';
 import { runServer } from './runServer';
-import { ledgerHomeOf, portOption } from './settings';
+import { databaseLocation, portOption } from './settings';
 import { say } from './terminal';
 
 interface ServeOptions {
@@ -11,10 +11,10 @@ interface ServeOptions {
 }
 
 async function serve(options: ServeOptions, command: Command): Promise<void> {
-  const home = ledgerHomeOf(command);
+  const location = databaseLocation(command);
   await runServer({
     ...options,
-    home,
+    location,
     announce: async (port, database) => {
       const merchant = await database
         .selectFrom('merchants')
@@ -24,7 +24,7 @@ async function serve(options: ServeOptions, command: Command): Promise<void> {
       const host = isIPv6(options.host) ? `[${options.host}]` : options.host;
       say(
         `Serving http://${host}:${port}/app`,
-        'url' in home ? 'The data is on PostgreSQL.' : `The data is in ${home.folder}.`,
+        'url' in location ? 'The data is on PostgreSQL.' : `The data is in ${location.folder}.`,
         ...(merchant ? [] : ['There is no merchant yet. Add one with: giftcards apply FILE']),
       );
     },

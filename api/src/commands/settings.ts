@@ -2,10 +2,10 @@ import { resolve } from 'node:path';
 import { wholeNumber } from '@giftcards/rules';
 import { InvalidArgumentError, Option, type Command } from 'commander';
 import { z } from 'zod';
-import { runTask, type LedgerHome } from '../operator/ledgerHome';
+import { runTask, type DatabaseLocation } from '../operator/openDatabase';
 import { OperatorError } from '../operator/operatorError';
-import { cardNumberText } from '../operator/programFileSchema';
-import type { TaskCall, TaskName, TaskOutput } from '../operator/tasks';
+import { cardNumberText } from '../operator/provisioning/programFileSchema';
+import type { TaskCall, TaskName, TaskOutput } from '../operator/relay/tasks';
 import { progress } from './terminal';
 
 /** Lets commander check an argument against a schema, and report it as a mistake in usage. */
@@ -50,7 +50,7 @@ export function dataFolder(command: Command): string {
   return resolve(command.optsWithGlobals<{ data: string }>().data);
 }
 
-export function ledgerHomeOf(command: Command): LedgerHome {
+export function databaseLocation(command: Command): DatabaseLocation {
   const url = process.env.DATABASE_URL;
   if (!url) return { folder: dataFolder(command) };
   if (!/^postgres(ql)?:\/\//.test(url)) {
@@ -68,5 +68,5 @@ export function run<Name extends TaskName>(
   name: Name,
   input: TaskCall<Name>['input'],
 ): Promise<TaskOutput<Name>> {
-  return runTask(ledgerHomeOf(command), { name, input }, progress);
+  return runTask(databaseLocation(command), { name, input }, progress);
 }

@@ -1,5 +1,5 @@
 import { Command } from 'commander';
-import { counted } from '../operator/applyEntries';
+import { counted } from '../operator/provisioning/applyEntries';
 import { OperatorError } from '../operator/operatorError';
 import { run } from './settings';
 import { say } from './terminal';

@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect } from 'vitest';
 import type { Database } from '../../src/database/connection';
-import { openLedger } from '../../src/operator/ledgerHome';
+import { openDatabase } from '../../src/operator/openDatabase';
 import { uniqueMerchant } from '../support/merchants';
 import { tabletOnShift } from '../support/tablet';
 import { findPostgres, startTemporaryPostgres, type TemporaryPostgres } from '../temporaryPostgres';
@@ -40,10 +40,10 @@ export function useServedLedger(kind: string) {
     /** Reaches into the database behind the commands' back, with the server stopped. */
     async directly(use: (database: Database) => Promise<unknown>) {
       await server.stop();
-      const home = cluster
+      const location = cluster
         ? { url: cluster.url }
         : { folder: join(commandLine.cwd, 'giftcards-data') };
-      const { database, close } = await openLedger(home, () => {});
+      const { database, close } = await openDatabase(location, () => {});
       await use(database).finally(close);
       server = await commandLine.startServer(['serve'], env);
     },

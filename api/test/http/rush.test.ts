@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Transaction, TransactionRequest } from '@giftcards/rules';
 import { afterEach, expect, test } from 'vitest';
-import { verifyLedger } from '../../src/operator/verifyLedger';
+import { verifyLedger } from '../../src/operator/reports/verifyLedger';
 import { createBookingQueue } from '../../src/services/bookingQueue';
 import type { Refused } from '../../src/services/refused';
 import { ok, tabletOnShift, type Tablet } from '../support/tablet';

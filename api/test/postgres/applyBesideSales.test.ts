@@ -1,8 +1,8 @@
 // Each test stops `apply` at a lock, and lets the counter work meanwhile.
 import { sql, type RawBuilder } from 'kysely';
 import { expect, test, vi } from 'vitest';
-import { applyProgram } from '../../src/operator/applyProgram';
-import { replacePassword } from '../../src/operator/replacePassword';
+import { applyProgram } from '../../src/operator/provisioning/applyProgram';
+import { replacePassword } from '../../src/operator/provisioning/replacePassword';
 import { ok, Tablet } from '../support/tablet';
 import { useWorld } from '../support/world';
 

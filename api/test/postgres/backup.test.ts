@@ -3,7 +3,7 @@ import { readdirSync, realpathSync, statSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
-import { openLedger, type LedgerHome } from '../../src/operator/ledgerHome';
+import { openDatabase, type DatabaseLocation } from '../../src/operator/openDatabase';
 import { useCommandLine } from '../commands/commandLine';
 import { uniqueMerchant } from '../support/merchants';
 import { ok, tabletOnShift } from '../support/tablet';
@@ -12,8 +12,8 @@ import { startTemporaryPostgres } from '../temporaryPostgres';
 const AWKWARD = String.raw`O'Neil \N \. "é🎁" $$ :x; --`;
 const { cwd, run, save, startServer } = useCommandLine();
 
-async function everyRowAndKey(home: LedgerHome) {
-  const { database, close } = await openLedger(home, () => {});
+async function everyRowAndKey(location: DatabaseLocation) {
+  const { database, close } = await openDatabase(location, () => {});
   const keys = sql`select conname from pg_constraint where contype = 'f' order by 1`;
   const all: Record<string, string[]> = {};
   for (const { name } of await database.introspection.getTables()) {

@@ -2,8 +2,8 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, beforeEach, afterEach, expect, inject, test } from 'vitest';
 import { connectPostgres, type Database } from '../../src/database/connection';
-import { applyProgram } from '../../src/operator/applyProgram';
-import { verifyLedger } from '../../src/operator/verifyLedger';
+import { applyProgram } from '../../src/operator/provisioning/applyProgram';
+import { verifyLedger } from '../../src/operator/reports/verifyLedger';
 import { uniqueMerchant } from '../support/merchants';
 import { startServerProcess, type ServerProcess } from '../support/serverProcess';
 import { ok, Tablet, tabletOnShift } from '../support/tablet';
@@ -31,7 +31,7 @@ function twinOf(till: Tablet) {
 beforeAll(async () => {
   const url = await createDatabaseOn(inject('clusterUrl')!);
   // Both find the database empty, and both set out to migrate it.
-  servers = await Promise.all(times(2, () => startServerProcess({ home: { url } })));
+  servers = await Promise.all(times(2, () => startServerProcess({ location: { url } })));
   database = connectPostgres(url);
   await applyProgram(database, merchant.program);
 });

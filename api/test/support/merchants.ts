@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { stepCardNumber } from '@giftcards/rules';
-import type { ProgramDraft } from '../../src/operator/programFileSchema';
+import type { ProgramDraft } from '../../src/operator/provisioning/programFileSchema';
 
 /** Every user of every test program has this password. */
 export const PASSWORD = 'till-test-password';

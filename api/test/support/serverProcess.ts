@@ -5,18 +5,18 @@ import { fileURLToPath } from 'node:url';
 const CLI_SOURCE = fileURLToPath(new URL('../../src/cli.ts', import.meta.url));
 
 export interface Launch {
-  home: { url: string } | { folder: string };
+  location: { url: string } | { folder: string };
   /** A built command; by default the source runs, through tsx. */
   bundle?: string;
 }
 
 /** Starts `giftcards` on the given database alone, whatever this process's environment names. */
-export function spawnGiftcards({ home, bundle }: Launch, args: string[]) {
+export function spawnGiftcards({ location, bundle }: Launch, args: string[]) {
   const command = bundle ? [bundle] : ['--import', import.meta.resolve('tsx'), CLI_SOURCE];
   const env = {
     ...process.env,
-    DATABASE_URL: 'url' in home ? home.url : undefined,
-    GIFTCARDS_DATA: 'folder' in home ? home.folder : undefined,
+    DATABASE_URL: 'url' in location ? location.url : undefined,
+    GIFTCARDS_DATA: 'folder' in location ? location.folder : undefined,
   };
   const child = spawn(process.execPath, [...command, ...args], { env, stdio: 'pipe' });
   const stopWithUs = () => child.kill('SIGKILL');

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { counted, type Applying } from './applyEntries';
-import { refuseIfAny } from './operatorError';
+import { refuseIfAny } from '../operatorError';
 import type { ProgramFile } from './programFileSchema';
 
 /** A card that is to join a guest's account, or to leave one. */

@@ -1,7 +1,7 @@
 import { maskCard } from '@giftcards/rules';
 import { sql } from 'kysely';
-import { OperatorError } from './operatorError';
-import type { TaskContext } from './taskContext';
+import { OperatorError } from '../operatorError';
+import type { TaskContext } from '../taskContext';
 
 function neverIssued(number: string): OperatorError {
   return new OperatorError(`No merchant has the card ${maskCard(number.slice(-4))}.`);

@@ -1,9 +1,9 @@
 import { foldCode } from '@giftcards/rules';
 import { sql } from 'kysely';
-import { hashPassword } from '../services/passwords';
+import { hashPassword } from '../../services/passwords';
 import { applyEntries, type Applying } from './applyEntries';
 import { generatePassword } from './generatedPassword';
-import { refuseIfAny } from './operatorError';
+import { refuseIfAny } from '../operatorError';
 import type { ProgramFile } from './programFileSchema';
 
 type StaffEntry = ProgramFile['staff'][number];

@@ -1,11 +1,11 @@
-import { applyProgram, type AppliedProgram } from './applyProgram';
-import { cardsFrom, setFrozen } from './issuedCards';
-import { withProgramSource, type ProgramSource } from './programFile';
-import { replacePassword } from './replacePassword';
-import { salesReport } from './salesReport';
-import { writeBackup } from './sqlBackup';
-import type { TaskContext } from './taskContext';
-import { verifyLedger } from './verifyLedger';
+import { applyProgram, type AppliedProgram } from '../provisioning/applyProgram';
+import { cardsFrom, setFrozen } from '../provisioning/issuedCards';
+import { withProgramSource, type ProgramSource } from '../provisioning/programFile';
+import { replacePassword } from '../provisioning/replacePassword';
+import { salesReport } from '../reports/salesReport';
+import { writeBackup } from '../backup/writeBackup';
+import type { TaskContext } from '../taskContext';
+import { verifyLedger } from '../reports/verifyLedger';
 
 function applySource(
   { database, onProgress }: TaskContext,

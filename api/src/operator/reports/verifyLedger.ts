@@ -1,10 +1,10 @@
 import { BALANCE_DIRECTION, maskCard, reconcileShift, totalShift } from '@giftcards/rules';
 import type { PosFigures, TallyRow } from '@giftcards/rules';
 import { sql, type RawBuilder } from 'kysely';
-import type { Database } from '../database/connection';
-import { tallyKey, tallyRows, type StoredTallies } from '../database/tallies';
-import { inSnapshot, pagesOf } from './snapshot';
-import type { TaskContext } from './taskContext';
+import type { Database } from '../../database/connection';
+import { tallyKey, tallyRows, type StoredTallies } from '../../database/tallies';
+import { inSnapshot, pagesOf } from '../snapshot';
+import type { TaskContext } from '../taskContext';
 
 const MAX_DIFFERENCES_NAMED = 200;
 

@@ -1,7 +1,7 @@
 import { centsToDecimal, totalShift, type ShiftTotals, type TallyRow } from '@giftcards/rules';
 import { stringify } from 'csv-stringify/sync';
 import { sql } from 'kysely';
-import { merchantByCode, type TaskContext } from './taskContext';
+import { merchantByCode, type TaskContext } from '../taskContext';
 
 interface StoreDay {
   /** Null for everything before the first day. */

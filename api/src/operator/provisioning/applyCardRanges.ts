@@ -1,8 +1,8 @@
 import { groupThousands, stepCardNumber, type CardKind } from '@giftcards/rules';
 import { sql, type RawBuilder } from 'kysely';
-import type { Row } from '../database/tables';
+import type { Row } from '../../database/tables';
 import { counted, type Applying } from './applyEntries';
-import { ProgramRefused, refuseIfAny, type Problem } from './operatorError';
+import { ProgramRefused, refuseIfAny, type Problem } from '../operatorError';
 import { spanFitsPrefixes, spanOf, spansOverlap, type CardSpan } from './programFileChecks';
 import type { ProgramFile } from './programFileSchema';
 

@@ -1,13 +1,13 @@
 import { foldCode } from '@giftcards/rules';
 import { sql } from 'kysely';
-import type { Database } from '../database/connection';
-import type { Row } from '../database/tables';
+import type { Database } from '../../database/connection';
+import type { Row } from '../../database/tables';
 import { applyCardRanges, changeKind } from './applyCardRanges';
 import { applyEntries, differences, type Applying } from './applyEntries';
 import { applyGuests, linkCards } from './applyGuests';
 import { holdOffBookings, lockChangingCards } from './applyLocks';
 import { applyStaff, planStaff, type StaffOutcome } from './applyStaff';
-import { ProgramRefused } from './operatorError';
+import { ProgramRefused } from '../operatorError';
 import { checkProgram } from './programFileChecks';
 import type { ProgramFile } from './programFileSchema';
 

@@ -1,7 +1,7 @@
 import { foldCode } from '@giftcards/rules';
-import { hashPassword } from '../services/passwords';
-import { OperatorError } from './operatorError';
-import { merchantByCode, type TaskContext } from './taskContext';
+import { hashPassword } from '../../services/passwords';
+import { OperatorError } from '../operatorError';
+import { merchantByCode, type TaskContext } from '../taskContext';
 
 /** The database's trigger ends the user's sessions and clears their count of wrong passwords. */
 export async function replacePassword(

@@ -3,13 +3,13 @@ import { existsSync } from 'node:fs';
 import { rename, rm, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { sql } from 'kysely';
-import type { Database } from '../database/connection';
-import { syncPath } from '../database/embeddedSync';
-import { counted } from './applyEntries';
-import { OperatorError } from './operatorError';
+import type { Database } from '../../database/connection';
+import { syncPath } from '../../database/embeddedSync';
+import { counted } from '../provisioning/applyEntries';
+import { OperatorError } from '../operatorError';
 import { schemaScript } from './schemaScript';
-import { inSnapshot, pagesOf } from './snapshot';
-import type { TaskContext } from './taskContext';
+import { inSnapshot, pagesOf } from '../snapshot';
+import type { TaskContext } from '../taskContext';
 
 const OPENING = `-- Gift Card Processing backup. Restore it into an empty PostgreSQL 15 or later:
 --   psql "$DATABASE_URL" -v ON_ERROR_STOP=1 -q -f THIS_FILE

@@ -6,10 +6,10 @@ import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { json } from 'node:stream/consumers';
-import { version } from '../../../package.json';
-import type { Database } from '../database/connection';
-import { describeFailure, OperatorError } from './operatorError';
-import type { TaskContext } from './taskContext';
+import { version } from '../../../../package.json';
+import type { Database } from '../../database/connection';
+import { describeFailure, OperatorError } from '../operatorError';
+import type { TaskContext } from '../taskContext';
 import { performTask, type TaskCall, type TaskName, type TaskOutput } from './tasks';
 
 // Only one process can open an embedded database, so a running server does the commands' work. It

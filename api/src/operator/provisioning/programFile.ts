@@ -7,7 +7,7 @@ import {
   refuseIfAny,
   showProblem,
   type Problem,
-} from './operatorError';
+} from '../operatorError';
 
 const MAX_FILE_MEGABYTES = 20;
 const MAX_PROBLEMS_SHOWN = 20;

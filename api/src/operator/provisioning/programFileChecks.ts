@@ -1,6 +1,6 @@
 import { foldCode, stepCardNumber } from '@giftcards/rules';
 import type { z } from 'zod';
-import { ProgramRefused, refuseIfAny, type Problem } from './operatorError';
+import { ProgramRefused, refuseIfAny, type Problem } from '../operatorError';
 import { programFileSchema, type ProgramFile } from './programFileSchema';
 
 export interface CardSpan {

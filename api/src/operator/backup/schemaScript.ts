@@ -5,8 +5,8 @@ import {
   PostgresIntrospector,
   PostgresQueryCompiler,
 } from 'kysely';
-import { migrate } from '../database/migrate';
-import type { Tables } from '../database/tables';
+import { migrate } from '../../database/migrate';
+import type { Tables } from '../../database/tables';
 
 /** The migrator's own reads, lock and notes of what it ran. */
 const BOOKKEEPING = /^select |^insert into "kysely_|pg_advisory_/;

@@ -1,7 +1,7 @@
 import { foldCode, groupThousands } from '@giftcards/rules';
 import type { Updateable } from 'kysely';
-import type { Database } from '../database/connection';
-import type { Tables } from '../database/tables';
+import type { Database } from '../../database/connection';
+import type { Tables } from '../../database/tables';
 
 /** One run of `apply`, inside its transaction. */
 export interface Applying {
