@@ -10,9 +10,15 @@ export type ProgramTerms = Pick<
 >;
 export type CardOperation = Exclude<TransactionType, 'void'>;
 
+interface RewardChange {
+  type: 'rewardRedeem';
+  reward: Pick<Reward, 'pointCost' | 'active'> | null;
+  /** The cost that the clerk saw, which must still hold. */
+  shownCost?: number | null;
+}
+
 export type CardChange =
-  | { type: 'sell' | 'load' | 'redeem' | 'visit'; amount: number }
-  | { type: 'rewardRedeem'; reward: Pick<Reward, 'pointCost' | 'active'> | null };
+  { type: 'sell' | 'load' | 'redeem' | 'visit'; amount: number } | RewardChange;
 
 /** What a transaction does to its card. */
 export interface CardEffect {
@@ -64,7 +70,7 @@ function amountObstacle(
   change: CardChange,
 ): Refusal | null {
   const money = (cents: number): string => showMoney(cents, terms.currency);
-  if (change.type === 'rewardRedeem') return rewardObstacle(card, change.reward);
+  if (change.type === 'rewardRedeem') return rewardObstacle(card, change);
   if (change.type === 'sell' || change.type === 'load') {
     const outOfRange = loadLimitObstacle(terms, change.amount);
     if (outOfRange || card.balance + change.amount <= terms.maxBalance) return outOfRange;
@@ -84,12 +90,13 @@ function amountObstacle(
   return null;
 }
 
-function rewardObstacle(
-  card: CardStanding,
-  reward: Pick<Reward, 'pointCost' | 'active'> | null,
-): Refusal | null {
+function rewardObstacle(card: CardStanding, { reward, shownCost }: RewardChange): Refusal | null {
   if (!reward?.active) {
     return { code: 'reward_unavailable', message: 'This reward is no longer offered.' };
+  }
+  if (shownCost != null && shownCost !== reward.pointCost) {
+    const message = `This reward now costs ${showPoints(reward.pointCost)}.`;
+    return { code: 'figures_changed', message };
   }
   if (reward.pointCost <= card.points) return null;
   const missing = showPoints(reward.pointCost - card.points);

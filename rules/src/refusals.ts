@@ -26,6 +26,7 @@ export const REFUSAL_STATUS = {
   void_not_allowed: 409,
   void_blocked_by_later_activity: 409,
   request_cancelled: 409,
+  figures_changed: 409,
   too_large: 413,
   too_many_attempts: 429,
 } as const;

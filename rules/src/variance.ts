@@ -1,5 +1,8 @@
 import { allow, deny, type Verdict } from './refusals';
 import type { ShiftTotals } from './wire/objects';
+import type { CloseShiftRequest } from './wire/requests';
+
+type Nets = Pick<ShiftTotals, 'netSales' | 'netRedeems'>;
 
 export interface PosFigures {
   posGiftSales?: number | null;
@@ -20,10 +23,7 @@ function lineVariance(posFigure: number | null | undefined, net: number): number
   return posFigure - net;
 }
 
-export function reconcileShift(
-  totals: Pick<ShiftTotals, 'netSales' | 'netRedeems'>,
-  figures: PosFigures,
-): Verdict<Reconciliation> {
+export function reconcileShift(totals: Nets, figures: PosFigures): Verdict<Reconciliation> {
   const salesVariance = lineVariance(figures.posGiftSales, totals.netSales);
   const redeemsVariance = lineVariance(figures.posGiftRedeems, totals.netRedeems);
   if (salesVariance === null || redeemsVariance === null) {
@@ -36,5 +36,18 @@ export function reconcileShift(
     salesVariance,
     redeemsVariance,
     variance: salesVariance + redeemsVariance,
+  });
+}
+
+/** A close is reconciled only against the nets that the manager saw, where it names them. */
+export function judgeClose(
+  totals: Nets,
+  close: Omit<CloseShiftRequest, 'clientRef'>,
+): Verdict<Reconciliation> {
+  const holds = (net: keyof Nets): boolean => (close[net] ?? totals[net]) === totals[net];
+  if (holds('netSales') && holds('netRedeems')) return reconcileShift(totals, close);
+  return deny({
+    code: 'figures_changed',
+    message: "This shift's totals have changed. Check them against the register again.",
   });
 }

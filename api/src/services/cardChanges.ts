@@ -39,7 +39,9 @@ export function planChange(request: ChangeRequest, facts: Facts, occasion: Occas
   const { card, reward } = facts;
   if (!card) throw new Refused(CARD_NOT_IN_PROGRAM);
   const change: CardChange =
-    request.type === 'rewardRedeem' ? { type: request.type, reward } : request;
+    request.type === 'rewardRedeem'
+      ? { type: request.type, reward, shownCost: request.pointCost }
+      : request;
   const effect = orRefuse(judgeChange(occasion.caller.terms, card, change));
   return newBooking(
     occasion,

@@ -1,4 +1,4 @@
-import { reconcileShift } from '@giftcards/rules';
+import { judgeClose } from '@giftcards/rules';
 import type { CloseShiftRequest, OpenShiftRequest, Shift } from '@giftcards/rules';
 import type { Database } from '../database/connection';
 import { requireOwnStore, storeIsInactive } from './access';
@@ -65,7 +65,7 @@ export function closeShift(
     if (shift.state === 'closed') {
       throw new Refused({ code: 'shift_closed', message: 'This shift is already closed.' });
     }
-    const figures = orRefuse(reconcileShift(shift.totals, request));
+    const figures = orRefuse(judgeClose(shift.totals, request));
     const closed = await transaction
       .updateTable('shifts')
       .set({

@@ -131,3 +131,38 @@ test('points survive a void', async () => {
   const visit = await ok(till.visit(card(0), 6390));
   expect([visit.pointsAfter, (await ok(till.void(visit))).pointsAfter]).toEqual([73, 10]);
 });
+
+test('a price that changes under the clerk is asked again, whichever way it moves', async () => {
+  const till = await world.onShift();
+  const cardNumber = world.card(0, 'loyalty');
+  const rewardId = (await till.program()).rewards[0]!.id;
+  const take = (pointCost: number) =>
+    till.book({ type: 'rewardRedeem', cardNumber, rewardId, pointCost });
+  await ok(till.visit(cardNumber, 20_000));
+  for (const cost of [20, 900, 120]) {
+    await world.change(({ rewards }) => (rewards[0]!.pointCost = cost));
+    expect(await take(50)).toMatchObject({
+      code: 'figures_changed',
+      message: `This reward now costs ${cost} points.`,
+    });
+  }
+  expect(await ok(take(120))).toMatchObject({ pointsDelta: -120, pointsAfter: 80 });
+});
+
+test('a shift closes only on the nets that the manager saw', async () => {
+  const till = await world.onShift();
+  const manager = await world.signedIn('manager1');
+  const close = (netSales: number, netRedeems: number) =>
+    manager.close(till.shiftId, {
+      posGiftSales: netSales || null,
+      posGiftRedeems: netRedeems || null,
+      netSales,
+      netRedeems,
+    });
+  await ok(till.sell(world.card(0), 5000));
+  expect((await close(0, 0)).code).toBe('figures_changed');
+  await ok(till.redeem(world.card(0), 700));
+  expect((await close(5000, 0)).code).toBe('figures_changed');
+  expect((await till.shift()).state).toBe('open');
+  expect(await ok(close(5000, 700))).toMatchObject({ state: 'closed', variance: 0 });
+});

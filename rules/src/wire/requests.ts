@@ -44,7 +44,8 @@ export const passwordField = z
 const reasonField = textField(MAX_REASON_LENGTH);
 
 const amount = wholeNumber(0, MAX_AMOUNT, ' of cents');
-const posFigure = wholeNumber(-MAX_POS_TOTAL, MAX_POS_TOTAL, ' of cents').nullish();
+const shiftFigure = wholeNumber(-MAX_POS_TOTAL, MAX_POS_TOTAL, ' of cents').nullish();
+const AS_SHOWN = 'As the user saw it. If it has changed, the answer is `figures_changed`.';
 const cursor = textField(200).optional();
 const booking = { clientRef: clientRefField, shiftId: idField };
 const onCard = { ...booking, cardNumber: cardNumberField };
@@ -60,8 +61,10 @@ export const openShiftRequest = z.object({ clientRef: clientRefField, storeId: i
 
 export const closeShiftRequest = z.object({
   clientRef: clientRefField,
-  posGiftSales: posFigure,
-  posGiftRedeems: posFigure,
+  posGiftSales: shiftFigure,
+  posGiftRedeems: shiftFigure,
+  netSales: shiftFigure.describe(AS_SHOWN),
+  netRedeems: shiftFigure.describe(AS_SHOWN),
 });
 
 const visitItem = z.object({ productId: idField, qty: wholeNumber(1, MAX_ITEM_QUANTITY) });
@@ -81,7 +84,12 @@ export const transactionRequest = z.discriminatedUnion(
         .max(MAX_VISIT_ITEMS, `must hold at most ${MAX_VISIT_ITEMS} products`)
         .optional(),
     }),
-    z.object({ ...onCard, type: z.literal('rewardRedeem'), rewardId: idField }),
+    z.object({
+      ...onCard,
+      type: z.literal('rewardRedeem'),
+      rewardId: idField,
+      pointCost: wholeNumber(0, Number.MAX_SAFE_INTEGER).nullish().describe(AS_SHOWN),
+    }),
     z.object({ ...booking, type: z.literal('void'), voidsTxnId: idField, reason: reasonField }),
   ],
   `must be one of ${transactionTypeSchema.options.join(', ')}`,
