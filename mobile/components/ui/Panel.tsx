@@ -8,8 +8,8 @@ interface Props extends ViewProps {
 }
 
 export function Panel({ flush = false, className = '', ...rest }: Props): ReactElement {
-  const { phone } = useFormFactor();
-  const spacing = flush ? 'overflow-hidden' : phone ? 'gap-2 p-3' : 'gap-3 p-5';
+  const { tight } = useFormFactor();
+  const spacing = flush ? 'overflow-hidden' : tight ? 'gap-2 p-3' : 'gap-3 p-5';
   return (
     <View
       className={`rounded-2xl border border-line bg-paper ${spacing} ${className}`}

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Platform, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { KeyCatcher } from '@/lib/reader/KeyCatcher';
@@ -11,6 +11,7 @@ import { useKeepEndInView } from '@/lib/theme/useKeepEndInView';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { IconDisc } from './IconDisc';
+import { Scroller } from './Scroller';
 
 interface Props {
   icon: LucideIcon;
@@ -20,6 +21,8 @@ interface Props {
   cancelLabel?: string;
   onCancel: () => void;
   children?: ReactNode;
+  /** The answers and any refusal. They stay in view while the rest scrolls. */
+  footer?: ReactNode;
 }
 
 /** While a Modal is up or fading out, iOS shows neither a second one nor the printer picker. */
@@ -39,7 +42,7 @@ function Layer({
 /** A question over the screen. It is open for as long as it is mounted. */
 export function Sheet(props: Props): ReactElement {
   const { t } = useTranslation();
-  const { phone } = useFormFactor();
+  const { phone, tight } = useFormFactor();
   const insets = useSafeAreaInsets();
 
   const scroller = useKeepEndInView();
@@ -48,32 +51,35 @@ export function Sheet(props: Props): ReactElement {
   return (
     <Layer title={props.title} onCancel={props.onCancel}>
       <KeyboardAvoidingView behavior="padding" className="flex-1 bg-scrim">
-        <ScrollView
-          ref={scroller}
-          keyboardShouldPersistTaps="handled"
-          contentContainerClassName={`grow items-center px-3 ${phone ? 'justify-end' : 'justify-center'}`}
-          contentContainerStyle={{ paddingTop: insets.top + 12, paddingBottom: insets.bottom + 12 }}
+        <View
+          className={`flex-1 items-center px-3 ${phone ? 'justify-end' : 'justify-center'}`}
+          style={{ paddingTop: insets.top + 12, paddingBottom: insets.bottom + 12 }}
         >
-          <View className="w-full max-w-lg gap-3 rounded-3xl bg-paper p-6">
-            <View className="mb-1 items-center gap-2">
-              <IconDisc icon={props.icon} tone={props.tone} size={64} />
-              <AppText role="heading" aria-level={2} size="title" strong className="text-center">
-                {props.title}
-              </AppText>
-              {props.advice !== undefined && (
-                <AppText colour="ink-soft" className="text-center">
-                  {props.advice}
+          <View
+            className={`w-full max-w-lg shrink rounded-3xl bg-paper ${tight ? 'gap-2 p-4' : 'gap-3 p-6'}`}
+          >
+            <Scroller ref={scroller}>
+              <View className="mb-1 items-center gap-2">
+                {!tight && <IconDisc icon={props.icon} tone={props.tone} size={64} />}
+                <AppText role="heading" aria-level={2} size="title" strong className="text-center">
+                  {props.title}
                 </AppText>
-              )}
-            </View>
-            {props.children}
+                {props.advice !== undefined && (
+                  <AppText colour="ink-soft" className="text-center">
+                    {props.advice}
+                  </AppText>
+                )}
+              </View>
+              {props.children}
+            </Scroller>
+            {props.footer}
             <ActionButton
               look="outlined"
               label={props.cancelLabel ?? t('common.cancel')}
               onPress={props.onCancel}
             />
           </View>
-        </ScrollView>
+        </View>
       </KeyboardAvoidingView>
       <KeyCatcher />
     </Layer>
