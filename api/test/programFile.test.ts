@@ -34,6 +34,13 @@ test.each([
   expect(await read(content)).toEqual(await read(EXAMPLE));
 });
 
+test.each(['HUF', 'IDR', 'COP'])(
+  '%s has two decimals in ISO 4217, however it is shown',
+  async (currency) => {
+    expect((await read(EXAMPLE.replace('USD', currency))).merchant.currency).toBe(currency);
+  },
+);
+
 test.each([
   ['6035710000000018', '6035710000000019', 'cardRanges[0].first has a wrong check digit'],
   ['"6035711000000000018"', '6035711000000000018', 'cardRanges[1].first must be digits in quotes'],

@@ -55,9 +55,17 @@ export function judgeVoid(
   card: CardStanding,
   laterActivityStands: boolean,
 ): Verdict<CardEffect> {
-  const obstacle = voidObstacle(original, voider) ?? (card.state === 'frozen' ? CARD_FROZEN : null);
-  if (obstacle) return deny(obstacle);
+  const obstacle = voidObstacle(original, voider);
+  return obstacle ? deny(obstacle) : judgeReversal(original, card, laterActivityStands);
+}
 
+/** The card's side of a void: whether it can give back what the original did to it. */
+export function judgeReversal(
+  original: VoidTarget,
+  card: CardStanding,
+  laterActivityStands: boolean,
+): Verdict<CardEffect> {
+  if (card.state === 'frozen') return deny(CARD_FROZEN);
   const blocked = (message: string): Verdict<never> =>
     deny({ code: 'void_blocked_by_later_activity', message });
   if (original.type === 'sell' && laterActivityStands) {

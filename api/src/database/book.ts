@@ -1,6 +1,12 @@
 import type { CardEffect } from '@giftcards/rules';
 import type { Database } from './connection';
-import { CARD_STATE, ENTRY_COLUMNS, type LedgerEntry, type SeenCard } from './ledgerRows';
+import {
+  CARD_STATE,
+  ENTRY_COLUMNS,
+  type LedgerEntry,
+  type SeenCard,
+  type ShiftOpening,
+} from './ledgerRows';
 import { statement } from './statement';
 
 /** A judged change to a card. */
@@ -11,6 +17,8 @@ export interface Booking {
   effect: CardEffect;
   /** The caller's shift. A void may be booked on another, and then both must be open. */
   tillShiftId: string;
+  /** That other shift. */
+  otherShift: ShiftOpening | null;
 }
 
 export function cardAfter({ entry, card, effect }: Booking): SeenCard {

@@ -2,7 +2,19 @@ import type { CardStanding } from '@giftcards/rules';
 import type { Row } from './tables';
 
 export type LedgerEntry = Omit<Row<'transactions'>, 'seq'>;
-export type LedgerRow = LedgerEntry & { voided_by: string | null };
+
+/** Who opened a shift, and when. Inside JSON, a time is text in the database's own zone. */
+export interface ShiftOpening {
+  userName: string;
+  openedAt: string;
+}
+
+export interface LedgerRow extends LedgerEntry {
+  /** The row's void. */
+  voided: { id: string; userName: string; reason: string; createdAt: string } | null;
+  /** The row's shift, if the row is a void that another tablet made. */
+  other_shift: ShiftOpening | null;
+}
 
 export const ENTRY_COLUMNS = [
   'merchant_id',
@@ -39,7 +51,13 @@ export function voidOf(alias: string): string {
 
 /** SQL for a `LedgerRow`, from `transactions t`. */
 export const LEDGER_ROW = `${ENTRY_COLUMNS.map((column) => `t.${column}`).join(', ')},
-  ${voidOf('t')} as voided_by`;
+  (select json_build_object('id', v.id, 'userName', v.user_name, 'reason', v.reason,
+      'createdAt', v.created_at)
+    from transactions v where v.merchant_id = t.merchant_id and v.voids_txn_id = t.id) as voided,
+  case when t.type = 'void' then (
+    select json_build_object('userName', s.user_name, 'openedAt', s.opened_at) from shifts s
+    where s.merchant_id = t.merchant_id and s.id = t.shift_id and s.device_id <> t.device_id
+  ) end as other_shift`;
 
 /** SQL for the state that the rules and the tablet see, from `cards c`. */
 export const CARD_STATE = `case when c.frozen then 'frozen' else c.state::text end`;

@@ -63,6 +63,7 @@ interface RewardsTable extends Identified {
 interface ProductsTable extends Identified {
   sku: string;
   name: string;
+  active: Generated<boolean>;
 }
 
 interface GuestAccountsTable extends Identified {

@@ -1,7 +1,13 @@
-import { batchPreviewRequest, batchPreviewSchema, batchRequest } from '@giftcards/rules';
+import {
+  batchPreviewRequest,
+  batchPreviewSchema,
+  batchReply,
+  batchRequest,
+} from '@giftcards/rules';
 import { batchSchema, batchVoidRequest, batchVoidSchema } from '@giftcards/rules';
 import { guardedEndpoint } from '../http/endpoint';
-import { describeBatch, previewBatch, sellBatch } from '../services/batches';
+import { previewBatch, sellBatch } from '../services/batches';
+import { describeBatch, describeBatchVoid } from '../services/batchReads';
 import { voidBatch } from '../services/batchVoids';
 import { idParams } from './params';
 
@@ -34,9 +40,9 @@ export const batchRoutes = [
       method: 'GET',
       path: '/batches/:id',
       access: 'staff',
-      summary: 'A batch as it was sold',
+      summary: 'A batch as it was sold, and what has become of its cards',
       params: idParams,
-      reply: batchSchema,
+      reply: batchReply,
     },
     ({ database }, caller, { params }) => describeBatch(database, caller, params.id),
   ),
@@ -52,5 +58,16 @@ export const batchRoutes = [
       reply: batchVoidSchema,
     },
     (context, caller, { params, body }) => voidBatch(context, caller, params.id, body),
+  ),
+  guardedEndpoint(
+    {
+      method: 'GET',
+      path: '/batch-voids/:id',
+      access: 'staff',
+      summary: "A batch's void, by the id of any of the voids that it booked",
+      params: idParams,
+      reply: batchVoidSchema,
+    },
+    ({ database }, caller, { params }) => describeBatchVoid(database, caller, params.id),
   ),
 ];

@@ -2,22 +2,18 @@ import type { BatchVoid, BatchVoidRequest } from '@giftcards/rules';
 import { holdOpenShifts, seeCards } from '../database/locks';
 import { statement } from '../database/statement';
 import { judgeTill, NO_OPEN_SHIFT } from './access';
-import { bookUnderLocks, findBatch, summarize } from './batches';
+import { bookUnderLocks, summarize } from './batches';
+import { findBatch, readSales, withPositions } from './batchReads';
 import type { Caller } from './caller';
 import type { Context } from './context';
+import { toOtherShift } from './entries';
 import { keepSuccess } from './firstResults';
+import { referenceOf } from './ids';
 import { orRefuse, Refused } from './refused';
-import { ORIGINAL, planVoid, tidyReason, type Original } from './voids';
+import { planVoid, tidyReason } from './voids';
 
-interface BatchKey {
-  merchantId: string;
-  batchId: string;
-}
-
-const OF_BATCH = 'from transactions t where t.merchant_id = $merchantId and t.batch_id = $batchId';
-const readNumbers = statement<BatchKey, { card_number: string }>(`select card_number ${OF_BATCH}`);
-const readSales = statement<BatchKey, { sale: Original }>(
-  `select ${ORIGINAL} as sale ${OF_BATCH} order by t.seq`,
+const readNumbers = statement<{ merchantId: string; batchId: string }, { card_number: string }>(
+  'select card_number from transactions where merchant_id = $merchantId and batch_id = $batchId',
 );
 
 /** Voids each sale of the batch that the usual rules allow. Results cover the cards it sold. */
@@ -30,7 +26,7 @@ export async function voidBatch(
   const { merchantId, userName } = caller;
   const till = orRefuse(judgeTill(caller, shiftId));
   const batch = await findBatch(database, caller, batchId);
-  if (batch.storeId !== till.storeId) {
+  if (batch.store_id !== till.storeId) {
     const message = 'This batch can be voided only at the store that sold it.';
     throw new Refused({ code: 'void_not_allowed', message });
   }
@@ -39,7 +35,7 @@ export async function voidBatch(
   const numbers = sold.map((sale) => sale.card_number);
 
   return database.transaction().execute(async (transaction) => {
-    const held = await holdOpenShifts(transaction, merchantId, [till.shiftId, batch.shiftId]);
+    const held = await holdOpenShifts(transaction, merchantId, [till.shiftId, batch.shift_id]);
     if (!held.includes(till.shiftId)) throw new Refused(NO_OPEN_SHIFT);
     await seeCards(transaction, merchantId, numbers, { lock: true });
     // Read after the locks, so that it sees every write that they waited for.
@@ -52,11 +48,15 @@ export async function voidBatch(
     const bookings = verdicts.flatMap(({ verdict }) => (verdict.ok ? verdict.value : []));
     await bookUnderLocks(transaction, bookings);
 
+    const summary = summarize(verdicts, batch.amount_each);
     const result: BatchVoid = {
-      ...summarize(verdicts, batch.amountEach),
+      ...summary,
+      results: withPositions(summary.results, batch.results),
       batchId,
-      reference: batch.reference,
-      storeId: batch.storeId,
+      reference: referenceOf(batch.id),
+      fromEarlierShift: bookings[0]?.entry.from_earlier_shift ?? false,
+      otherShift: toOtherShift(bookings[0]?.otherShift ?? null),
+      storeId: batch.store_id,
       userName,
       reason,
       createdAt: now.toISOString(),

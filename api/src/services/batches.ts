@@ -5,13 +5,13 @@ import { book, type Booking } from '../database/book';
 import type { Database } from '../database/connection';
 import { holdOpenShifts, seeCards } from '../database/locks';
 import type { Row } from '../database/tables';
-import { judgeTill, NO_OPEN_SHIFT, requireOwnStore } from './access';
+import { judgeTill, NO_OPEN_SHIFT } from './access';
 import type { Caller } from './caller';
 import type { Context } from './context';
 import { newBooking } from './entries';
 import { keepSuccess } from './firstResults';
-import { asId, referenceOf, timeOrderedId } from './ids';
-import { notFound, orRefuse, Refused } from './refused';
+import { referenceOf, timeOrderedId } from './ids';
+import { orRefuse, Refused } from './refused';
 
 export interface CardVerdict<Value> {
   number: string;
@@ -59,7 +59,7 @@ export async function previewBatch(
   return summarize(verdicts, request.amountEach);
 }
 
-function toBatch(row: Row<'batches'>, voidedCount: number): Batch {
+export function toBatch(row: Row<'batches'>, voidedCount: number): Batch {
   return {
     id: row.id,
     reference: referenceOf(row.id),
@@ -121,36 +121,4 @@ export function sellBatch(
       toBatch(batch, 0),
     );
   });
-}
-
-export async function findBatch(database: Database, caller: Caller, id: string): Promise<Batch> {
-  const row = await database
-    .selectFrom('batches')
-    .selectAll()
-    .where('merchant_id', '=', caller.merchantId)
-    .where('id', '=', asId(id))
-    .executeTakeFirst();
-  if (!row) throw notFound('batch');
-  const { voided } = await database
-    .selectFrom('transactions as sale')
-    .innerJoin('transactions as undoing', (join) =>
-      join
-        .onRef('undoing.merchant_id', '=', 'sale.merchant_id')
-        .onRef('undoing.voids_txn_id', '=', 'sale.id'),
-    )
-    .select((query) => query.fn.countAll<number>().as('voided'))
-    .where('sale.merchant_id', '=', caller.merchantId)
-    .where('sale.batch_id', '=', row.id)
-    .executeTakeFirstOrThrow();
-  return toBatch(row, voided);
-}
-
-export async function describeBatch(
-  database: Database,
-  caller: Caller,
-  id: string,
-): Promise<Batch> {
-  const batch = await findBatch(database, caller, id);
-  await requireOwnStore(database, caller, batch.storeId);
-  return batch;
 }

@@ -111,9 +111,9 @@ export async function bookGroup(
   });
 
   const lost = draft.bookings;
-  for (const [waiting, { entry }] of draft.bookings) {
+  for (const [waiting, { entry, otherShift }] of draft.bookings) {
     if (!landed.has(entry.card_number)) continue;
-    waiting.resolve(toTransaction(entry, null));
+    waiting.resolve(toTransaction({ ...entry, voided: null, other_shift: otherShift }));
     lost.delete(waiting);
   }
   if (lost.size > 0) await bookGroup(context, [...lost.keys()], [...lost.values()]);

@@ -1,5 +1,5 @@
 import { CARD_NOT_IN_PROGRAM, readPhone } from '@giftcards/rules';
-import type { Card, CardReply, GuestAccount, Transaction } from '@giftcards/rules';
+import type { Activity, Card, CardReply, GuestAccount, Transaction } from '@giftcards/rules';
 import type { Database } from '../database/connection';
 import { CARD_STATE, LEDGER_ROW, type LedgerRow } from '../database/ledgerRows';
 import { statement } from '../database/statement';
@@ -24,13 +24,19 @@ const readCard = statement<CardKey, CardRow>(
 );
 
 const latest = (list: string, filter: string): string => `(
-  select '${list}' as list, t.seq, ${LEDGER_ROW} from transactions t
+  select '${list}' as list, t.seq, ${LEDGER_ROW},
+    (select name from stores where merchant_id = t.merchant_id and id = t.store_id) as store_name
+  from transactions t
   where t.merchant_id = $merchantId and t.card_number = $number ${filter}
   order by t.seq desc limit ${RECENT_COUNT})`;
 
-const readRecent = statement<CardKey, LedgerRow & { list: string }>(
-  `${latest('all', '')} union all ${latest('visits', "and t.type = 'visit'")} order by seq desc`,
-);
+const OF_POINTS = `(t.type in ('visit', 'rewardRedeem') or t.voids_type in ('visit', 'rewardRedeem'))`;
+
+const readRecent = statement<CardKey, LedgerRow & { list: string; store_name: string }>(`
+  ${latest('all', '')}
+  union all ${latest('visits', "and t.type = 'visit'")}
+  union all ${latest('loyalty', `and ${OF_POINTS}`)}
+  order by seq desc`);
 
 const readAccountCards = statement<
   { merchantId: string; phone: string },
@@ -63,11 +69,16 @@ export async function describeCard(
   const key = { merchantId: caller.merchantId, number };
   const [[card], rows] = await Promise.all([readCard(database, key), readRecent(database, key)]);
   if (!card) throw new Refused(CARD_NOT_IN_PROGRAM);
-  const listed = (list: string): Transaction[] =>
+  const listed = (list: string): Activity[] =>
     rows
       .filter((row) => row.list === list)
-      .map((row) => asSeenBy(caller, toTransaction(row, row.voided_by)));
-  return { ...toCard(card), recent: listed('all'), recentVisits: listed('visits') };
+      .map((row) => ({ ...asSeenBy(caller, toTransaction(row)), storeName: row.store_name }));
+  return {
+    ...toCard(card),
+    recent: listed('all'),
+    recentVisits: listed('visits'),
+    recentLoyalty: listed('loyalty'),
+  };
 }
 
 /** A merchant has one account for a phone number, with any number of cards. */

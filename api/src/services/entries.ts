@@ -1,6 +1,6 @@
 import type { CardEffect, Transaction } from '@giftcards/rules';
 import type { Booking } from '../database/book';
-import type { LedgerEntry, SeenCard } from '../database/ledgerRows';
+import type { LedgerEntry, LedgerRow, SeenCard, ShiftOpening } from '../database/ledgerRows';
 import type { Caller, Till } from './caller';
 import { referenceOf, timeOrderedId } from './ids';
 
@@ -43,10 +43,17 @@ export function newBooking(
     items: null,
     ...details,
   };
-  return { entry, card, effect, tillShiftId: till.shiftId };
+  return { entry, card, effect, tillShiftId: till.shiftId, otherShift: null };
 }
 
-export function toTransaction(row: LedgerEntry, voidedBy: string | null): Transaction {
+const inUtc = (time: string): string => new Date(time).toISOString();
+
+export function toOtherShift(shift: ShiftOpening | null): Transaction['otherShift'] {
+  return shift && { userName: shift.userName, openedAt: inUtc(shift.openedAt) };
+}
+
+export function toTransaction(row: LedgerRow): Transaction {
+  const { voided } = row;
   return {
     id: row.id,
     reference: referenceOf(row.id),
@@ -67,7 +74,15 @@ export function toTransaction(row: LedgerEntry, voidedBy: string | null): Transa
     voidsTxnId: row.voids_txn_id,
     voidsType: row.voids_type,
     fromEarlierShift: row.from_earlier_shift,
-    voidedBy,
+    voidsReference: row.voids_txn_id && referenceOf(row.voids_txn_id),
+    otherShift: toOtherShift(row.other_shift),
+    voidedBy: voided?.id ?? null,
+    voided: voided && {
+      reference: referenceOf(voided.id),
+      userName: voided.userName,
+      reason: voided.reason,
+      createdAt: inUtc(voided.createdAt),
+    },
     reason: row.reason,
     rewardName: row.reward_name,
     items: row.items ?? [],

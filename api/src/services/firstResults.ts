@@ -37,7 +37,9 @@ const select = statement<RequestKey, FirstResult & LedgerRow>(`
 async function findFirst({ database }: Context, key: RequestKey): Promise<FirstResult | null> {
   const [row] = await select(database, key);
   // As it was first answered, and so before any void.
-  return row ? { status: row.status, body: row.body ?? toTransaction(row, null) } : null;
+  return row
+    ? { status: row.status, body: row.body ?? toTransaction({ ...row, voided: null }) }
+    : null;
 }
 
 /** Keeps the refusal unless another result came first, and returns whichever stands. */

@@ -1,8 +1,13 @@
 import { transactionTypeSchema, type TransactionType } from '@giftcards/rules';
-import type { TransactionPageReply, TransactionReply } from '@giftcards/rules';
+import type {
+  HistoryRow,
+  TransactionPageQuery,
+  TransactionPageReply,
+  TransactionReply,
+} from '@giftcards/rules';
 import type { Database } from '../database/connection';
-import { LEDGER_ROW, type LedgerRow } from '../database/ledgerRows';
-import { statement } from '../database/statement';
+import { LEDGER_ROW, voidOf, type LedgerRow } from '../database/ledgerRows';
+import { statement, type Statement } from '../database/statement';
 import { judgeTill, requireOwnStore } from './access';
 import type { Caller } from './caller';
 import type { Context } from './context';
@@ -13,19 +18,43 @@ import { notFound } from './refused';
 import { describeShift } from './shiftReads';
 import { judgeVoidOf, ORIGINAL, type Original } from './voids';
 
+interface PageKey {
+  merchantId: string;
+  shiftId: string;
+  types: TransactionType[];
+  before: number;
+}
+
+type PageRow = LedgerRow & { whole_batch: HistoryRow['wholeBatch'] | null };
+
+const OF_TYPE = `from transactions where merchant_id = $merchantId and shift_id = $shiftId
+  and type = wanted::transaction_type and seq < $before`;
+
 // One index serves the filtered list and the whole one: the newest of each type, then of those.
-const readPage = statement<
-  { merchantId: string; shiftId: string; types: TransactionType[]; before: number },
-  LedgerRow
->(`
-  select ${LEDGER_ROW} from (
-    select newest.* from unnest($types::text[]) wanted, lateral (
-      select * from transactions
-      where merchant_id = $merchantId and shift_id = $shiftId
-        and type = wanted::transaction_type and seq < $before
+function pageOf(rows: string, wholeBatch: string): Statement<PageKey, PageRow> {
+  return statement(`
+    select ${LEDGER_ROW}, ${wholeBatch} as whole_batch from (
+      select newest.* from unnest($types::text[]) wanted,
+        lateral (${rows} order by seq desc limit ${ROWS_PER_PAGE + 1}) newest
       order by seq desc limit ${ROWS_PER_PAGE + 1}
-    ) newest order by seq desc limit ${ROWS_PER_PAGE + 1}
-  ) t order by t.seq desc`);
+    ) t order by t.seq desc`);
+}
+
+const readPage = pageOf(`select * ${OF_TYPE}`, 'null');
+
+// One request's rows lie together in their shift, and the oldest stands for them all. Only a batch
+// or a batch's void keeps its result as a body.
+const readFoldedPage = pageOf(
+  `select * from (select *, lead(client_ref) over (order by seq desc) as older ${OF_TYPE}) each_row
+    where older is distinct from client_ref`,
+  `(select json_build_object(
+      'id', coalesce(t.batch_id::text, body ->> 'batchId'),
+      'cardCount', body -> 'cardCount', 'total', body -> 'total',
+      'voidedCount', (select count(${voidOf('sale')}) from transactions sale
+        where sale.merchant_id = t.merchant_id and sale.batch_id = t.batch_id))
+    from first_results
+    where merchant_id = t.merchant_id and client_ref = t.client_ref and body is not null)`,
+);
 
 const readOne = statement<
   { merchantId: string; id: string | null },
@@ -53,7 +82,7 @@ async function placeOf(
 export async function listTransactions(
   database: Database,
   caller: Caller,
-  { shiftId, type, cursor }: { shiftId: string; type?: TransactionType; cursor?: string },
+  { shiftId, type, batches, cursor }: TransactionPageQuery,
 ): Promise<TransactionPageReply> {
   const { merchantId, till } = caller;
   if (till?.shiftId === shiftId) await requireOwnStore(database, caller, till.storeId);
@@ -62,9 +91,14 @@ export async function listTransactions(
     ? await placeOf(database, merchantId, shiftId, cursor)
     : Number.MAX_SAFE_INTEGER;
   const types = type ? [type] : transactionTypeSchema.options;
-  const rows = await readPage(database, { merchantId, shiftId, types, before });
+  const read = batches === 'folded' ? readFoldedPage : readPage;
+  const rows = await read(database, { merchantId, shiftId, types, before });
   const { page, nextCursor } = toPage(rows);
-  return { transactions: page.map((row) => toTransaction(row, row.voided_by)), nextCursor };
+  const transactions = page.map((row) => ({
+    ...toTransaction(row),
+    ...(row.whole_batch && { wholeBatch: row.whole_batch }),
+  }));
+  return { transactions, nextCursor };
 }
 
 export async function describeTransaction(
@@ -79,5 +113,5 @@ export async function describeTransaction(
   const verdict = till.ok
     ? judgeVoidOf(row.original, { caller, till: till.value, now: clock() })
     : till;
-  return { ...toTransaction(row, row.voided_by), voidRefusal: verdict.ok ? null : verdict.refusal };
+  return { ...toTransaction(row), voidRefusal: verdict.ok ? null : verdict.refusal };
 }

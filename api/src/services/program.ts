@@ -41,6 +41,7 @@ export async function describeProgram(database: Database, merchantId: string): P
       .selectFrom('products')
       .select(['id', 'merchant_id as merchantId', 'sku', 'name'])
       .where('merchant_id', '=', merchantId)
+      .where('active', '=', true)
       .orderBy('name')
       .orderBy('sku')
       .execute(),

@@ -26,7 +26,15 @@ test('each card succeeds or fails on its own, in the order sent, as the preview 
     'card_not_in_program',
     'ok',
   ]);
-  expect(await ok(till.get(`/batches/${batch.id}`))).toEqual(batch);
+  const [second, first] = await till.history();
+  expect(await ok(till.get(`/batches/${batch.id}`))).toEqual({
+    ...batch,
+    sales: [
+      { id: first!.id, position: 1, voided: false },
+      { id: second!.id, position: 6, voided: false },
+    ],
+    voidable: { cardCount: 2, total: 4000 },
+  });
   expect(await till.card(card(9))).toMatchObject({
     state: 'active',
     balance: 2000,

@@ -6,14 +6,29 @@ import { useWorld } from '../support/world';
 
 const world = useWorld();
 
-/** A Downtown shift with a sale and a batch on it. */
+/** A Downtown shift with a sale, a batch and a voided batch on it. */
 async function setScene() {
   const clerk = await world.onShift();
   const number = world.card(0);
   const sale = await ok(clerk.sell(number, 1000));
   const batch = await ok(clerk.batch([world.card(1)], 1000));
+  await ok(
+    (await world.onShift('manager1', 'downtown')).voidBatch(
+      await ok(clerk.batch([world.card(3)], 1000)),
+    ),
+  );
+  const undone = (await clerk.card(world.card(3))).recent[0]!;
   const bulk = { cardNumbers: [world.card(2)], amountEach: 1000 };
-  return { clerk, number, sale, batch, bulk, shiftId: clerk.shiftId, storeId: sale.storeId };
+  return {
+    clerk,
+    number,
+    sale,
+    batch,
+    undone,
+    bulk,
+    shiftId: clerk.shiftId,
+    storeId: sale.storeId,
+  };
 }
 
 type Scene = Awaited<ReturnType<typeof setScene>>;
@@ -50,6 +65,7 @@ const WALKS: Record<string, Walk> = {
   'POST /batches/preview': [({ bulk }) => ({ body: bulk }), 401, 200, 200, 200],
   'POST /batches': [({ bulk, shiftId }) => ({ body: { ...bulk, shiftId } }), 401, 200, 409, 409],
   'GET /batches/:id': [({ batch }) => ({ url: `/batches/${batch.id}` }), 401, 200, 403, 404],
+  'GET /batch-voids/:id': [({ undone }) => ({ url: `/batch-voids/${undone.id}` }), 401, 200, 403, 404],
   'POST /batches/:id/void': [({ batch }) => ({ url: `/batches/${batch.id}/void`, body: { reason: 'x' } }), 401, 403, 409, 404],
 };
 

@@ -106,7 +106,7 @@ export class Tablet {
 
   /** Every page of a shift's history. */
   async history(shiftId = this.shiftId, filter = '') {
-    const all: Transaction[] = [];
+    const all: TransactionPageReply['transactions'] = [];
     for (let cursor: string | null = ''; cursor !== null;) {
       const path: string = `/transactions?shiftId=${shiftId}${filter}${cursor && `&cursor=${cursor}`}`;
       const page = await ok(this.get<TransactionPageReply>(path));

@@ -62,6 +62,19 @@ export const programSchema = merchantSchema.extend({
   products: z.array(productSchema),
 });
 
+/** A field that results and saved reads from version 1.0.0 lack. */
+export function added<Schema extends z.ZodType>(
+  schema: Schema,
+  description: string,
+): z.ZodOptional<Schema> {
+  return schema.optional().describe(description);
+}
+
+const otherShift = added(
+  z.object({ userName: z.string(), openedAt: time }).nullable(),
+  "For a void booked on another tablet's shift: who opened that shift, and when.",
+);
+
 export const transactionSchema = z.object({
   id,
   reference: z.string().describe('A short form of the id, for receipts.'),
@@ -82,7 +95,15 @@ export const transactionSchema = z.object({
   voidsTxnId: id.nullable(),
   voidsType: cardOperationSchema.nullable(),
   fromEarlierShift: z.boolean().describe('A void whose original is on a closed shift.'),
+  voidsReference: added(z.string().nullable(), 'The reference of what a void undoes.'),
+  otherShift,
   voidedBy: id.nullable(),
+  voided: added(
+    z
+      .object({ reference: z.string(), userName: z.string(), reason: z.string(), createdAt: time })
+      .nullable(),
+    'The void that `voidedBy` names.',
+  ),
   reason: z.string().nullable(),
   rewardName: z.string().nullable(),
   items: z.array(z.object({ productId: id, name: z.string(), qty: z.int() })),
@@ -168,8 +189,13 @@ export const batchSchema = batchPreviewSchema.extend({
 
 /** `cardCount` and `total` count the cards that were voided. */
 export const batchVoidSchema = batchPreviewSchema.extend({
+  results: z.array(
+    cardResultSchema.extend({ position: added(z.int(), "The card's place in the batch, from 1.") }),
+  ),
   batchId: id,
   reference: z.string().describe("The batch's reference."),
+  fromEarlierShift: added(z.boolean(), 'The batch is on a closed shift.'),
+  otherShift,
   storeId: id,
   userName: z.string(),
   reason: z.string(),

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import {
+  added,
+  batchSchema,
   cardSchema,
   guestAccountSchema,
   merchantSchema,
@@ -29,9 +31,17 @@ export const shiftPageReply = z.object({
   nextCursor: z.string().nullable(),
 });
 
+const activitySchema = transactionSchema.extend({
+  storeName: added(z.string(), "The store's name now."),
+});
+
 export const cardReply = cardSchema.extend({
-  recent: z.array(transactionSchema).describe('The latest transactions, newest first.'),
-  recentVisits: z.array(transactionSchema).describe('The latest visits, newest first.'),
+  recent: z.array(activitySchema).describe('The latest transactions, newest first.'),
+  recentVisits: z.array(activitySchema).describe('The latest visits, newest first.'),
+  recentLoyalty: added(
+    z.array(activitySchema),
+    'The latest visits, rewards and voids of them, newest first.',
+  ),
 });
 
 export const accountsReply = z.object({ accounts: z.array(guestAccountSchema) });
@@ -42,9 +52,29 @@ export const transactionReply = transactionSchema.extend({
     .describe('What a void by this user on this tablet would be told now; null if it would pass.'),
 });
 
+const historyRowSchema = transactionSchema.extend({
+  wholeBatch: z
+    .object({ id: z.string(), cardCount: z.int(), total: z.int(), voidedCount: z.int() })
+    .optional()
+    .describe(
+      'With `batches=folded`: the row is the first card of this batch, or of a void of it, and stands for `cardCount` cards, of which `voidedCount` have been voided since.',
+    ),
+});
+
 export const transactionPageReply = z.object({
-  transactions: z.array(transactionSchema),
+  transactions: z.array(historyRowSchema),
   nextCursor: z.string().nullable(),
+});
+
+export const batchReply = batchSchema.extend({
+  sales: added(
+    z.array(z.object({ id: z.string(), position: z.int(), voided: z.boolean() })),
+    "Each sold card's transaction, with its place in `results`, from 1.",
+  ),
+  voidable: added(
+    z.object({ cardCount: z.int(), total: z.int() }),
+    'What a void would take back now. Only the cards are judged, not the user, shift or window.',
+  ),
 });
 
 export const settleReply = z.discriminatedUnion('outcome', [
@@ -55,6 +85,9 @@ export const settleReply = z.discriminatedUnion('outcome', [
 export type IdentityReply = z.infer<typeof identityReply>;
 export type SignInReply = z.infer<typeof signInReply>;
 export type ShiftPageReply = z.infer<typeof shiftPageReply>;
+export type Activity = z.infer<typeof activitySchema>;
+export type HistoryRow = z.infer<typeof historyRowSchema>;
+export type BatchReply = z.infer<typeof batchReply>;
 export type CardReply = z.infer<typeof cardReply>;
 export type TransactionReply = z.infer<typeof transactionReply>;
 export type TransactionPageReply = z.infer<typeof transactionPageReply>;

@@ -115,6 +115,10 @@ export const accountsQuery = z.object({ phone: textField(40) });
 export const transactionPageQuery = z.object({
   shiftId: idField,
   type: transactionTypeSchema.optional(),
+  batches: z
+    .literal('folded', 'must be folded')
+    .optional()
+    .describe("Gives a batch, or a batch's void, as one row."),
   cursor,
 });
 
@@ -122,6 +126,7 @@ export type SignInRequest = z.infer<typeof signInRequest>;
 export type OpenShiftRequest = z.infer<typeof openShiftRequest>;
 export type CloseShiftRequest = z.infer<typeof closeShiftRequest>;
 export type TransactionRequest = z.infer<typeof transactionRequest>;
+export type TransactionPageQuery = z.infer<typeof transactionPageQuery>;
 export type BatchPreviewRequest = z.infer<typeof batchPreviewRequest>;
 export type BatchRequest = z.infer<typeof batchRequest>;
 export type BatchVoidRequest = z.infer<typeof batchVoidRequest>;

@@ -22,10 +22,14 @@ const MAX_POINT_COST = 1_000_000_000;
 const MINUTES_IN_A_YEAR = 525_600;
 const MIN_PASSWORD_LENGTH = 8;
 
+// ISO 4217's exceptions. `Intl` knows only how amounts are displayed: it gives HUF no decimals.
+const WITHOUT_TWO_DECIMALS =
+  /^(BHD|BIF|CLF|CLP|DJF|GNF|IQD|ISK|JOD|JPY|KMF|KRW|KWD|LYD|OMR|PYG|RWF|TND|UGX|UY[IW]|VND|VUV|X[AOP]F)$/;
+
 function isTwoDecimalCurrency(currency: string): boolean {
-  if (!Intl.supportedValuesOf('currency').includes(currency)) return false;
-  const format = new Intl.NumberFormat('en-US', { style: 'currency', currency });
-  return format.resolvedOptions().maximumFractionDigits === 2;
+  return (
+    Intl.supportedValuesOf('currency').includes(currency) && !WITHOUT_TWO_DECIMALS.test(currency)
+  );
 }
 
 /** Abbreviations such as "EST" are left out: they ignore summer time, or name several zones. */
@@ -134,7 +138,7 @@ export const programFileSchema = entry({
   rewards: listOf(
     entry({ code, name, pointCost: wholeNumber(1, MAX_POINT_COST), active: flag }),
   ).default([]),
-  products: listOf(entry({ sku: code, name })).default([]),
+  products: listOf(entry({ sku: code, name, active: flag })).default([]),
   guests: listOf(entry({ phone, cardNumbers: listOf(cardNumberText) })).default([]),
 });
 

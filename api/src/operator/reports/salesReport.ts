@@ -84,6 +84,8 @@ export async function salesReport(
       { row: 'closing', date: to, currency, outstanding_liability: liabilityOf(rows) },
     ],
     {
+      // Without it, Excel reads the file in the system's code page and garbles accents.
+      bom: true,
       header: true,
       columns: COLUMNS,
       escape_formulas: true,
