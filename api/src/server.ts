@@ -7,10 +7,11 @@ import { SECURITY_HEADERS } from './http/headers';
 import { loggerSettings, routeOf, type LogOptions } from './http/logging';
 import { scheduleUpkeep } from './http/upkeep';
 import { ENDPOINTS } from './routes';
-import { createBookingQueue } from './services/bookingQueue';
+import { createCallerLookup } from './services/auth/caller';
+import { createSignInQueue } from './services/auth/signInQueue';
 import type { Clock } from './services/context';
+import { createPost } from './services/ledger/post';
 import { invalidField, Refused } from './services/refused';
-import { createSignInQueue } from './services/signInQueue';
 
 export interface ServerOptions {
   /** Already migrated. Closing the server leaves it open. */
@@ -82,7 +83,8 @@ export function buildServer(options: ServerOptions): FastifyInstance {
     database,
     clock,
     signInQueue: createSignInQueue(),
-    bookingQueue: createBookingQueue({ database, clock }),
+    identifyCaller: createCallerLookup({ database, clock }),
+    post: createPost({ database, clock }),
   };
   mountEndpoints(app, context);
   scheduleUpkeep(app, context);

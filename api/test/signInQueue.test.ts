@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createSignInQueue } from '../src/services/signInQueue';
+import { createSignInQueue } from '../src/services/auth/signInQueue';
 
 test('past 250 waiting, a sign-in is told to retry; the line then clears, failures and all', async () => {
   const queue = createSignInQueue();

@@ -64,3 +64,9 @@ export const CARD_FROZEN: Refusal = {
   code: 'card_frozen',
   message: 'Card frozen – contact program administrator',
 };
+
+export const MANAGERS_ONLY: Refusal = { code: 'forbidden', message: 'Only a manager can do this.' };
+
+export function missing(thing: string): Refusal {
+  return { code: 'not_found', message: `This ${thing} was not found.` };
+}

@@ -1,36 +1,31 @@
-import type { CardOperation } from './cardChanges';
-import type { ShiftTotals, Tally, TransactionType } from './wire/objects';
+import { balanceChangeOf } from './operations/judge';
+import { byCardOperation, OPERATIONS } from './operations/table';
+import type { CardOperation, OperationType } from './operations/table';
+import type { ShiftTotals, Tally } from './wire/objects';
 
-/** The count and sum of a shift's transactions of one type. */
+/** The count and sum of a shift's entries of one type. */
 export interface TallyRow extends Tally {
-  type: TransactionType;
+  type: OperationType;
   voidsType: CardOperation | null;
 }
 
-function emptyTallies(): Record<CardOperation, Tally> {
-  const none = (): Tally => ({ count: 0, amount: 0 });
-  return { sell: none(), load: none(), redeem: none(), visit: none(), rewardRedeem: none() };
-}
-
 export function totalShift(rows: Iterable<TallyRow>): ShiftTotals {
-  const booked = emptyTallies();
-  const undone = emptyTallies();
-  let voidCount = 0;
-  for (const { type, voidsType, count, amount } of rows) {
-    const tally = type === 'void' ? voidsType && undone[voidsType] : booked[type];
-    if (!tally) throw new Error('A void must name the type that it undoes');
-    tally.count += count;
-    tally.amount += amount;
-    if (type === 'void') voidCount += count;
+  const none = (): Tally => ({ count: 0, amount: 0 });
+  const booked = byCardOperation(none);
+  const undone = { count: 0, ...byCardOperation(none) };
+  const nets = { netSales: 0, netRedeems: 0, liabilityChange: 0 };
+  for (const row of rows) {
+    const type = row.type === 'void' ? row.voidsType : row.type;
+    if (!type) throw new Error('A void must name the type that it undoes');
+    const tally = (row.type === 'void' ? undone : booked)[type];
+    tally.count += row.count;
+    tally.amount += row.amount;
+    if (row.type === 'void') undone.count += row.count;
+
+    const change = balanceChangeOf(row);
+    const net = OPERATIONS[type].register?.net;
+    if (net) nets[net] += net === 'netSales' ? change : -change;
+    nets.liabilityChange += change;
   }
-  const net = (type: CardOperation): number => booked[type].amount - undone[type].amount;
-  const netSales = net('sell') + net('load');
-  const netRedeems = net('redeem');
-  return {
-    ...booked,
-    void: { count: voidCount, ...undone },
-    netSales,
-    netRedeems,
-    liabilityChange: netSales - netRedeems,
-  };
+  return { ...booked, void: undone, ...nets };
 }

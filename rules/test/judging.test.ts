@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { isOverlongShift, judgeChange, judgeVoid, reconcileShift, totalShift } from '../src';
+import { isOverlongShift, judgeChange, judgeOperation, reconcileShift, totalShift } from '../src';
 
 const terms = {
   currency: 'USD',
@@ -16,6 +16,11 @@ const card = (fields = {}) => ({
   ...fields,
 });
 const outcome = (verdict) => (verdict.ok ? verdict.value : verdict.refusal.code);
+function effectOf(verdict) {
+  if (!verdict.ok) return verdict.refusal.code;
+  const [{ balanceDelta, pointsDelta, stateAfter }] = [verdict.value].flat();
+  return { balanceDelta, pointsDelta, stateAfter };
+}
 const effect = (balanceDelta, pointsDelta = 0, stateAfter = 'active') => ({
   balanceDelta,
   pointsDelta,
@@ -40,7 +45,7 @@ test.each([
   ['visit', 4270, {}, effect(0, 42)],
   ['visit', 4270, { kind: 'gift' }, 'wrong_card_kind'],
 ])('%s of %i on %o', (type, amount, fields, expected) => {
-  expect(outcome(judgeChange(terms, card(fields), { type, amount }))).toEqual(expected);
+  expect(effectOf(judgeChange(terms, card(fields), { type, amount }))).toEqual(expected);
 });
 
 test.each([
@@ -49,7 +54,7 @@ test.each([
   [{ pointCost: 1, active: false }, 'reward_unavailable'],
   [null, 'reward_unavailable'],
 ])('the reward %o on 40 points', (reward, expected) => {
-  expect(outcome(judgeChange(terms, card(), { type: 'rewardRedeem', reward }))).toEqual(expected);
+  expect(effectOf(judgeChange(terms, card(), { type: 'rewardRedeem', reward }))).toEqual(expected);
 });
 
 describe('a void', () => {
@@ -57,7 +62,9 @@ describe('a void', () => {
   const load = {
     ...place,
     type: 'load',
+    cardNumber: 'number',
     amount: 1000,
+    balanceDelta: 1000,
     pointsDelta: 0,
     voidedBy: null,
     createdAt: '2027-01-06T12:00:00Z',
@@ -104,23 +111,31 @@ describe('a void', () => {
     ],
     [
       'of a redemption, past the maximum',
-      { original: { type: 'redeem' }, on: { balance: 100_000 } },
+      { original: { type: 'redeem', balanceDelta: -1000 }, on: { balance: 100_000 } },
       effect(1000),
     ],
     [
       'of a visit whose points are spent',
-      { original: { type: 'visit', pointsDelta: 41 } },
+      { original: { type: 'visit', balanceDelta: 0, pointsDelta: 41 } },
       'void_blocked_by_later_activity',
     ],
     [
       'of a reward',
-      { original: { type: 'rewardRedeem', amount: 0, pointsDelta: -50 } },
+      { original: { type: 'rewardRedeem', amount: 0, balanceDelta: 0, pointsDelta: -50 } },
       effect(0, 50),
     ],
   ])('%s', (_, { original, voider, on, later = false }, expected) => {
-    expect(
-      outcome(judgeVoid({ ...load, ...original }, { ...clerk, ...voider }, card(on), later)),
-    ).toEqual(expected);
+    const { role, shiftId, storeId, voidWindowMinutes, now } = { ...clerk, ...voider };
+    const facts = {
+      terms: { ...terms, voidWindowMinutes },
+      role,
+      shift: { id: shiftId, storeId },
+      now,
+      cards: new Map([['number', card(on)]]),
+      originals: new Map([['id', { ...load, laterActivityStands: later, ...original }]]),
+    };
+    const request = { type: 'void', voidsTxnId: 'id', reason: 'Error' };
+    expect(effectOf(judgeOperation(request, facts))).toEqual(expected);
   });
 });
 

@@ -4,6 +4,7 @@ import { PROGRAM_SCHEMA } from './migrations/0001-program';
 import { LEDGER_SCHEMA } from './migrations/0002-ledger';
 import { SIGN_IN_SCHEMA } from './migrations/0003-sign-in';
 import { LOYALTY_SCHEMA } from './migrations/0004-loyalty';
+import { ENTRIES_SCHEMA } from './migrations/0005-entries';
 
 function script(text: string): Migration {
   return { up: async (database) => void (await sql.raw(text).execute(database)) };
@@ -15,6 +16,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0002-ledger': script(LEDGER_SCHEMA),
   '0003-sign-in': script(SIGN_IN_SCHEMA),
   '0004-loyalty': script(LOYALTY_SCHEMA),
+  '0005-entries': script(ENTRIES_SCHEMA),
 };
 
 /**

@@ -1,7 +1,10 @@
-import { CompiledQuery } from 'kysely';
-import type { Database } from './connection';
+import { CompiledQuery, type Kysely } from 'kysely';
+import type { Tables } from './tables';
 
-export type Statement<Values, Result> = (database: Database, values: Values) => Promise<Result[]>;
+export type Statement<Values, Result> = (
+  database: Kysely<Tables>,
+  values: Values,
+) => Promise<Result[]>;
 
 const names = new Map<string, string>();
 

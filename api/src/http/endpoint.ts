@@ -1,16 +1,15 @@
-import { clientRefField } from '@giftcards/rules';
+import { clientRefField, deny, MANAGERS_ONLY } from '@giftcards/rules';
 import type { z } from 'zod';
-import type { BookingQueue } from '../services/bookingQueue';
-import { identifyCaller, type Caller } from '../services/caller';
-import type { Context } from '../services/context';
-import { answerOnce } from '../services/firstResults';
-import { forbidden, orRefuse, Refused } from '../services/refused';
-import type { SignInQueue } from '../services/signInQueue';
+import type { Caller, IdentifyCaller } from '../services/auth/caller';
+import type { SignInQueue } from '../services/auth/signInQueue';
+import type { LedgerContext } from '../services/ledger/operation';
+import { answerOnce } from '../services/ledger/storedResults';
+import { orRefuse, Refused } from '../services/refused';
 import { readInput, type Input, type InputSchemas, type RawInput } from './input';
 
-export interface ServerContext extends Context {
+export interface ServerContext extends LedgerContext {
   signInQueue: SignInQueue;
-  bookingQueue: BookingQueue;
+  identifyCaller: IdentifyCaller;
 }
 
 interface Outline<Params, Query, Body, Reply> extends InputSchemas<Params, Query, Body> {
@@ -18,7 +17,7 @@ interface Outline<Params, Query, Body, Reply> extends InputSchemas<Params, Query
   path: string;
   summary: string;
   reply: z.ZodType<Reply>;
-  /** The body has a `clientRef`, whose first result answers every repeat. */
+  /** The body has a `clientRef`, whose stored result answers every repeat. */
   once?: true;
 }
 
@@ -45,46 +44,24 @@ function clientRefIn(body: unknown): string | undefined {
   return clientRefField.safeParse((body as { clientRef?: unknown } | null)?.clientRef).data;
 }
 
-/** The guards answer in one order everywhere: session, first result, role, input. */
+/** The guards answer in one order everywhere: session, stored result, role, input. */
 export function guardedEndpoint<Params, Query, Body, Reply>(
   outline: GuardedOutline<Params, Query, Body, Reply>,
   handle: (
-    context: Context,
+    context: LedgerContext,
     caller: Caller,
     input: Input<Params, Query, Body>,
   ) => Promise<NoInfer<Reply>>,
 ): Endpoint {
   const respond: Endpoint['respond'] = async (context, token, raw) => {
-    const caller = await identifyCaller(context, token);
-    function run(): Promise<Reply> {
-      if (outline.access === 'manager' && caller.role !== 'manager') {
-        throw new Refused(forbidden('Only a manager can do this.'));
-      }
-      return handle(context, caller, orRefuse(readInput(outline, raw)));
-    }
+    const caller = await context.identifyCaller(token);
+    const isAllowed = outline.access === 'staff' || caller.role === 'manager';
+    const input = isAllowed ? readInput(outline, raw) : deny(MANAGERS_ONLY);
+    if (input.ok) return handle(context, caller, input.value);
+    const refuse = (): Promise<never> => Promise.reject(new Refused(input.refusal));
     const clientRef = outline.once && clientRefIn(raw.body);
-    return clientRef
-      ? answerOnce(context, { merchantId: caller.merchantId, clientRef }, run)
-      : run();
-  };
-  return { ...outline, respond };
-}
-
-/** For a service that checks the session and the `clientRef` in its own read, to save a trip. */
-export function selfGuardingEndpoint<Params, Query, Body, Reply>(
-  outline: GuardedOutline<Params, Query, Body, Reply> & { access: 'staff' },
-  handle: (
-    context: ServerContext,
-    token: string,
-    input: Input<Params, Query, Body>,
-  ) => Promise<unknown>,
-): Endpoint {
-  const forBadInput = guardedEndpoint(outline, () => Promise.reject(new Error('Input was valid')));
-  const respond: Endpoint['respond'] = (context, token, raw) => {
-    const input = readInput(outline, raw);
-    return input.ok
-      ? handle(context, token, input.value)
-      : forBadInput.respond(context, token, raw);
+    const { merchantId } = caller;
+    return clientRef ? answerOnce(context, { merchantId, clientRef }, refuse) : refuse();
   };
   return { ...outline, respond };
 }

@@ -1,7 +1,7 @@
 import type { Refusal } from '@giftcards/rules';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { DatabaseUnavailable } from '../database/errors';
-import { invalidField, Refused } from '../services/refused';
+import { Busy, invalidField, Refused } from '../services/refused';
 import { routeOf } from './logging';
 
 export const MAX_BODY_BYTES = 128 * 1024;
@@ -38,10 +38,11 @@ export function sendFailure(error: Error, request: FastifyRequest, reply: Fastif
     if (refused.retryAfterSeconds) reply.header('retry-after', refused.retryAfterSeconds);
     if (refused.status === 401) reply.header('www-authenticate', 'Bearer');
     reply.code(refused.status).send(refused.refusal);
-  } else if (error instanceof DatabaseUnavailable) {
+  } else if (error instanceof DatabaseUnavailable || error instanceof Busy) {
     request.log.error({ route, status: 503 }, error.message);
     reply.code(503).header('retry-after', 1);
-    reply.send({ code: 'unavailable', message: 'The server cannot reach its database.' });
+    const message = error instanceof Busy ? error.message : 'The server cannot reach its database.';
+    reply.send({ code: 'unavailable', message });
   } else {
     request.log.error({ route, status: 500, err: error }, 'failed');
     reply.code(500).send({ code: 'server_error', message: 'The server met an unexpected error.' });

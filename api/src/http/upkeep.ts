@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../services/context';
-import { pruneSignInData } from '../services/pruning';
+import { pruneSignInData } from '../services/auth/pruning';
 
 const HOUR_MS = 3_600_000;
 

@@ -1,9 +1,9 @@
 import { identityReply, signInReply, signInRequest } from '@giftcards/rules';
 import { z } from 'zod';
 import { guardedEndpoint, openEndpoint } from '../http/endpoint';
-import { describeIdentity } from '../services/identity';
-import { endSession } from '../services/sessions';
-import { signStaffIn } from '../services/signIn';
+import { describeIdentity } from '../services/auth/identity';
+import { endSession } from '../services/auth/sessions';
+import { signStaffIn } from '../services/auth/signIn';
 
 export const authRoutes = [
   openEndpoint(

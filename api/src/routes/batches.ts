@@ -6,9 +6,9 @@ import {
 } from '@giftcards/rules';
 import { batchSchema, batchVoidRequest, batchVoidSchema } from '@giftcards/rules';
 import { guardedEndpoint } from '../http/endpoint';
-import { previewBatch, sellBatch } from '../services/batches';
-import { describeBatch, describeBatchVoid } from '../services/batchReads';
-import { voidBatch } from '../services/batchVoids';
+import { previewBatch, sellBatch } from '../services/ledger/batches';
+import { describeBatch, describeBatchVoid } from '../services/ledger/batchReads';
+import { voidBatch } from '../services/ledger/batchVoids';
 import { idParams } from './params';
 
 export const batchRoutes = [
@@ -21,7 +21,7 @@ export const batchRoutes = [
       body: batchPreviewRequest,
       reply: batchPreviewSchema,
     },
-    ({ database }, caller, { body }) => previewBatch(database, caller, body),
+    (context, caller, { body }) => previewBatch(context, caller, body),
   ),
   guardedEndpoint(
     {

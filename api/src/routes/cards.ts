@@ -1,7 +1,7 @@
 import { accountsQuery, accountsReply, cardNumberField, cardReply } from '@giftcards/rules';
 import { z } from 'zod';
 import { guardedEndpoint } from '../http/endpoint';
-import { describeCard, findAccounts } from '../services/cardLookups';
+import { describeCard, findAccounts } from '../services/cards/cardLookups';
 
 export const cardRoutes = [
   guardedEndpoint(

@@ -1,7 +1,7 @@
 import { programSchema, storesReply } from '@giftcards/rules';
 import { guardedEndpoint } from '../http/endpoint';
-import { listOwnStores } from '../services/identity';
-import { describeProgram } from '../services/program';
+import { listOwnStores } from '../services/auth/identity';
+import { describeProgram } from '../services/program/program';
 
 export const programRoutes = [
   guardedEndpoint(

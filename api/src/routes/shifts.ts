@@ -1,8 +1,8 @@
 import { closeShiftRequest, currentShiftReply, openShiftRequest } from '@giftcards/rules';
 import { shiftPageQuery, shiftPageReply, shiftSchema } from '@giftcards/rules';
 import { guardedEndpoint } from '../http/endpoint';
-import { describeCurrentShift, describeShift, listShifts } from '../services/shiftReads';
-import { closeShift, openShift } from '../services/shiftWrites';
+import { describeCurrentShift, describeShift, listShifts } from '../services/shifts/shiftReads';
+import { closeShift, openShift } from '../services/shifts/shiftWrites';
 import { idParams } from './params';
 
 export const shiftRoutes = [

@@ -2,13 +2,14 @@ import { clientRefField, settleReply, transactionPageQuery } from '@giftcards/ru
 import { transactionPageReply, transactionReply } from '@giftcards/rules';
 import { transactionRequest, transactionSchema } from '@giftcards/rules';
 import { z } from 'zod';
-import { guardedEndpoint, selfGuardingEndpoint } from '../http/endpoint';
-import { settleRequest } from '../services/firstResults';
-import { describeTransaction, listTransactions } from '../services/history';
+import { guardedEndpoint } from '../http/endpoint';
+import { settleRequest } from '../services/ledger/storedResults';
+import { describeTransaction, listTransactions } from '../services/ledger/history';
+import { postTransaction } from '../services/ledger/transactions';
 import { idParams } from './params';
 
 export const transactionRoutes = [
-  selfGuardingEndpoint(
+  guardedEndpoint(
     {
       method: 'POST',
       path: '/transactions',
@@ -18,7 +19,7 @@ export const transactionRoutes = [
       body: transactionRequest,
       reply: transactionSchema,
     },
-    ({ bookingQueue }, token, { body }) => bookingQueue(token, body),
+    (context, caller, { body }) => postTransaction(context, caller, body),
   ),
   guardedEndpoint(
     {

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { v7 } from 'uuid';
 
 const UUID = /^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$/;
 
@@ -9,8 +9,7 @@ export function asId(text: string): string | null {
 
 /** A version 7 UUID. Its leading time keeps new ledger rows together in the index. */
 export function timeOrderedId(now: Date): string {
-  const time = now.getTime().toString(16).padStart(12, '0');
-  return `${time.slice(0, 8)}-${time.slice(8)}-7${randomUUID().slice(15)}`;
+  return v7({ msecs: now.getTime() });
 }
 
 /** The random end of an id, short enough to read out from a receipt. */

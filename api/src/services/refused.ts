@@ -1,4 +1,4 @@
-import { REFUSAL_STATUS, type Refusal, type Verdict } from '@giftcards/rules';
+import { missing, REFUSAL_STATUS, type Refusal, type Verdict } from '@giftcards/rules';
 
 /** Thrown to answer a request with a refusal. It rolls back any transaction on its way out. */
 export class Refused extends Error {
@@ -19,7 +19,7 @@ export function orRefuse<Value>(verdict: Verdict<Value>): Value {
 }
 
 export function notFound(thing: string): Refused {
-  return new Refused({ code: 'not_found', message: `This ${thing} was not found.` });
+  return new Refused(missing(thing));
 }
 
 export function forbidden(message: string): Refusal {
@@ -29,3 +29,6 @@ export function forbidden(message: string): Refusal {
 export function invalidField(field: string, problem: string): Refusal {
   return { code: 'invalid_request', message: `${field} ${problem}.` };
 }
+
+/** Thrown when a write cannot have its turn. Nothing is stored, and the tablet sends it again. */
+export class Busy extends Error {}

@@ -156,8 +156,8 @@ describe.each(DATABASES)(
         update cards set balance = balance + 1 where number = '${card(0)}';
         update cards set points = 0 where number = '${card(0, 'loyalty')}';
         update cards set state = 'active' where number = '${card(7)}';
-        alter table transactions disable trigger append_only;
-        update transactions set amount = 600 where id = '${load.id}'`,
+        alter table entries disable trigger append_only;
+        update entries set amount = 600 where id = '${load.id}'`,
           )
           .execute(database),
       );

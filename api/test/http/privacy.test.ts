@@ -61,7 +61,7 @@ test('reasons, first results and sign-in records store none of them either', asy
   const { reversal, secrets, numbers } = await workADay();
   expect(reversal.reason).toMatch(/^Swiped ;••••\d{4}=2912\? for \(••••0143$/);
   for (const table of [
-    'first_results',
+    'stored_results',
     'batches',
     'sessions',
     'sign_in_events',

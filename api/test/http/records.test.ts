@@ -141,7 +141,7 @@ test("a batch's void that version 1.0.0 stored is repeated as it was, and read a
   );
   await world.server.database.transaction().execute(async (database) => {
     await sql`set local session_replication_role = replica`.execute(database);
-    await sql`update first_results set body = ${stored} where client_ref = ${clientRef}`.execute(
+    await sql`update stored_results set body = ${stored} where client_ref = ${clientRef}`.execute(
       database,
     );
   });

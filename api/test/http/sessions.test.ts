@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { hashPassword } from '../../src/services/passwords';
-import { pruneSignInData } from '../../src/services/pruning';
+import { hashPassword } from '../../src/services/auth/passwords';
+import { pruneSignInData } from '../../src/services/auth/pruning';
 import { ok, Tablet } from '../support/tablet';
 import { HOUR, MINUTE, useWorld } from '../support/world';
 

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
-import { passwordMatches } from '../../src/services/passwords';
+import { passwordMatches } from '../../src/services/auth/passwords';
 import { ok, Tablet } from '../support/tablet';
 import { countCodes, HOUR, times, useWorld } from '../support/world';
 
-vi.mock('../../src/services/passwords', { spy: true });
+vi.mock('../../src/services/auth/passwords', { spy: true });
 
 const world = useWorld();
 const checks = vi.mocked(passwordMatches);

@@ -11,7 +11,7 @@ test('a lookup planned while the ledger is empty uses its index', async () => {
   await migrate(database);
   await sql`analyze`.execute(database);
   const { rows } = await sql`
-    explain select status from first_results
+    explain select status from stored_results
     where merchant_id = ${crypto.randomUUID()} and client_ref = ${crypto.randomUUID()}
   `.execute(database);
   expect(JSON.stringify(rows)).toContain('one_result_per_client_ref');

@@ -132,8 +132,6 @@ export function VoidBatchButton({ batch }: { batch: Batch }): ReactElement {
       target={{
         ...batch,
         type: 'sell',
-        amount: batch.amountEach,
-        pointsDelta: 0,
         voidedBy: batch.voidedCount === batch.cardCount ? batch.id : null,
       }}
       otherObstacle={null}

@@ -1,15 +1,14 @@
 import { z } from 'zod';
+import { byCardOperation, CARD_OPERATIONS, OPERATION_TYPES } from '../operations/table';
 import { REFUSAL_STATUS, type RefusalCode } from '../refusals';
+import { cardKindSchema, cardStateSchema, roleSchema } from './fields';
 
 const id = z.string();
 const time = z.iso.datetime();
 const cents = z.int();
 
-export const roleSchema = z.enum(['clerk', 'manager']);
-export const cardKindSchema = z.enum(['gift', 'loyalty', 'both']);
-export const cardStateSchema = z.enum(['inactive', 'active', 'frozen']);
-const cardOperationSchema = z.enum(['sell', 'load', 'redeem', 'visit', 'rewardRedeem']);
-export const transactionTypeSchema = z.enum([...cardOperationSchema.options, 'void']);
+const cardOperationSchema = z.enum(CARD_OPERATIONS);
+export const transactionTypeSchema = z.enum(OPERATION_TYPES);
 const refusalCodeSchema = z.enum(Object.keys(REFUSAL_STATUS) as RefusalCode[]);
 
 export const refusalSchema = z.object({ code: refusalCodeSchema, message: z.string() });
@@ -105,6 +104,7 @@ export const transactionSchema = z.object({
     'The void that `voidedBy` names.',
   ),
   reason: z.string().nullable(),
+  rewardId: added(id.nullable(), 'The reward that was given, or given back.'),
   rewardName: z.string().nullable(),
   items: z.array(z.object({ productId: id, name: z.string(), qty: z.int() })),
   createdAt: time,
@@ -129,13 +129,8 @@ export const guestAccountSchema = z.object({
 });
 
 const tallySchema = z.object({ count: z.int(), amount: cents });
-const tallies = {
-  sell: tallySchema,
-  load: tallySchema,
-  redeem: tallySchema,
-  visit: tallySchema,
-  rewardRedeem: tallySchema,
-};
+// A result that was stored before a type existed has no tally for it.
+const tallies = byCardOperation(() => tallySchema.default({ count: 0, amount: 0 }));
 
 export const shiftTotalsSchema = z.object({
   ...tallies,
@@ -202,9 +197,6 @@ export const batchVoidSchema = batchPreviewSchema.extend({
   createdAt: time,
 });
 
-export type Role = z.infer<typeof roleSchema>;
-export type CardKind = z.infer<typeof cardKindSchema>;
-export type CardState = z.infer<typeof cardStateSchema>;
 export type TransactionType = z.infer<typeof transactionTypeSchema>;
 export type Merchant = z.infer<typeof merchantSchema>;
 export type Store = z.infer<typeof storeSchema>;

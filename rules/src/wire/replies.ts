@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { roleSchema } from './fields';
 import {
   added,
   batchSchema,
@@ -6,7 +7,6 @@ import {
   guestAccountSchema,
   merchantSchema,
   refusalSchema,
-  roleSchema,
   shiftSchema,
   staffUserSchema,
   storeSchema,

@@ -63,7 +63,7 @@ async function updateMerchant(
 
 async function refuseIfCurrencyUsed(database: Database, stored: Row<'merchants'>): Promise<void> {
   const booked = await database
-    .selectFrom('transactions')
+    .selectFrom('entries')
     .select('id')
     .where('merchant_id', '=', stored.id)
     .limit(1)

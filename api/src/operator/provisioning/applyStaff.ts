@@ -1,6 +1,6 @@
 import { foldCode } from '@giftcards/rules';
 import { sql } from 'kysely';
-import { hashPassword } from '../../services/passwords';
+import { hashPassword } from '../../services/auth/passwords';
 import { applyEntries, type Applying } from './applyEntries';
 import { generatePassword } from './generatedPassword';
 import { refuseIfAny } from '../operatorError';

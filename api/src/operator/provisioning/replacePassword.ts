@@ -1,5 +1,5 @@
 import { foldCode } from '@giftcards/rules';
-import { hashPassword } from '../../services/passwords';
+import { hashPassword } from '../../services/auth/passwords';
 import { OperatorError } from '../operatorError';
 import { merchantByCode, type TaskContext } from '../taskContext';
 

@@ -1,4 +1,5 @@
-import { centsToDecimal, totalShift, type ShiftTotals, type TallyRow } from '@giftcards/rules';
+import { CARD_OPERATIONS, centsToDecimal, OPERATIONS, totalShift } from '@giftcards/rules';
+import type { ShiftTotals, TallyRow } from '@giftcards/rules';
 import { stringify } from 'csv-stringify/sync';
 import { sql } from 'kysely';
 import { merchantByCode, type TaskContext } from '../taskContext';
@@ -17,19 +18,25 @@ interface Money {
   cents: number;
 }
 
-const FIGURES: Record<string, (totals: ShiftTotals) => number | Money> = {
-  sales_count: ({ sell }) => sell.count,
-  sales: ({ sell }) => ({ cents: sell.amount }),
-  loads_count: ({ load }) => load.count,
-  loads: ({ load }) => ({ cents: load.amount }),
-  redemptions_count: ({ redeem }) => redeem.count,
-  redemptions: ({ redeem }) => ({ cents: redeem.amount }),
-  voids_count: ({ void: undone }) => undone.sell.count + undone.load.count + undone.redeem.count,
-  voided_sales: ({ void: undone }) => ({ cents: undone.sell.amount }),
-  voided_loads: ({ void: undone }) => ({ cents: undone.load.amount }),
-  voided_redemptions: ({ void: undone }) => ({ cents: undone.redeem.amount }),
-  liability_change: ({ liabilityChange }) => ({ cents: liabilityChange }),
-};
+const ON_REGISTER = CARD_OPERATIONS.flatMap((type) => {
+  const { register } = OPERATIONS[type];
+  return register ? { type, column: register.column } : [];
+});
+
+function figuresOf(totals: ShiftTotals): Record<string, number | Money> {
+  return Object.fromEntries([
+    ...ON_REGISTER.flatMap(({ type, column }) => [
+      [`${column}_count`, totals[type].count],
+      [column, { cents: totals[type].amount }],
+    ]),
+    ['voids_count', ON_REGISTER.reduce((sum, { type }) => sum + totals.void[type].count, 0)],
+    ...ON_REGISTER.map(({ type, column }) => [
+      `voided_${column}`,
+      { cents: totals.void[type].amount },
+    ]),
+    ['liability_change', { cents: totals.liabilityChange }],
+  ]);
+}
 
 const COLUMNS = [
   'row',
@@ -38,7 +45,7 @@ const COLUMNS = [
   'store_name',
   'timezone',
   'currency',
-  ...Object.keys(FIGURES),
+  ...Object.keys(figuresOf(totalShift([]))),
   'outstanding_liability',
 ];
 
@@ -56,7 +63,7 @@ export async function salesReport(
     from (
       select case when day >= ${from}::date then day end as date, store_id, type, voids_type,
         count(*), sum(amount) as amount
-      from transactions t
+      from entries t
       join stores s on s.merchant_id = t.merchant_id and s.id = t.store_id
       cross join lateral (select (t.created_at at time zone s.timezone)::date) local (day)
       where t.merchant_id = ${id} and day <= ${to}::date
@@ -71,11 +78,7 @@ export async function salesReport(
   });
   const days = rows
     .filter((day) => day.date !== null)
-    .map((day) => {
-      const totals = totalShift(day.tallies);
-      const figures = Object.entries(FIGURES).map(([column, of]) => [column, of(totals)]);
-      return { row: 'day', currency, ...day, ...Object.fromEntries(figures) };
-    });
+    .map((day) => ({ row: 'day', currency, ...day, ...figuresOf(totalShift(day.tallies)) }));
   const opening = liabilityOf(rows.filter((day) => day.date === null));
   return stringify(
     [

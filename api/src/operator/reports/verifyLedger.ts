@@ -1,8 +1,7 @@
-import { BALANCE_DIRECTION, maskCard, reconcileShift, totalShift } from '@giftcards/rules';
+import { maskCard, OPERATIONS, reconcileShift, totalShift } from '@giftcards/rules';
 import type { PosFigures, TallyRow } from '@giftcards/rules';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/connection';
-import { tallyKey, tallyRows, type StoredTallies } from '../../database/tallies';
 import { inSnapshot, pagesOf } from '../snapshot';
 import type { TaskContext } from '../taskContext';
 
@@ -24,8 +23,8 @@ interface Difference {
   ledger: string | number | null;
 }
 
-const DIRECTIONS = Object.entries(BALANCE_DIRECTION).map(
-  ([type, sign]) => `when '${type}' then ${sign}`,
+const DIRECTIONS = Object.entries(OPERATIONS).map(
+  ([type, { balance }]) => `when '${type}' then ${balance}`,
 );
 const BALANCE_CHANGE = sql.raw(`amount * (case type when 'void' then -1 else 1 end)
   * (case coalesce(voids_type, type) ${DIRECTIONS.join(' ')} end)`);
@@ -37,7 +36,7 @@ const CARDS = sql<Difference>`
   left join (
     select merchant_id, card_number, sum(${BALANCE_CHANGE}) as balance, sum(points_delta) as points,
       count(*) filter (where type = 'sell') - count(*) filter (where voids_type = 'sell') as sales
-    from transactions group by merchant_id, card_number
+    from entries group by merchant_id, card_number
   ) l on l.merchant_id = c.merchant_id and l.card_number = c.number
   cross join lateral (values
     ('balance in cents', c.balance::text, coalesce(l.balance, 0)::text),
@@ -53,8 +52,8 @@ const RECEIPTS = sql<Difference>`
   from (
     select merchant_id, id, card_number, balance_after, points_after,
       sum(${BALANCE_CHANGE}) over so_far as balance, sum(points_delta) over so_far as points
-    from transactions
-    window so_far as (partition by merchant_id, card_number order by seq rows unbounded preceding)
+    from entries
+    window so_far as (partition by merchant_id, card_number order by revision rows unbounded preceding)
   ) t
   join merchants m on m.id = t.merchant_id
   cross join lateral (values
@@ -66,7 +65,7 @@ interface ShiftFigures extends PosFigures {
   merchant: string;
   id: string;
   variance: number | null;
-  tallies: StoredTallies;
+  tallies: TallyRow[] | null;
   booked: TallyRow[];
 }
 
@@ -80,14 +79,14 @@ const SHIFTS = sql<ShiftFigures>`
       'type', type, 'voidsType', voids_type, 'count', count, 'amount', amount)) as booked
     from (
       select merchant_id, shift_id, type, voids_type, count(*), sum(amount) as amount
-      from transactions group by 1, 2, 3, 4
+      from entries group by 1, 2, 3, 4
     ) by_type group by 1, 2
   ) l on l.merchant_id = s.merchant_id and l.shift_id = s.id`;
 
 function shiftDifferences(shift: ShiftFigures): Difference[] {
   const keyed = (rows: TallyRow[]): Map<string, TallyRow> =>
-    new Map(rows.map((row) => [tallyKey(row.type, row.voidsType), row]));
-  const [stored, booked] = [keyed(tallyRows(shift.tallies)), keyed(shift.booked)];
+    new Map(rows.map((row) => [[row.type, row.voidsType ?? []].flat().join('.'), row]));
+  const [stored, booked] = [keyed(shift.tallies ?? shift.booked), keyed(shift.booked)];
   const figures = [...new Set([...stored.keys(), ...booked.keys()])].flatMap((key) =>
     (['count', 'amount'] as const).map((part) => ({
       figure: `${key} ${part}`,
@@ -107,11 +106,11 @@ function shiftDifferences(shift: ShiftFigures): Difference[] {
 }
 
 async function countRows(snapshot: Database): Promise<Verification['checked']> {
-  const counts = (['cards', 'transactions', 'shifts'] as const).map((table) =>
+  const counts = (['cards', 'entries', 'shifts'] as const).map((table) =>
     snapshot
       .selectFrom(table)
       .select(sql<number>`count(*)`.as('count'))
-      .as(table),
+      .as(table === 'entries' ? 'transactions' : table),
   );
   return snapshot.selectNoFrom(counts).$castTo<Verification['checked']>().executeTakeFirstOrThrow();
 }

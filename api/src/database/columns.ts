@@ -1,0 +1,247 @@
+// Written by `npm run db:types`, from the migrations.
+import type { CardResult, EntryDetails, TallyRow } from '@giftcards/rules';
+import type { ColumnType } from 'kysely';
+
+export type BatchState = 'done' | 'partial';
+
+export type CardKind = 'both' | 'gift' | 'loyalty';
+
+export type CardState = 'active' | 'inactive';
+
+export type Generated<T> =
+  T extends ColumnType<infer S, infer I, infer U>
+    ? ColumnType<S, I | undefined, U>
+    : ColumnType<T, T | undefined, T>;
+
+export type MerchantStatus = 'active' | 'suspended';
+
+export type OperationType = 'load' | 'redeem' | 'rewardRedeem' | 'sell' | 'visit' | 'void';
+
+export type ShiftState = 'closed' | 'open';
+
+export type StaffRole = 'clerk' | 'manager';
+
+export interface Batches {
+  amount_each: number;
+  card_count: number;
+  created_at: Date;
+  id: string;
+  merchant_id: string;
+  results: ColumnType<CardResult[], string, string>;
+  shift_id: string;
+  state: BatchState;
+  store_id: string;
+  user_id: string;
+  user_name: string;
+}
+
+export interface CardRanges {
+  card_count: number;
+  first_number: string;
+  kind: CardKind;
+  last_number: string;
+  merchant_id: string;
+}
+
+export interface Cards {
+  account_id: string | null;
+  activated_at: Date | null;
+  balance: Generated<number>;
+  frozen: Generated<boolean>;
+  kind: CardKind;
+  merchant_id: string;
+  number: string;
+  points: Generated<number>;
+  revision: Generated<number>;
+  state: Generated<CardState>;
+}
+
+export interface Entries {
+  amount: number;
+  approved_by: string | null;
+  approved_by_name: string | null;
+  balance_after: number;
+  balance_delta: number;
+  batch_id: string | null;
+  card_number: string;
+  client_ref: string;
+  created_at: Date;
+  details: ColumnType<EntryDetails | null, string | null | undefined, string | null>;
+  device_id: string | null;
+  id: string;
+  line: number;
+  merchant_id: string;
+  points_after: number;
+  points_delta: number;
+  reason: string | null;
+  revision: number;
+  seq: Generated<number>;
+  shift_id: string | null;
+  store_id: string | null;
+  type: OperationType;
+  user_id: string | null;
+  user_name: string;
+  voids_txn_id: string | null;
+  voids_type: Exclude<OperationType, 'void'> | null;
+}
+
+export interface GuestAccounts {
+  created_at: Generated<Date>;
+  id: Generated<string>;
+  merchant_id: string;
+  phone: string;
+}
+
+export interface HashKeys {
+  purpose: string;
+  secret: string;
+}
+
+export interface KnownTablets {
+  device_id: string;
+  merchant_id: string;
+  signed_in_at: Date;
+  user_id: string;
+}
+
+export interface Merchants {
+  card_prefixes: string[];
+  code: string;
+  code_key: string;
+  currency: string;
+  id: Generated<string>;
+  max_balance: number;
+  max_load: number;
+  min_load: number;
+  name: string;
+  points_per_dollar: number;
+  status: Generated<MerchantStatus>;
+  void_window_minutes: number;
+}
+
+export interface Products {
+  active: Generated<boolean>;
+  id: Generated<string>;
+  merchant_id: string;
+  name: string;
+  sku: string;
+}
+
+export interface Rewards {
+  active: Generated<boolean>;
+  code: string;
+  id: Generated<string>;
+  merchant_id: string;
+  name: string;
+  point_cost: number;
+}
+
+export interface Sessions {
+  created_at: Date;
+  device_id: string;
+  ended_because: 'signed_out' | 'replaced' | 'password_changed' | 'account_disabled' | null;
+  expires_at: Date;
+  merchant_id: string;
+  token_hash: string;
+  user_id: string;
+}
+
+export interface Shifts {
+  closed_at: Date | null;
+  closed_by: string | null;
+  closed_by_name: string | null;
+  device_id: string;
+  id: Generated<string>;
+  merchant_id: string;
+  opened_at: Date;
+  pos_gift_redeems: number | null;
+  pos_gift_sales: number | null;
+  seq: Generated<number>;
+  state: Generated<ShiftState>;
+  store_id: string;
+  tallies: ColumnType<TallyRow[] | null, string | null | undefined, string | null>;
+  user_id: string;
+  user_name: string;
+  variance: number | null;
+}
+
+export interface SignInEvents {
+  device_id: string;
+  merchant_id: string | null;
+  occurred_at: Date;
+  outcome:
+    | 'signed_in'
+    | 'signed_out'
+    | 'invalid_credentials'
+    | 'account_disabled'
+    | 'program_not_active'
+    | 'too_many_attempts';
+  seq: Generated<number>;
+  unmatched_codes_hash: string | null;
+  user_id: string | null;
+}
+
+export interface SignInThrottles {
+  blocked_until: Date | null;
+  codes_hash: string;
+  failures: number;
+  known_device_id: string;
+  updated_at: Date;
+  user_id: string | null;
+}
+
+export interface Staff {
+  code_key: string;
+  disabled: Generated<boolean>;
+  display_name: string;
+  id: Generated<string>;
+  merchant_id: string;
+  password_hash: string;
+  role: StaffRole;
+  user_code: string;
+}
+
+export interface StaffStores {
+  merchant_id: string;
+  store_id: string;
+  user_id: string;
+}
+
+export interface StoredResults {
+  body: ColumnType<object | null, string | null | undefined, string | null>;
+  client_ref: string;
+  created_at: Date;
+  entry_id: string | null;
+  merchant_id: string;
+  status: number;
+}
+
+export interface Stores {
+  active: Generated<boolean>;
+  code: string;
+  id: Generated<string>;
+  merchant_id: string;
+  name: string;
+  timezone: string;
+}
+
+export interface DB {
+  batches: Batches;
+  card_ranges: CardRanges;
+  cards: Cards;
+  entries: Entries;
+  guest_accounts: GuestAccounts;
+  hash_keys: HashKeys;
+  known_tablets: KnownTablets;
+  merchants: Merchants;
+  products: Products;
+  rewards: Rewards;
+  sessions: Sessions;
+  shifts: Shifts;
+  sign_in_events: SignInEvents;
+  sign_in_throttles: SignInThrottles;
+  staff: Staff;
+  staff_stores: StaffStores;
+  stored_results: StoredResults;
+  stores: Stores;
+}

@@ -1,0 +1,42 @@
+import type { IdentityReply, StaffUser, Store } from '@giftcards/rules';
+import type { Database } from '../../database/connection';
+import type { Caller } from './caller';
+import { readMerchant } from '../program/program';
+
+type Person = Pick<Caller, 'merchantId' | 'userId'>;
+
+export function listOwnStores(
+  database: Database,
+  { merchantId, userId }: Person,
+): Promise<Store[]> {
+  return database
+    .selectFrom('staff_stores as own')
+    .innerJoin('stores', (join) =>
+      join.on('stores.merchant_id', '=', merchantId).onRef('stores.id', '=', 'own.store_id'),
+    )
+    .select(['id', 'stores.merchant_id as merchantId', 'code', 'name', 'timezone', 'active'])
+    .where('own.merchant_id', '=', merchantId)
+    .where('own.user_id', '=', userId)
+    .orderBy('name')
+    .orderBy('code')
+    .execute();
+}
+
+export async function describeIdentity(
+  database: Database,
+  person: Person & Pick<Caller, 'expiresAt'>,
+): Promise<IdentityReply> {
+  const [merchant, stores, staff] = await Promise.all([
+    readMerchant(database, person.merchantId),
+    listOwnStores(database, person),
+    database
+      .selectFrom('staff')
+      .select(['id', 'merchant_id as merchantId', 'user_code as userCode'])
+      .select(['display_name as displayName', 'role', 'disabled'])
+      .where('merchant_id', '=', person.merchantId)
+      .where('id', '=', person.userId)
+      .executeTakeFirstOrThrow(),
+  ]);
+  const user: StaffUser = { ...staff, storeIds: stores.map((store) => store.id) };
+  return { expiresAt: person.expiresAt.toISOString(), role: user.role, user, merchant, stores };
+}

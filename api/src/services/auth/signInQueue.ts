@@ -1,0 +1,17 @@
+import pLimit from 'p-limit';
+import { Refused } from '../refused';
+
+const AT_ONCE = 2;
+const LONGEST_LINE = 250;
+
+export type SignInQueue = <Value>(signIn: () => Promise<Value>) => Promise<Value>;
+
+/** Runs sign-ins two at a time, so a burst leaves cores and database connections for sales. */
+export function createSignInQueue(): SignInQueue {
+  const limit = pLimit(AT_ONCE);
+  return async (signIn) => {
+    if (limit.pendingCount < LONGEST_LINE) return limit(signIn);
+    const message = 'Many people are signing in. Try again in a few seconds.';
+    throw new Refused({ code: 'too_many_attempts', message }, 5);
+  };
+}

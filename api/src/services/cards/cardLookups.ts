@@ -1,0 +1,95 @@
+import { CARD_NOT_IN_PROGRAM, readPhone } from '@giftcards/rules';
+import type { Activity, Card, CardReply, GuestAccount, Transaction } from '@giftcards/rules';
+import type { Database } from '../../database/connection';
+import { statement } from '../../database/statement';
+import type { Caller } from '../auth/caller';
+import { SHOWN_ENTRY, toTransaction, type ShownEntry } from '../ledger/entries';
+import { CARD_STATE } from '../ledger/facts';
+import { invalidField, Refused } from '../refused';
+
+const RECENT_COUNT = 5;
+
+type CardRow = Omit<Card, 'activatedAt'> & { activatedAt: Date | null };
+
+interface CardKey {
+  merchantId: string;
+  number: string;
+}
+
+const CARD_ROW = `c.number, c.merchant_id as "merchantId", c.kind, ${CARD_STATE} as state,
+  c.balance, c.points, c.account_id as "accountId", c.activated_at as "activatedAt"`;
+
+const readCard = statement<CardKey, CardRow>(
+  `select ${CARD_ROW} from cards c where c.merchant_id = $merchantId and c.number = $number`,
+);
+
+const latest = (list: string, filter: string): string => `(
+  select '${list}' as list, ${SHOWN_ENTRY},
+    (select name from stores where merchant_id = e.merchant_id and id = e.store_id) as store_name
+  from entries e
+  where e.merchant_id = $merchantId and e.card_number = $number ${filter}
+  order by e.revision desc limit ${RECENT_COUNT})`;
+
+const MOVES_NO_MONEY = 'e.balance_delta = 0';
+
+const readRecent = statement<CardKey, ShownEntry & { list: string; store_name: string | null }>(`
+  ${latest('all', '')}
+  union all ${latest('visits', `and ${MOVES_NO_MONEY} and e.type = 'visit'`)}
+  union all ${latest('loyalty', `and ${MOVES_NO_MONEY}`)}
+  order by revision desc`);
+
+const readAccountCards = statement<
+  { merchantId: string; phone: string },
+  { id: string } & (CardRow | { number: null })
+>(`
+  select a.id, ${CARD_ROW} from guest_accounts a
+  left join cards c on c.merchant_id = $merchantId and c.account_id = a.id
+  where a.merchant_id = $merchantId and a.phone = $phone
+  order by c.number`);
+
+function toCard(row: CardRow): Card {
+  const { number, merchantId, kind, state, balance, points, accountId } = row;
+  const activatedAt = row.activatedAt?.toISOString() ?? null;
+  return { number, merchantId, kind, state, balance, points, accountId, activatedAt };
+}
+
+/** Another store's row lacks the two fields that would reach that store's tablet or request. */
+function asSeenBy({ shift, deviceId }: Caller, transaction: Transaction): Transaction {
+  const own =
+    transaction.deviceId === deviceId ||
+    (shift?.userIsOfStore && transaction.storeId === shift.storeId);
+  return own ? transaction : { ...transaction, deviceId: '', clientRef: '' };
+}
+
+export async function describeCard(
+  database: Database,
+  caller: Caller,
+  number: string,
+): Promise<CardReply> {
+  const key = { merchantId: caller.merchantId, number };
+  const [[card], rows] = await Promise.all([readCard(database, key), readRecent(database, key)]);
+  if (!card) throw new Refused(CARD_NOT_IN_PROGRAM);
+  const listed = (list: string): Activity[] =>
+    rows
+      .filter((row) => row.list === list)
+      .map((row) => ({ ...asSeenBy(caller, toTransaction(row)), storeName: row.store_name ?? '' }));
+  return {
+    ...toCard(card),
+    recent: listed('all'),
+    recentVisits: listed('visits'),
+    recentLoyalty: listed('loyalty'),
+  };
+}
+
+/** A merchant has one account for a phone number, with any number of cards. */
+export async function findAccounts(
+  database: Database,
+  merchantId: string,
+  typedPhone: string,
+): Promise<GuestAccount[]> {
+  const phone = readPhone(typedPhone);
+  if (!phone) throw new Refused(invalidField('phone', 'must be ten North American digits'));
+  const rows = await readAccountCards(database, { merchantId, phone });
+  const cards = rows.flatMap((row) => (row.number === null ? [] : toCard(row)));
+  return rows[0] ? [{ id: rows[0].id, phoneLast4: phone.slice(-4), cards }] : [];
+}

@@ -1,0 +1,98 @@
+import { totalShift, type Shift, type ShiftPageReply } from '@giftcards/rules';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Database } from '../../database/connection';
+import type { Row, Tables } from '../../database/tables';
+import { shiftIsElsewhere } from '../actor';
+import { requireOwnStore } from '../auth/access';
+import type { Caller } from '../auth/caller';
+import { asId } from '../ids';
+import { ROWS_PER_PAGE, toPage, unknownCursor } from '../paging';
+import { notFound, Refused } from '../refused';
+
+export function toShift(row: Row<'shifts'>): Shift {
+  return {
+    id: row.id,
+    storeId: row.store_id,
+    userId: row.user_id,
+    userName: row.user_name,
+    deviceId: row.device_id,
+    openedAt: row.opened_at.toISOString(),
+    closedAt: row.closed_at?.toISOString() ?? null,
+    closedByName: row.closed_by_name,
+    state: row.state,
+    posGiftSales: row.pos_gift_sales,
+    posGiftRedeems: row.pos_gift_redeems,
+    variance: row.variance,
+    totals: totalShift(row.tallies ?? []),
+  };
+}
+
+// No write keeps running totals: an open shift's are summed here, and stored when it closes.
+const TALLIES = sql<Row<'shifts'>['tallies']>`coalesce(tallies, (
+  select jsonb_agg(tally) from (
+    select type, voids_type as "voidsType", count(*), sum(amount) as amount from entries
+    where merchant_id = shifts.merchant_id and shift_id = shifts.id group by 1, 2
+  ) tally))`;
+
+function shiftsOf(
+  database: Database,
+  merchantId: string,
+): SelectQueryBuilder<Tables, 'shifts', Row<'shifts'>> {
+  // The later of two columns with one name is the one that is read.
+  return database
+    .selectFrom('shifts')
+    .selectAll()
+    .select(TALLIES.as('tallies'))
+    .where('merchant_id', '=', merchantId);
+}
+
+/** Refuses unless the shift is of one of the caller's stores. */
+export async function findShift(
+  database: Database,
+  caller: Caller,
+  id: string,
+): Promise<Row<'shifts'>> {
+  const row = await shiftsOf(database, caller.merchantId)
+    .where('id', '=', asId(id))
+    .executeTakeFirst();
+  if (!row) throw notFound('shift');
+  await requireOwnStore(database, caller, row.store_id);
+  return row;
+}
+
+export function describeShift(database: Database, caller: Caller, id: string): Promise<Shift> {
+  return findShift(database, caller, id).then(toShift);
+}
+
+export async function describeCurrentShift(
+  database: Database,
+  caller: Caller,
+): Promise<Shift | null> {
+  if (!caller.shift) return null;
+  if (!caller.shift.userIsOfStore) throw new Refused(shiftIsElsewhere(caller.shift));
+  const shift = await describeShift(database, caller, caller.shift.id);
+  return shift.state === 'open' ? shift : null;
+}
+
+/** Open shifts come first, so one left on a lost tablet is never pages down; then newest first. */
+export async function listShifts(
+  database: Database,
+  caller: Caller,
+  { storeId, cursor }: { storeId: string; cursor?: string },
+): Promise<ShiftPageReply> {
+  await requireOwnStore(database, caller, storeId);
+  let query = shiftsOf(database, caller.merchantId)
+    .where('store_id', '=', storeId)
+    .orderBy('state', 'desc')
+    .orderBy('seq', 'desc')
+    .limit(ROWS_PER_PAGE + 1);
+  if (cursor !== undefined) {
+    const last = await shiftsOf(database, caller.merchantId)
+      .where('id', '=', asId(cursor))
+      .executeTakeFirst();
+    if (last?.store_id !== storeId) throw unknownCursor();
+    query = query.where(sql<boolean>`(state, seq) < (${last.state}, ${last.seq})`);
+  }
+  const { page, nextCursor } = toPage(await query.execute());
+  return { shifts: page.map(toShift), nextCursor };
+}

@@ -1,0 +1,94 @@
+// What a rule is shown, and what it gives back.
+import type { CardKind, CardState, Role } from '../wire/fields';
+
+export interface CardStanding {
+  kind: CardKind;
+  state: CardState;
+  balance: number;
+  points: number;
+}
+
+export interface ProgramTerms {
+  currency: string;
+  minLoad: number;
+  maxLoad: number;
+  maxBalance: number;
+  pointsPerDollar: number;
+}
+
+/** Who opened a shift, and when. */
+export interface ShiftOpening {
+  userName: string;
+  openedAt: string;
+}
+
+/** What only some entries have. It is stored as given, and shown in the entry's Transaction. */
+export interface EntryDetails {
+  amountDue?: number;
+  items?: { productId: string; name: string; qty: number }[];
+  rewardId?: string;
+  rewardName?: string;
+  fromEarlierShift?: boolean;
+  otherShift?: ShiftOpening;
+}
+
+/** An earlier entry that an operation refers to, with what has happened to it since. */
+export interface Original {
+  id: string;
+  type: string;
+  cardNumber: string;
+  amount: number;
+  balanceDelta: number;
+  pointsDelta: number;
+  details: EntryDetails | null;
+  storeId: string | null;
+  shiftId: string | null;
+  createdAt: string;
+  voidedBy: string | null;
+  /** Its shift, while that is open. */
+  openShift: ShiftOpening | null;
+  /** Its card has a later entry that is neither a void nor voided. */
+  laterActivityStands: boolean;
+}
+
+/** What the program says of the reward or the products that a request names. */
+export interface Catalog {
+  reward?: { id?: string; name?: string; pointCost: number; active: boolean } | null;
+  productNames?: ReadonlyMap<string, string>;
+}
+
+/** The part of the ledger that a request names. An original brings its card. */
+export interface Subjects {
+  cardNumbers: string[];
+  originalIds: string[];
+}
+
+export interface Facts {
+  terms: ProgramTerms & { voidWindowMinutes: number };
+  /** The rights that it is judged with: the approver's, if there is one. */
+  role: Role | 'operator';
+  /** The open shift that it is posted from. The operator has none. */
+  shift: { id: string; storeId: string } | null;
+  /** By the server's clock. */
+  now: Date;
+  cards: ReadonlyMap<string, CardStanding>;
+  originals: ReadonlyMap<string, Original>;
+}
+
+export interface CardEffect {
+  stateAfter: 'active' | 'inactive';
+  balanceDelta: number;
+  pointsDelta: number;
+}
+
+/** An entry as a rule asks for it. */
+export interface EntryDraft extends CardEffect {
+  cardNumber: string;
+  /** As the receipt shows it, and so never negative. */
+  amount: number;
+  details?: EntryDetails;
+  reason?: string;
+  voids?: Pick<Original, 'id' | 'type'>;
+  /** Another open shift of the same store, to take the entry in place of the poster's. */
+  shiftId?: string;
+}

@@ -1,0 +1,96 @@
+import { amountField as amount, asShown, idField, reasonField } from '../wire/fields';
+import { visitItemsField, wholeNumber } from '../wire/fields';
+import { judgeLoad, judgeRedeem, judgeReward, judgeVisit } from './cardRules';
+import { onOneCard, row, type RequestOf } from './row';
+import { judgeVoid, type Voiding } from './voidRules';
+
+/** Every type of operation. Schemas, totals, reports, `verify` and the app's labels follow it. */
+export const OPERATIONS = {
+  sell: onOneCard({
+    postedBy: 'clerk',
+    fields: { amount },
+    needs: 'inactive',
+    rule: judgeLoad,
+    balance: 1,
+    points: 0,
+    register: { net: 'netSales', column: 'sales' },
+    voiding: 'deactivate',
+  }),
+  load: onOneCard({
+    postedBy: 'clerk',
+    fields: { amount },
+    needs: 'active',
+    rule: judgeLoad,
+    balance: 1,
+    points: 0,
+    register: { net: 'netSales', column: 'loads' },
+    voiding: 'reverse',
+  }),
+  redeem: onOneCard({
+    postedBy: 'clerk',
+    fields: { amount, amountDue: amount.nullish() },
+    needs: 'active',
+    rule: judgeRedeem,
+    balance: -1,
+    points: 0,
+    register: { net: 'netRedeems', column: 'redemptions' },
+    voiding: 'reverse',
+  }),
+  visit: onOneCard({
+    postedBy: 'clerk',
+    fields: { amount, items: visitItemsField.optional() },
+    needs: 'active',
+    rule: judgeVisit,
+    balance: 0,
+    points: 1,
+    register: null,
+    voiding: 'reverse',
+  }),
+  rewardRedeem: onOneCard({
+    postedBy: 'clerk',
+    fields: { rewardId: idField, pointCost: asShown(wholeNumber(0, Number.MAX_SAFE_INTEGER)) },
+    needs: 'active',
+    rule: judgeReward,
+    balance: 0,
+    points: -1,
+    register: null,
+    voiding: 'reverse',
+  }),
+  // It has no effect of its own: it takes back its original's, from the card and from the totals.
+  void: row({
+    postedBy: 'clerk',
+    fields: { voidsTxnId: idField, reason: reasonField },
+    subjects: ({ voidsTxnId }) => ({ cardNumbers: [], originalIds: [voidsTxnId] }),
+    judge: (request, facts) => judgeVoid(request, facts, voidingOf),
+    balance: 0,
+    points: 0,
+    register: null,
+    voiding: 'never',
+  }),
+};
+
+export type OperationType = keyof typeof OPERATIONS;
+
+/** The types that have an effect of their own. */
+export type CardOperation = Exclude<OperationType, 'void'>;
+
+export type OperationRequest = {
+  [Type in OperationType]: { type: Type } & RequestOf<(typeof OPERATIONS)[Type]['fields']>;
+}[OperationType];
+
+export const OPERATION_TYPES = Object.keys(OPERATIONS) as OperationType[];
+export const CARD_OPERATIONS = OPERATION_TYPES.filter((type) => type !== 'void');
+
+/** A newer server can send a type that this release does not know. */
+export function isOperationType(type: string): type is OperationType {
+  return Object.hasOwn(OPERATIONS, type);
+}
+
+export function voidingOf(type: string): Voiding {
+  return OPERATIONS[type as OperationType]?.voiding ?? 'never';
+}
+
+export function byCardOperation<Value>(make: () => Value): Record<CardOperation, Value> {
+  const pairs = CARD_OPERATIONS.map((type) => [type, make()]);
+  return Object.fromEntries(pairs) as Record<CardOperation, Value>;
+}
