@@ -12,6 +12,19 @@ const forbidImports = (files, above) => ({
   rules: { 'no-restricted-imports': ['error', { patterns: above }] },
 });
 
+/** The parts of `mobile/lib`, lowest first. Each may import only those before it. */
+const APP_LAYERS = [
+  ...['theme', 'i18n', 'crash', 'platform', 'storage', 'api', 'reader', 'camera', 'session'],
+  ...['display', 'reads', 'writes', 'print', 'counter', 'upkeep'],
+];
+
+function appLayer(layer, at) {
+  const above = APP_LAYERS.slice(at + 1).join('|') || 'none';
+  const regex = `^@/(?!locales)|^(\\.\\.?/)+(${above})(/|$)`;
+  const message = `lib/${layer} imports only the parts below it, and by relative path.`;
+  return forbidImports([`mobile/lib/${layer}/**`, `mobile/lib/${layer}.ts`], [{ regex, message }]);
+}
+
 export default defineConfig(
   globalIgnores([
     '**/dist/',
@@ -46,7 +59,7 @@ export default defineConfig(
     languageOptions: { globals: { ...globals.jest, ...globals.browser } },
     rules: { '@typescript-eslint/no-non-null-assertion': 'off' },
   },
-  forbidImports(['mobile/lib/**'], ['@/components/*', '@/app/*']),
+  APP_LAYERS.map(appLayer),
   forbidImports(['mobile/components/**'], ['@/app/*']),
   forbidImports(['api/src/services/**'], ['**/routes/*', '**/commands/*']),
   forbidImports(['api/src/database/**'], ['**/routes/*', '**/services/*', '**/commands/*']),

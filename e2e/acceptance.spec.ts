@@ -67,7 +67,7 @@ test('5. Void within the window', async ({ counter, merchant, server, otherTill 
   server.advanceClock(5 * MINUTE);
   await counter.switchTo('manager1');
   await counter.tap('History');
-  await counter.rows.click();
+  await counter.press(counter.rows);
   await counter.voidIt('Wrong card');
 
   await counter.isOn('Receipt');
@@ -90,7 +90,7 @@ test('6. Void after a later redeem', async ({ counter, merchant, otherTill }) =>
 
   await counter.done();
   await counter.tap('History');
-  await counter.rows.click();
+  await counter.press(counter.rows);
   await counter.sees(explanation);
   await expect(counter.button('Void')).toBeDisabled();
   expect(await otherTill.card(number)).toMatchObject({ state: 'active', balance: 500 });
@@ -197,7 +197,7 @@ test('11. Offline change', async ({ counter, merchant, server, otherTill, contex
   await expect(counter.button('Confirm')).toBeDisabled();
 
   await context.setOffline(false);
-  await expect(counter.button('Confirm adding $15.00')).toBeEnabled();
+  await expect(counter.button(/^Confirm adding \$15.00 on card \d{4}$/)).toBeEnabled();
   expect(changesSeen(server)).toHaveLength(before);
 });
 

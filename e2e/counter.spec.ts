@@ -9,7 +9,7 @@ test('a sale is two taps after the card, and its void three', async ({
   await counter.start();
   await counter.openCard(merchant.card(0));
   await counter.button('$25').tap();
-  await counter.button('Confirm sale of $25.00').tap();
+  await counter.button(`Confirm sale of $25.00 on card ${merchant.card(0).slice(-4)}`).tap();
   await counter.sees('Ring up on the register as a gift card sale');
 
   await counter.voidIt();
@@ -47,7 +47,8 @@ test('a split payment takes only the remainder from the second card', async ({
   await counter.keys('47');
   await counter.confirm('Redeem full balance of $18.00');
   await counter.tap('Pay the rest with another card');
-  await counter.sees('$29.00 left to pay');
+  await counter.isOn('Redeem');
+  await expect(counter.bill).toContainText('$29.00 remaining to collect');
   await counter.openCard(second);
   await counter.confirm('Confirm redeeming $29.00');
 
@@ -64,15 +65,13 @@ test('a double tap on Confirm books once and leaves the receipt showing', async 
 }) => {
   await ok(otherTill.sell(merchant.card(0), 1000));
   await counter.start();
-  for (const [round, gap] of [0, 40, 120].entries()) {
+  for (const [round, gap] of [40, 120, 300].entries()) {
     await counter.openCard(merchant.card(0));
     await counter.tab('Add Value');
     await counter.keys('15');
-    const { x, y } = (await counter.button(/^Confirm/).boundingBox())!;
-    await page.touchscreen.tap(x + 40, y + 20);
-    await page.waitForTimeout(gap);
-    await page.touchscreen.tap(x + 40, y + 20);
+    await counter.doubleTap(counter.button(/^Confirm/), gap);
     await counter.isOn('Receipt');
+    await expect(page.getByRole('dialog')).toBeHidden();
     await counter.done();
     expect((await otherTill.card(merchant.card(0))).balance).toBe(2500 + round * 1500);
   }
@@ -92,12 +91,13 @@ test('"19.99" is 1999 cents and "7.000" is not accepted', async ({
 
   for (let erased = 0; erased < 5; erased++) await page.keyboard.press('Backspace');
   await counter.scan('19.99', { delay: 60 });
-  await counter.isOn('Receipt');
+  await counter.confirm('Confirm sale of $19.99');
   expect((await otherTill.card(merchant.card(0))).balance).toBe(1999);
 });
 
 test('a card spent at another till shows its new balance and asks again', async ({
   counter,
+  server,
   merchant,
   otherTill,
 }) => {
@@ -105,8 +105,11 @@ test('a card spent at another till shows its new balance and asks again', async 
   await counter.start();
   await counter.openCard(merchant.card(0));
   await counter.keys('40');
+  const slow = server.fault({ method: 'POST', path: '/transactions' }, { kind: 'hold' });
+  await counter.tap(/^Redeem full balance of \$30.00/);
+  await slow.struck;
   await ok(otherTill.redeem(merchant.card(0), 2200));
-  await counter.tap('Redeem full balance of $30.00');
+  await slow.release();
 
   await counter.sees('This card has only $8.00.');
   await expect(counter.face).toContainText('$8.00');
@@ -122,8 +125,11 @@ test('a card frozen meanwhile is refused, and the screen catches up', async ({
   await counter.start();
   await counter.openCard(merchant.card(0));
   await counter.tap('$25');
-  await server.freeze(merchant.card(0));
+  const slow = server.fault({ method: 'POST', path: '/transactions' }, { kind: 'hold' });
   await counter.tap(/^Confirm/);
+  await slow.struck;
+  await server.freeze(merchant.card(0));
+  await slow.release();
 
   await expect(counter.face).toContainText('Frozen');
   await counter.sees('Card frozen – contact program administrator');
@@ -150,7 +156,7 @@ test("the server's clock closes the void window", async ({ counter, merchant, se
   await counter.done();
   server.advanceClock(31 * MINUTE);
   await counter.tap('History');
-  await counter.rows.click();
+  await counter.press(counter.rows);
 
   await counter.sees('The 30-minute void window has passed.');
   await expect(counter.button('Void')).toBeDisabled();
@@ -224,7 +230,7 @@ test('Bulk Sell refuses bad ranges, drops cards, and a manager voids the batch',
   expect(cards.map(({ state }) => state)).toEqual(['inactive', 'inactive', 'inactive', 'active']);
 });
 
-test('a spent card still opens on Redeem, and a remainder is carried only when asked', async ({
+test('a spent card still opens on Redeem, and Done ends a bill', async ({
   counter,
   merchant,
   otherTill,
@@ -234,7 +240,6 @@ test('a spent card still opens on Redeem, and a remainder is carried only when a
   await counter.openCard(merchant.card(0));
   await counter.keys('20');
   await counter.confirm(/^Redeem full balance/);
-  await counter.scan(merchant.card(1));
   await counter.done();
 
   await counter.openCard(merchant.card(0));
@@ -264,8 +269,8 @@ test('the rest of a bill moves to whichever card is scanned last', async ({
   await counter.openCard(card(0));
   await counter.keys('47');
   await counter.confirm(/^Redeem full balance/);
-  await counter.tap('Pay the rest with another card');
-  await counter.openCard(card(1));
+  await counter.scan(card(1));
+  await expect(counter.face).toContainText(card(1).slice(-4));
   await counter.scan(card(2));
   await expect(counter.face).toContainText(card(2).slice(-4));
   await counter.confirm('Confirm redeeming $17.00');

@@ -1,9 +1,11 @@
 // `npm run docs:screenshots` remakes the staff guide's pictures.
-// With a folder and a size, such as `-- shots 390x844`, it pictures every screen there.
+// With a folder and a size, such as `-- shots 390x844`, it pictures every screen there;
+// `cramped` after those adds safe areas, a banner and 130% text.
 import { chromium } from '@playwright/test';
 import { startStandIn } from '../api/test/standIn';
 import { launchOptions, WEB_ROOT } from './support/browser';
 import { Counter } from './support/counter';
+import { cramp } from './support/cramped';
 import { tour } from './support/tour';
 
 const IN_THE_DOCS = [
@@ -18,13 +20,14 @@ const IN_THE_DOCS = [
   'report',
 ];
 
-const [folder, size = '1180x820'] = process.argv.slice(2);
+const [folder, size = '1180x820', cramped] = process.argv.slice(2);
 const [width = 0, height = 0] = size.split('x').map(Number);
 
 const server = await startStandIn({ program: null, webRoot: WEB_ROOT });
 const browser = await chromium.launch(launchOptions);
 try {
   const page = await browser.newPage({ viewport: { width, height }, reducedMotion: 'reduce' });
+  if (cramped) await cramp(page);
   page.on('pageerror', console.error);
   const merchant = await server.addMerchant({ code: 'JUNIPER' });
   const counter = new Counter(page, server.url, merchant);

@@ -32,7 +32,41 @@ test('typing is grouped, checked before any request, and can be pasted', async (
   await expect(counter.face).toContainText(number.slice(-4));
 });
 
-test('a person on a real keyboard types an amount, pauses, and presses Enter', async ({
+test('a mistyped number stays to be mended, and shows no more of another card than its slip', async ({
+  counter,
+  merchant,
+  page,
+}) => {
+  const number = merchant.card(0);
+  const slip = String((Number(number[4]) + 1) % 10);
+  await counter.start();
+  await counter.scan(number.slice(0, 4) + slip + number.slice(5), { delay: 90 });
+  await counter.sees('That number has a mistake in it');
+  await expect(counter.readout('Card number')).toHaveText(
+    `${number.slice(0, 4)} ${slip}••• •••• ••••`,
+  );
+  for (let erased = 0; erased < 12; erased++) await page.keyboard.press('Backspace');
+  await counter.scan(number.slice(4), { delay: 90 });
+  await expect(counter.face).toContainText(number.slice(-4));
+});
+
+test('from a keyboard, a phone number is sent only on Enter or a tap', async ({
+  counter,
+  server,
+  page,
+}) => {
+  await counter.start();
+  await counter.tab('Phone lookup');
+  await page.keyboard.type('2025550143', { delay: 90 });
+  await page.waitForTimeout(SILENCE);
+  expect(server.requests.some(({ path }) => path === '/accounts')).toBe(false);
+  await counter.tap('Find cards');
+  await counter.tap(/^•••• /);
+  await counter.tap('Another card');
+  await counter.sees('Cards for (•••) •••-0143');
+});
+
+test('a person on a real keyboard types an amount, pauses, and confirms with Ctrl+Enter', async ({
   counter,
   merchant,
   page,
@@ -43,6 +77,8 @@ test('a person on a real keyboard types an amount, pauses, and presses Enter', a
   await page.keyboard.type('2.5', { delay: 500 });
   await page.waitForTimeout(SILENCE);
   await page.keyboard.press('Enter');
+  await counter.sees('Tap to confirm');
+  await page.keyboard.press('Control+Enter');
   await expect(counter.slip).toContainText('Amount$12.50');
 });
 
@@ -71,15 +107,15 @@ test('a tap straight after typing counts after it', async ({ counter, merchant, 
     await page.keyboard.type(typed);
     await counter.tap(tapped);
     await expect(counter.readout('Amount to sell')).toHaveText(amount);
-    await counter.tap('Another card');
+    await counter.tap('Back');
   }
 });
 
-test('Enter confirms an amount that Backspace corrected', async ({ counter, merchant, page }) => {
+test('⌘+Enter confirms an amount that Backspace corrected', async ({ counter, merchant, page }) => {
   await counter.start();
   await counter.openCard(merchant.card(0));
   await page.keyboard.type('256');
   await page.keyboard.press('Backspace');
-  await page.keyboard.press('Enter');
+  await page.keyboard.press('Meta+Enter');
   await expect(counter.slip).toContainText('Amount$25.00');
 });

@@ -1,11 +1,15 @@
-import { expect, type Page } from '@playwright/test';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { expect, type CDPSession, type Locator, type Page } from '@playwright/test';
 import type { TestMerchant } from '../../api/test/standIn';
 import { ok, Tablet } from '../../api/test/support/tablet';
+
+const DOUBLE_TAP_MS = 420;
 
 /** The app in a page, worked as staff work it. */
 export class Counter {
   /** The HTML of everything sent to the printer. */
   printed: string[] = [];
+  private input?: CDPSession;
 
   constructor(
     readonly page: Page,
@@ -17,6 +21,7 @@ export class Counter {
   async attachPrinter() {
     await this.page.exposeFunction('sendToPrinter', (html: string) => this.printed.push(html));
     await this.page.addInitScript(`
+      addEventListener('click', (event) => (window.lastTap = event), true);
       window.print = () => {
         if (top.printerFails) throw new Error('No printer');
         top.sendToPrinter('<!doctype html>' + document.documentElement.outerHTML);
@@ -24,8 +29,8 @@ export class Counter {
   }
 
   button = (name: string | RegExp) => this.page.getByRole('button', { name, exact: true });
-  tap = (name: string | RegExp) => this.button(name).last().click();
-  tab = (name: string) => this.page.getByRole('tab', { name, exact: true }).click();
+  tap = (name: string | RegExp) => this.press(this.button(name).last());
+  tab = (name: string) => this.press(this.page.getByRole('tab', { name, exact: true }));
   text = (text: string | RegExp) => this.page.getByText(text).first();
   sees = (text: string | RegExp) => expect(this.text(text)).toBeVisible();
   field = (label: string) => this.page.getByLabel(label, { exact: true });
@@ -45,9 +50,54 @@ export class Counter {
     return this.page.getByTestId('transaction-row');
   }
 
+  get bill() {
+    return this.page.getByRole('region', { name: 'Bill' });
+  }
+
+  /** A tap that is meant: where the last one fell, it comes too late to be half of a double tap. */
+  async press(control: Locator) {
+    const isWhereLast = await control.evaluate((element) => {
+      element.scrollIntoView({ block: 'nearest' });
+      const { x, y, width, height } = element.getBoundingClientRect();
+      const last = (window as { lastTap?: MouseEvent }).lastTap;
+      return last && Math.hypot(x + width / 2 - last.x, y + height / 2 - last.y) < 48;
+    });
+    if (isWhereLast) await sleep(DOUBLE_TAP_MS);
+    await control.click();
+  }
+
+  /** Taps one place at these times, in ms. They are given, so that a busy machine cannot stretch them. */
+  async touch(x: number, y: number, times: number[]) {
+    const input = (this.input ??= await this.page.context().newCDPSession(this.page));
+    const start = Date.now();
+    for (const time of times) {
+      await sleep(Math.max(0, start + time - Date.now()));
+      const timestamp = (start + time) / 1000;
+      await input.send('Input.dispatchTouchEvent', {
+        type: 'touchStart',
+        touchPoints: [{ x, y }],
+        timestamp,
+      });
+      await input.send('Input.dispatchTouchEvent', {
+        type: 'touchEnd',
+        touchPoints: [],
+        timestamp,
+      });
+    }
+  }
+
+  /** Two taps in one place, whatever is there by the second. */
+  async doubleTap(control: Locator, gapMs = 120) {
+    await sleep(DOUBLE_TAP_MS);
+    const { x, y, width, height } = (await control.boundingBox())!;
+    await this.touch(x + width / 2, y + height / 2, [0, gapMs]);
+  }
+
   /** Presses our own keypad. */
   async keys(text: string) {
-    for (const key of text) await this.tap(key === '.' ? 'Decimal point' : key);
+    const [first, ...rest] = [...text].map((key) => (key === '.' ? 'Decimal point' : key));
+    await this.tap(first!);
+    for (const key of rest) await this.button(key).click();
   }
 
   /** What a reader does: keys, then a terminator. */
@@ -62,8 +112,9 @@ export class Counter {
     await expect(this.face).toContainText(number.slice(-4));
   }
 
-  async confirm(name: string | RegExp = /^Confirm/) {
-    await this.tap(name);
+  /** `name` may leave out the card, which the button names last. */
+  async confirm(name: string | RegExp = 'Confirm') {
+    await this.press(this.page.getByRole('button', { name, disabled: false }).last());
     await this.isOn('Receipt');
   }
 
@@ -124,6 +175,12 @@ export class Counter {
   }
 
   /** Everything that the app has stored, as one text. */
-  storage = () =>
-    this.page.evaluate(() => JSON.stringify([{ ...localStorage }, { ...sessionStorage }]));
+  storage = async () =>
+    (await this.page.evaluate(() => JSON.stringify([{ ...localStorage }, { ...sessionStorage }]))) +
+    JSON.stringify(
+      (await this.page.context().storageState({ indexedDB: true })).origins.map((origin) => ({
+        ...origin,
+        localStorage: [],
+      })),
+    );
 }

@@ -43,8 +43,8 @@ test('a shift from sign-in to cash-up', async () => {
   await scan(`;${CARD}=4912101?`);
   await tap('$25');
   await scan('441943854983');
-  await sees(/A scan was ignored/);
-  await confirm('Confirm sale of $25.00', /as a gift card sale/);
+  await sees('The scan was ignored.');
+  await confirm('Confirm sale of $25.00 on card 0018', /as a gift card sale/);
 
   // iOS asks for a printer first, and tells of a cancel; Android's own dialog does both.
   Print.selectPrinterAsync.mockRejectedValueOnce(new Error('Cancelled')).mockResolvedValue(PRINTER);
@@ -74,7 +74,7 @@ test('a shift from sign-in to cash-up', async () => {
   await sees('Connection required to change balances');
   expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
   await setNetwork(true);
-  await confirm('Confirm adding $15.00', /as a gift card sale/);
+  await confirm('Confirm adding $15.00 on card 0018', /as a gift card sale/);
   await tap('Void');
   await tap('Wrong amount');
   await confirm('Confirm void', /off the register/);
@@ -84,7 +84,7 @@ test('a shift from sign-in to cash-up', async () => {
   await scan(CARD);
   await sees('Amount to redeem');
   await keys('30');
-  await confirm('Redeem full balance of $25.00', '$5.00 remaining to collect');
+  await confirm('Redeem full balance of $25.00 from card 0018', '$5.00 remaining to collect');
   await tap('Done');
   await tap('History');
   await sees('Voided');

@@ -41,11 +41,11 @@ test('a sign-in form that appears with the catcher keeps the focus', () => {
 
 test("a reader's Tab, which arrives as a loss of focus, ends the scan at once", () => {
   render(<KeyCatcher />);
-  const onBurst = jest.fn();
-  const release = keyStream.claim({ onBurst });
+  const onScan = jest.fn();
+  const release = keyStream.claim({ current: { onScan } });
   const field = screen.getByTestId('key-catcher', { includeHiddenElements: true });
   fireEvent.changeText(field, '6035710000000018');
   fireEvent(field, 'blur');
   release();
-  expect(onBurst.mock.calls).toMatchObject([[{ text: '6035710000000018', ending: 'tab' }]]);
+  expect(onScan.mock.calls).toMatchObject([[{ text: '6035710000000018', ending: 'tab' }]]);
 });

@@ -35,9 +35,10 @@ beforeEach(() => {
   usePreferences.setState({ printer: Platform.OS === 'ios' ? GONE : null });
 });
 
-test('a print that starts by itself cannot be started again meanwhile', () => {
+test('a print that starts by itself cannot be started again meanwhile', async () => {
   Print.printAsync.mockReturnValue(new Promise(() => {}));
   render(<PrintButton atOnce slip={SLIP} />);
+  await act(async () => {});
   expect(Print.printAsync).toHaveBeenCalledTimes(1);
   expect(button('Print')).toBeDisabled();
 });

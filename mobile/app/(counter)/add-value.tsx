@@ -1,1 +1,1 @@
-export { AddValueScreen as default } from '@/components/cards/CardActionScreen';
+export { CounterScreen as default } from '@/components/counter/CounterScreen';

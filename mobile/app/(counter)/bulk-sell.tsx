@@ -1,1 +1,1 @@
-export { BulkSellScreen as default } from '@/components/bulk/BulkSellScreen';
+export { CounterScreen as default } from '@/components/counter/CounterScreen';

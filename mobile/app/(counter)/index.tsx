@@ -1,1 +1,1 @@
-export { HomeScreen as default } from '@/components/home/HomeScreen';
+export { CounterScreen as default } from '@/components/counter/CounterScreen';

@@ -1,1 +1,1 @@
-export { RedeemScreen as default } from '@/components/cards/CardActionScreen';
+export { CounterScreen as default } from '@/components/counter/CounterScreen';

@@ -1,138 +1,139 @@
-import { maskCard, type BatchPreview } from '@giftcards/rules';
-import { FlashList } from '@shopify/flash-list';
-import Layers from 'lucide-react-native/icons/layers';
+import { maskCard } from '@giftcards/rules';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import X from 'lucide-react-native/icons/x';
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import { AppText, Notice, Panel, Placeholder, RoundButton, Tag } from '@/components/ui';
-import type { BulkEdit } from '@/lib/entry/bulkCards';
-import type { Read } from '@/lib/reads/read';
+import { View } from 'react-native';
+import { ActionButton, AppText, Chip, Notice, Panel, RoundButton } from '@/components/ui';
+import { cardsOf, type Stack } from '@/lib/counter/stack';
+import { send } from '@/lib/counter/store';
 import { useFormFactor } from '@/lib/theme';
 
-interface RowProps {
+const REFUSALS_NAMED = 6;
+
+interface Row {
   number: string;
-  position: number;
+  /** Its place in the batch; null once it is removed. */
+  position: number | null;
   /** Why it cannot be sold. */
   obstacle: string | undefined;
-  onRemove?: (edit: BulkEdit) => void;
 }
 
-const BulkRow = memo(function BulkRow({
-  number,
-  position,
-  obstacle,
-  onRemove,
-}: RowProps): ReactElement {
+const BulkRow = memo(function BulkRow({ number, position, obstacle }: Row): ReactElement {
   const { t } = useTranslation();
+  const card = maskCard(number.slice(-4));
+  const removed = position === null;
+  const ground = removed ? 'bg-well' : obstacle ? 'bg-danger-tint' : 'bg-paper';
+  const remark = removed ? t('bulk.removed') : obstacle;
+  const edit = (type: 'remove' | 'putBack') => (): void =>
+    send({ type: 'stack', edit: { type, number } });
   return (
     <View
-      testID="bulk-row"
-      className={`min-h-16 flex-row items-center gap-3 border-t border-line px-4 ${obstacle ? 'bg-danger-tint' : 'bg-paper'}`}
+      testID={removed ? 'removed-row' : 'bulk-row'}
+      className={`min-h-16 flex-row items-center gap-3 border-t border-line px-4 ${ground}`}
     >
       <AppText colour="ink-soft" className="min-w-12">
-        #{position}
+        {removed ? '' : `#${position}`}
       </AppText>
       <View className="flex-1 py-1">
-        <AppText strong>{maskCard(number.slice(-4))}</AppText>
-        {obstacle !== undefined && (
-          <AppText size="small" colour="danger">
-            {obstacle}
+        <AppText strong className={removed ? 'line-through' : ''}>
+          {card}
+        </AppText>
+        {remark !== undefined && (
+          <AppText size="small" colour={removed ? 'ink-soft' : 'danger'}>
+            {remark}
           </AppText>
         )}
       </View>
-      {onRemove && (
-        <RoundButton
-          icon={X}
-          label={t('bulk.remove', { position })}
-          onPress={() => onRemove({ type: 'remove', number })}
-        />
+      {removed ? (
+        <ActionButton look="outlined" label={t('bulk.undo')} onPress={edit('putBack')} />
+      ) : (
+        <RoundButton icon={X} label={t('bulk.remove', { position })} onPress={edit('remove')} />
       )}
     </View>
   );
 });
 
-interface Props {
-  numbers: string[];
-  preview: Read<BatchPreview>;
-  emptyAdvice: string;
-  /** Absent once the cards are settled. The amount then takes the second pane, as elsewhere. */
-  onRemove?: (edit: BulkEdit) => void;
-  /** Card entry or the amount: beside the list where there is room, else above it. */
-  control: ReactNode;
-  notes: ReactNode;
-  buttons: ReactNode;
+function numbered(rows: Stack['rows'], obstacles: Map<string, string | undefined>): Row[] {
+  let count = 0;
+  return rows.map(({ number, removed }) => ({
+    number,
+    position: removed ? null : ++count,
+    obstacle: obstacles.get(number),
+  }));
 }
 
-/** The batch's cards, those that cannot be sold first. */
-export function BulkList({
-  numbers,
-  preview,
-  emptyAdvice,
-  onRemove,
-  control,
-  notes,
-  buttons,
-}: Props): ReactElement {
+/** Names the cards that cannot be sold, which may be far down the list. */
+function Refusals({ rows }: { rows: Row[] }): ReactElement {
   const { t } = useTranslation();
-  const { wide, phone } = useFormFactor();
-  const rows = numbers.map((number, at) => ({
-    number,
-    position: at + 1,
-    obstacle: preview.data?.results[at]?.message,
-  }));
-  const refused = rows.filter((row) => row.obstacle !== undefined);
+  const named = rows.slice(0, REFUSALS_NAMED).map(({ position }) => `#${position}`);
+  const places = [...named, ...(rows.length > named.length ? ['…'] : [])].join(', ');
+  const reasons = [...new Set(rows.map((row) => row.obstacle))];
+  return <Notice text={t('bulk.takeOut', { places })} advice={reasons.slice(0, 2).join(' · ')} />;
+}
 
-  const summary = (
-    <View className={`gap-2 px-4 ${phone ? 'py-1' : 'py-4'}`}>
-      <View className="min-h-8 flex-row flex-wrap items-center justify-between gap-2">
+interface Props {
+  rows: Stack['rows'];
+  obstacles: Map<string, string | undefined>;
+  emptyAdvice: string;
+  footer: ReactNode;
+}
+
+/** The batch's cards, the newest first. Nothing but a new card moves a row. */
+export function BulkList({ rows, obstacles, emptyAdvice, footer }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { tight } = useFormFactor();
+  const list = useRef<FlashListRef<Row>>(null);
+  const all = numbered(rows, obstacles).reverse();
+  const refused = all.filter((row) => row.position !== null && row.obstacle !== undefined);
+  const newest = all[0]?.number;
+  const [narrowed, setNarrowed] = useState<{ newest?: string; numbers: Set<string> } | null>(null);
+  const only = narrowed?.newest === newest ? narrowed?.numbers : undefined;
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [newest, only]);
+
+  const toggle = (): void =>
+    setNarrowed(only ? null : { newest, numbers: new Set(refused.map((row) => row.number)) });
+
+  return (
+    <Panel flush className="shrink grow">
+      <View
+        className={`flex-row items-center justify-between gap-2 px-4 ${tight ? 'min-h-14' : 'min-h-20'}`}
+      >
         <AppText role="status" size="lead" strong>
-          {t('bulk.count', { count: numbers.length })}
+          {t('bulk.count', { count: cardsOf({ rows }).length })}
         </AppText>
-        {refused.length > 0 && (
-          <Tag tone="danger" label={t('bulk.refused', { count: refused.length })} />
+        {(refused.length > 0 || only) && (
+          <Chip
+            tone="danger"
+            className="shrink"
+            label={only ? t('bulk.showAll') : t('bulk.refused', { count: refused.length })}
+            chosen={!only}
+            onPress={toggle}
+          />
         )}
       </View>
-      {preview.refusal && <Notice text={preview.refusal.message} />}
-      {notes}
-    </View>
-  );
-  const direction = !wide ? 'gap-2' : onRemove ? 'flex-row gap-4' : 'flex-row-reverse gap-4';
-  return (
-    <View className={`flex-1 ${direction}`}>
-      <View className={wide ? 'flex-1' : 'shrink'}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow gap-2">
-          {control}
-        </ScrollView>
+      <View className="h-16 shrink grow">
+        {all.length === 0 ? (
+          <AppText colour="ink-muted" className="my-auto px-4 text-center">
+            {`${t('bulk.empty')}. ${emptyAdvice}`}
+          </AppText>
+        ) : (
+          <FlashList
+            ref={list}
+            testID="bulk-list"
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            maintainVisibleContentPosition={{ disabled: true }}
+            data={only ? all.filter((row) => only.has(row.number)) : all}
+            keyExtractor={(row) => row.number}
+            renderItem={({ item }) => <BulkRow {...item} />}
+          />
+        )}
       </View>
-      <Panel flush className={wide ? 'flex-1' : 'grow'}>
-        {summary}
-        <View className="h-16 grow">
-          {rows.length === 0 ? (
-            phone ? (
-              <AppText
-                colour="ink-muted"
-                className="px-4"
-              >{`${t('bulk.empty')}. ${emptyAdvice}`}</AppText>
-            ) : (
-              <Placeholder icon={Layers} title={t('bulk.empty')} advice={emptyAdvice} />
-            )
-          ) : (
-            <FlashList
-              testID="bulk-list"
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              maintainVisibleContentPosition={{ disabled: true }}
-              data={[...refused, ...rows.filter((row) => row.obstacle === undefined)]}
-              keyExtractor={(row) => row.number}
-              renderItem={({ item }) => <BulkRow {...item} onRemove={onRemove} />}
-            />
-          )}
-        </View>
-        <View className={`flex-row gap-2 border-t border-line ${phone ? 'p-2' : 'p-5'}`}>
-          {buttons}
-        </View>
-      </Panel>
-    </View>
+      <View className={`gap-2 border-t border-line ${tight ? 'p-3' : 'p-5'}`}>
+        {refused.length > 0 && <Refusals rows={[...refused].reverse()} />}
+        {footer}
+      </View>
+    </Panel>
   );
 }

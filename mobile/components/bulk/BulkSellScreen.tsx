@@ -1,55 +1,124 @@
-import { MAX_BATCH_CARDS, maskCard } from '@giftcards/rules';
 import Layers from 'lucide-react-native/icons/layers';
-import X from 'lucide-react-native/icons/x';
-import { useReducer, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardEntry } from '@/components/cards/CardEntry';
-import { AmountPad } from '@/components/gift/AmountPad';
+import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { CardSearch } from '@/components/cards/CardSearch';
+import { AmountPane } from '@/components/gift/AmountPane';
+import { StaleMark } from '@/components/shell/Loaded';
 import { Page } from '@/components/shell/Page';
-import { ActionButton, Notice, Panel, RoundButton, Segments, Sheet } from '@/components/ui';
-import { editBulkCards, NO_BULK_CARDS } from '@/lib/entry/bulkCards';
-import { loadHint, loadPresets, planBatch } from '@/lib/entry/plans';
-import { keyStream } from '@/lib/reader/keyStream';
-import { useBatchPreview } from '@/lib/reads/queries';
-import { useGoBack } from '@/lib/session/navigation';
+import { ActionButton, CommitButton, Notice, Panes, Segments, Sheet } from '@/components/ui';
+import { loadPresets, planBatch } from '@/lib/counter/plans';
+import { cardsOf, type StackEdit } from '@/lib/counter/stack';
+import { amountOf, isLeavingStack } from '@/lib/counter/state';
+import { goToDesk, send, useCounter } from '@/lib/counter/store';
+import { useAskBeforeClosing } from '@/lib/platform/useAskBeforeClosing';
+import { useBatchPreview } from '@/lib/reads/cards';
+import { useGoHome } from '@/lib/session/navigation';
 import { useOpenShift, useTill } from '@/lib/session/till';
 import { useChange } from '@/lib/writes/useChange';
 import { BulkList } from './BulkList';
+import { StackNotes } from './StackNotes';
 
 const MODES = ['list', 'range'] as const;
+
+const edit = (change: StackEdit): void => send({ type: 'stack', edit: change });
+
+function DiscardSheet({ count, onClose }: { count: number; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const isLeaving = useCounter(isLeavingStack);
+
+  function discard(): void {
+    send({ type: 'discardStack' });
+    onClose();
+  }
+
+  return (
+    <Sheet
+      icon={Layers}
+      tone="caution"
+      title={t('bulk.leaveTitle')}
+      advice={t('bulk.leaveAdvice', { count })}
+      cancelLabel={t('bulk.stay')}
+      onCancel={isLeaving ? () => goToDesk('bulk') : onClose}
+      footer={<CommitButton large look="danger" label={t('bulk.leave')} onPress={discard} />}
+    />
+  );
+}
 
 export function BulkSellScreen(): ReactElement {
   const { t } = useTranslation();
   const { program } = useTill();
   const shiftId = useOpenShift().id;
-  const goBack = useGoBack();
-  const change = useChange();
-  const [{ mode, numbers, first, problem, misreadsAfter }, edit] = useReducer(
-    editBulkCards,
-    NO_BULK_CARDS,
-  );
-  const [pricing, setPricing] = useState(false);
-  const [discard, setDiscard] = useState<{ next: () => void } | null>(null);
+  const goHome = useGoHome();
+  const { blocked } = useChange();
+  const stack = useCounter((counter) => counter.stack);
+  const draft = useCounter(useShallow(amountOf));
+  const isLeaving = useCounter(isLeavingStack);
+  const [startingOver, setStartingOver] = useState(false);
+  const { rows, mode, first, pricing } = stack;
+  const cardNumbers = cardsOf({ rows });
+  const hasCards = cardNumbers.length > 0;
+  useAskBeforeClosing(hasCards);
+
   // A card that can be sold takes any amount within the limits, so one preview serves them all.
-  const preview = useBatchPreview({ cardNumbers: numbers, amountEach: program.minLoad });
-  const hasCards = numbers.length > 0;
-  const afterAsking = (next: () => void) => (): void => (hasCards ? setDiscard({ next }) : next());
+  const preview = useBatchPreview({ cardNumbers, amountEach: program.minLoad });
+  const checked = preview.data;
+  const obstacles = new Map(
+    checked?.cardNumbers.map((number, at) => [number, checked.results[at]?.message]),
+  );
+  const isCurrent = checked?.cardNumbers.join() === cardNumbers.join();
+  const trouble =
+    (pricing ? null : blocked) ??
+    preview.refusal?.message ??
+    (hasCards && preview.unreachable && blocked === null ? t('bulk.notChecked') : null);
+
+  const buttons = pricing ? (
+    <ActionButton
+      look="outlined"
+      label={t('bulk.toCards')}
+      onPress={() => edit({ type: 'pricing', pricing: false })}
+    />
+  ) : (
+    <View className="flex-row gap-2">
+      <ActionButton
+        look="outlined"
+        label={t('bulk.startOver')}
+        disabled={!hasCards}
+        onPress={() => setStartingOver(true)}
+      />
+      <ActionButton
+        large
+        className="flex-1"
+        label={t('bulk.toAmount')}
+        disabled={!hasCards}
+        onPress={() => edit({ type: 'pricing', pricing: true })}
+      />
+    </View>
+  );
+
+  const list = (
+    <BulkList
+      rows={rows}
+      obstacles={obstacles}
+      emptyAdvice={t(mode === 'list' ? 'bulk.emptyList' : 'bulk.emptyRange')}
+      footer={
+        <>
+          <StackNotes stack={stack} />
+          {trouble !== null ? <Notice text={trouble} /> : hasCards && <StaleMark read={preview} />}
+          {buttons}
+        </>
+      }
+    />
+  );
 
   const control = pricing ? (
-    <Panel className="grow">
-      {change.refusal !== null && (
-        <Notice text={change.refusal} advice={t('writes.nothingChanged')} />
-      )}
-      <AmountPad
-        label={t('amount.label.bulk')}
-        hint={loadHint(program)}
-        presets={loadPresets(program)}
-        plan={(cents) =>
-          planBatch({ program, shiftId, cardNumbers: numbers, preview: preview.data }, cents)
-        }
-        change={change}
-      />
-    </Panel>
+    <AmountPane
+      label={t('amount.label.bulk')}
+      draft={draft}
+      presets={loadPresets(program)}
+      plan={planBatch({ program, shiftId }, cardNumbers, isCurrent ? checked : undefined, draft)}
+    />
   ) : (
     <>
       <Segments
@@ -58,109 +127,21 @@ export function BulkSellScreen(): ReactElement {
         value={mode}
         onChange={(chosen) => edit({ type: 'mode', mode: chosen })}
       />
-      <CardEntry
-        continuous
-        onMisread={() => edit({ type: 'misread' })}
-        label={t(mode === 'list' ? 'bulk.next' : first === null ? 'bulk.first' : 'bulk.last')}
-        onCard={(number) => edit({ type: 'present', number })}
-      />
-    </>
-  );
-
-  const notes = !pricing && (
-    <>
-      {first !== null && (
-        <Notice
-          tone="accent"
-          text={t('bulk.rangeFrom', { card: maskCard(first.slice(-4)) })}
-          advice={t('bulk.rangeFromAdvice')}
-        />
-      )}
-      {problem !== null && (
-        <Notice
-          tone={problem === 'repeated' ? 'caution' : 'danger'}
-          text={t(`bulk.problem.${problem}`, { max: MAX_BATCH_CARDS })}
-        />
-      )}
-      {change.blocked !== null && <Notice text={change.blocked} />}
-    </>
-  );
-
-  const misreads = misreadsAfter.length > 0 && (
-    <Notice
-      tone="caution"
-      text={t('bulk.misread', { count: misreadsAfter.length })}
-      advice={t('bulk.misreadAdvice', {
-        places: [...new Set(misreadsAfter)].map((count) => `#${count + 1}`).join(', '),
-      })}
-    >
-      <RoundButton
-        icon={X}
-        label={t('common.dismiss')}
-        onPress={() => edit({ type: 'dismissMisreads' })}
-      />
-    </Notice>
-  );
-
-  const buttons = pricing ? (
-    <ActionButton
-      look="outlined"
-      className="flex-1"
-      label={t('bulk.toCards')}
-      onPress={() => setPricing(false)}
-    />
-  ) : (
-    <>
-      <ActionButton
-        look="outlined"
-        label={t('bulk.startOver')}
-        disabled={!hasCards && first === null}
-        onPress={afterAsking(() => edit({ type: 'startOver' }))}
-      />
-      <ActionButton
-        large
-        className="flex-1"
-        label={t('bulk.toAmount')}
-        disabled={!hasCards}
-        onPress={() => keyStream.afterBurst(() => setPricing(true))}
+      <CardSearch
+        nextCard={t(mode === 'list' ? 'bulk.next' : first === null ? 'bulk.first' : 'bulk.last')}
       />
     </>
   );
 
   return (
-    <Page fixed title={t('bulk.title')} onBack={afterAsking(goBack)}>
-      <BulkList
-        numbers={numbers}
-        preview={preview}
-        emptyAdvice={t(mode === 'list' ? 'bulk.emptyList' : 'bulk.emptyRange')}
-        onRemove={pricing ? undefined : edit}
-        control={control}
-        notes={
-          <>
-            {notes}
-            {misreads}
-          </>
-        }
-        buttons={buttons}
-      />
-      {discard && (
-        <Sheet
-          icon={Layers}
-          tone="caution"
-          title={t('bulk.leaveTitle')}
-          advice={t('bulk.leaveAdvice')}
-          cancelLabel={t('bulk.stay')}
-          onCancel={() => setDiscard(null)}
-        >
-          <ActionButton
-            look="danger"
-            label={t('bulk.leave')}
-            onPress={() => {
-              setDiscard(null);
-              discard.next();
-            }}
-          />
-        </Sheet>
+    <Page title={t('bulk.title')} onBack={goHome}>
+      {pricing ? (
+        <Panes main="second" first={list} second={control} />
+      ) : (
+        <Panes main="first" first={control} second={list} />
+      )}
+      {(isLeaving || startingOver) && (
+        <DiscardSheet count={cardNumbers.length} onClose={() => setStartingOver(false)} />
       )}
     </Page>
   );

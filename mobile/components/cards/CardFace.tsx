@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Tag } from '@/components/ui';
 import { useMoney } from '@/lib/display';
-import type { SeenCard } from '@/lib/reads/queries';
+import type { MaskedCard } from '@/lib/reads/cards';
 import { useTill } from '@/lib/session/till';
 import { palette, useFormFactor, type Tone } from '@/lib/theme';
 
@@ -29,10 +29,10 @@ function Holding({
   value: string;
   lead: boolean;
 }): ReactElement {
-  const { phone } = useFormFactor();
-  const large = phone ? 'title' : 'hero';
+  const { phone, tight } = useFormFactor();
+  const large = phone ? 'title' : tight ? 'figure' : 'hero';
   return (
-    <View className={`${phone ? 'flex-row items-baseline gap-2' : ''} ${lead ? '' : 'items-end'}`}>
+    <View className={`${tight ? 'flex-row items-baseline gap-2' : ''} ${lead ? '' : 'items-end'}`}>
       <AppText size="small" colour="paper">
         {label}
       </AppText>
@@ -43,18 +43,35 @@ function Holding({
   );
 }
 
+function useSpacing(): string {
+  const { wide, tight } = useFormFactor();
+  return tight ? 'min-h-20 gap-1 px-4 py-2' : wide ? 'min-h-56 gap-4 p-6' : 'min-h-40 gap-3 p-5';
+}
+
+/** Stands for a card of which nothing is known but its number. */
+export function BlankFace({ number }: { number: string }): ReactElement {
+  return (
+    <View className={`items-end rounded-3xl bg-line ${useSpacing()}`}>
+      <AppText size="lead" strong colour="ink-soft">
+        {maskCard(number.slice(-4))}
+      </AppText>
+    </View>
+  );
+}
+
 /** The card as a wallet pass: whose it is, which one, and what it holds. */
 export function CardFace({
   card,
   pointsFirst,
 }: {
-  card: SeenCard;
+  card: MaskedCard;
   pointsFirst: boolean;
 }): ReactElement {
   const { t } = useTranslation();
   const money = useMoney();
   const { name } = useTill().program;
-  const { wide, phone } = useFormFactor();
+  const { phone } = useFormFactor();
+  const spacing = useSpacing();
   const ground = card.state === 'active' ? 'bg-accent' : 'bg-ink-soft';
   const holdings = [
     ...(card.kind === 'loyalty' ? [] : [{ label: t('card.balance'), value: money(card.balance) }]),
@@ -62,7 +79,6 @@ export function CardFace({
       ? []
       : [{ label: t('card.points'), value: groupThousands(String(card.points)) }]),
   ];
-  const spacing = phone ? 'gap-1 px-4 py-2' : wide ? 'min-h-56 gap-4 p-6' : 'gap-3 p-5';
   return (
     <View
       role="region"

@@ -1,108 +1,80 @@
-import { readCardInput, type CardInputRefusal } from '@giftcards/rules';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import { useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BillBar } from '@/components/counter/BillBar';
+import { CounterKeys } from '@/components/counter/CounterKeys';
+import { Remark } from '@/components/counter/Remark';
 import { NotLoaded, StaleMark } from '@/components/shell/Loaded';
-import { ActionButton, Notice, Panel, Panes } from '@/components/ui';
-import { actionsThatFit } from '@/lib/entry/cardActions';
-import type { DeskAction, Desk } from '@/lib/entry/entry';
-import type { Burst } from '@/lib/reader/keyStream';
-import { useKeyTarget } from '@/lib/reader/useKeyTarget';
-import { useCard } from '@/lib/reads/queries';
+import { ActionButton, Pane, Panes, Scroller } from '@/components/ui';
+import { useOnline } from '@/lib/api/connection';
+import { usualAction } from '@/lib/counter/actions';
+import { fixedAction } from '@/lib/counter/state';
+import { send, useCounter } from '@/lib/counter/store';
+import { useCard } from '@/lib/reads/cards';
 import { useOpenShift, useTill } from '@/lib/session/till';
-import { useFormFactor } from '@/lib/theme';
-import { useChange } from '@/lib/writes/useChange';
 import { CardActions } from './CardActions';
-import { CardFace } from './CardFace';
-import { CardFault } from './CardFault';
+import { BlankFace, CardFace } from './CardFace';
 import { RecentActivity } from './RecentActivity';
 
-/** Mounted before the action, so that an amount being entered hears the keys first. */
-function ScanListener({ onScan }: { onScan: (burst: Burst) => void }): null {
-  useKeyTarget({ onBurst: onScan });
-  return null;
-}
-
-interface Props {
-  desk: Desk;
-  number: string;
-  stillDue: number | null;
-  onCard: (number: string | null) => void;
-}
-
-export function OpenCard({ desk, number, stillDue, onCard }: Props): ReactElement {
+export function OpenCard({ number }: { number: string }): ReactElement {
   const { t } = useTranslation();
-  const { wide } = useFormFactor();
+  const online = useOnline();
   const { program } = useTill();
   const shiftId = useOpenShift().id;
   const read = useCard(number);
-  const change = useChange();
-  const [fault, setFault] = useState<{ refuse: CardInputRefusal } | null>(null);
-  const [picked, setPicked] = useState<DeskAction | null>(null);
   const card = read.data;
-  const offered = desk !== 'home' ? [desk] : card ? actionsThatFit(card) : [];
-  const action = offered.find((one) => one === picked) ?? offered[0];
-
-  function onScan(burst: Burst): void {
-    if (change.busy) return;
-    const reading = readCardInput(burst.text, program.cardPrefixes);
-    setFault('refuse' in reading ? reading : null);
-    if ('number' in reading) onCard(reading.number);
-  }
+  const action = useCounter(fixedAction) ?? (card && usualAction(card));
+  // An amount entered under this action must not pass to whichever the next card would suggest.
+  useEffect(() => action && send({ type: 'shown', action }), [action, number]);
+  const visits = action === 'loyalty';
+  const failed = read.refusal !== null || read.unreachable;
 
   const another = (
     <ActionButton
+      large={!card}
       look={card ? 'outlined' : 'filled'}
       icon={ScanLine}
       label={t('desk.another')}
-      disabled={change.busy}
-      onPress={() => onCard(null)}
+      onPress={() => send({ type: 'anotherCard' })}
     />
-  );
-  const visits = action === 'loyalty';
-  const aside = card && (
-    <>
-      {another}
-      <RecentActivity
-        title={t(visits ? 'card.recentVisits' : 'card.recent')}
-        transactions={visits ? card.recentVisits : card.recent}
-      />
-    </>
   );
 
   return (
-    <>
-      <ScanListener onScan={onScan} />
-      {card && action ? (
-        <Panes
-          first={
-            <>
-              <CardFace card={card} pointsFirst={visits} />
-              <StaleMark read={read} />
-              <CardFault fault={fault} />
-              {wide && aside}
-            </>
-          }
-          second={
-            <>
-              <CardActions
-                offered={offered}
-                action={action}
-                onAction={setPicked}
-                work={{ program, shiftId, card, cardNumber: number, stillDue, change, onScan }}
+    <Panes
+      main="second"
+      first={
+        <>
+          <BillBar />
+          {card ? <CardFace card={card} pointsFirst={visits} /> : <BlankFace number={number} />}
+          <StaleMark read={read} />
+          {card && (
+            <Scroller>
+              {another}
+              <RecentActivity
+                title={t(visits ? 'card.recentVisits' : 'card.recent')}
+                transactions={visits ? card.recentVisits : card.recent}
               />
-              {!wide && aside}
-            </>
-          }
-        />
-      ) : (
-        <Panel className="my-auto w-full max-w-xl self-center">
-          <NotLoaded read={read} />
-          {change.blocked !== null && <Notice text={change.blocked} />}
-          <CardFault fault={fault} />
-          {(read.refusal !== null || read.unreachable) && another}
-        </Panel>
-      )}
-    </>
+            </Scroller>
+          )}
+        </>
+      }
+      second={
+        card && action ? (
+          <CardActions action={action} on={{ program, shiftId, card, cardNumber: number }} />
+        ) : (
+          <Pane
+            footer={
+              <>
+                <Remark usual={online ? undefined : { text: t('writes.offline') }} />
+                {failed && another}
+              </>
+            }
+          >
+            <CounterKeys to={failed ? 'scans' : 'amount'} />
+            <NotLoaded read={read} />
+          </Pane>
+        )
+      }
+    />
   );
 }

@@ -4,18 +4,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Loaded } from '@/components/shell/Loaded';
-import { ActionButton, AppText, ListRow, Placeholder } from '@/components/ui';
+import { AppText, ListRow, Placeholder } from '@/components/ui';
 import { useMoney } from '@/lib/display';
-import { useAccounts } from '@/lib/reads/queries';
+import { useAccounts } from '@/lib/reads/cards';
 import { CardStateTag } from './CardFace';
 
 interface Props {
   phone: string;
   onCard: (number: string) => void;
-  onBack: () => void;
 }
 
-export function PhoneMatches({ phone, onCard, onBack }: Props): ReactElement {
+export function PhoneMatches({ phone, onCard }: Props): ReactElement {
   const { t } = useTranslation();
   const money = useMoney();
   const masked = maskPhone(phone.slice(-4));
@@ -25,38 +24,35 @@ export function PhoneMatches({ phone, onCard, onBack }: Props): ReactElement {
       .join(' · ');
 
   return (
-    <>
-      <Loaded read={useAccounts(phone)}>
-        {(accounts) => {
-          const cards = accounts.flatMap((account) => account.cards);
-          if (cards.length === 0) {
-            return (
-              <Placeholder
-                icon={UserRoundX}
-                tone="caution"
-                title={t('entry.noAccount', { phone: masked })}
-                advice={t('entry.noAccountAdvice')}
-              />
-            );
-          }
+    <Loaded read={useAccounts(phone)}>
+      {(accounts) => {
+        const cards = accounts.flatMap((account) => account.cards);
+        if (cards.length === 0) {
           return (
-            <View className="grow gap-2">
-              <AppText strong>{t('entry.matches', { phone: masked })}</AppText>
-              {cards.map((card) => (
-                <ListRow
-                  key={card.number}
-                  title={maskCard(card.number.slice(-4))}
-                  detail={holdings(card)}
-                  onPress={() => onCard(card.number)}
-                >
-                  <CardStateTag state={card.state} />
-                </ListRow>
-              ))}
-            </View>
+            <Placeholder
+              icon={UserRoundX}
+              tone="caution"
+              title={t('entry.noAccount', { phone: masked })}
+              advice={t('entry.noAccountAdvice')}
+            />
           );
-        }}
-      </Loaded>
-      <ActionButton look="outlined" label={t('entry.anotherPhone')} onPress={onBack} />
-    </>
+        }
+        return (
+          <View className="grow gap-2">
+            <AppText strong>{t('entry.matches', { phone: masked })}</AppText>
+            {cards.map((card) => (
+              <ListRow
+                key={card.number}
+                title={maskCard(card.number.slice(-4))}
+                detail={holdings(card)}
+                onPress={() => onCard(card.number)}
+              >
+                <CardStateTag state={card.state} />
+              </ListRow>
+            ))}
+          </View>
+        );
+      }}
+    </Loaded>
   );
 }

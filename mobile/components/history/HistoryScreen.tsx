@@ -9,7 +9,7 @@ import { LandingRedirect } from '@/components/shell/LandingRedirect';
 import { NotLoaded, StaleMark } from '@/components/shell/Loaded';
 import { Page } from '@/components/shell/Page';
 import { ChipStrip, Panel, Placeholder } from '@/components/ui';
-import { useHistory } from '@/lib/reads/queries';
+import { useHistory } from '@/lib/reads/records';
 import { useShiftInView } from '@/lib/session/navigation';
 import { useFormFactor } from '@/lib/theme';
 import { TransactionDetail } from './TransactionDetail';
@@ -35,7 +35,7 @@ function ShiftHistory({ shiftId }: { shiftId: string }): ReactElement {
   const nothing = type === null ? 'none' : 'noneOfType';
 
   return (
-    <Page fixed title={t('history.title')} onBack={detailOnly ? () => setChosen(null) : undefined}>
+    <Page title={t('history.title')} onBack={detailOnly ? () => setChosen(null) : undefined}>
       {!detailOnly && (
         <ChipStrip
           label={t('history.filter')}

@@ -6,7 +6,7 @@ import { PrintButton } from '@/components/receipt/PrintButton';
 import { SlipView } from '@/components/receipt/SlipView';
 import { NotLoaded } from '@/components/shell/Loaded';
 import { batchSlip, transactionSlip } from '@/lib/print/receiptSlips';
-import { useBatch, useTransaction } from '@/lib/reads/queries';
+import { useBatch, useTransaction } from '@/lib/reads/records';
 import { useTill } from '@/lib/session/till';
 import { VoidBatchButton, VoidButton } from './VoidButtons';
 

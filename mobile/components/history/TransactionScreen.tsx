@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LandingRedirect } from '@/components/shell/LandingRedirect';
 import { Page } from '@/components/shell/Page';
-import { Panel } from '@/components/ui';
+import { Pane } from '@/components/ui';
 import { TransactionDetail } from './TransactionDetail';
 
 export function TransactionScreen(): ReactElement {
@@ -12,9 +12,9 @@ export function TransactionScreen(): ReactElement {
   if (!id) return <LandingRedirect />;
   return (
     <Page title={t('history.detail')}>
-      <Panel className="my-auto w-full max-w-xl self-center">
+      <Pane alone>
         <TransactionDetail id={id} />
-      </Panel>
+      </Pane>
     </Page>
   );
 }

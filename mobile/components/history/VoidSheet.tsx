@@ -3,7 +3,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ActionButton, AppText, Chip, Sheet, TextField } from '@/components/ui';
+import { AppText, Chip, CommitButton, Sheet, TextField } from '@/components/ui';
 import { holdsScan } from '@/lib/reader/typedOrScanned';
 import { useScanProofText } from '@/lib/reader/useScanProofText';
 
@@ -46,7 +46,7 @@ export function VoidSheet({ title, summary, onConfirm, onCancel }: Props): React
       <AppText size="small" colour="ink-muted" className="text-center">
         {reason === '' ? t('void.needsReason') : t('void.reasonIs', { reason })}
       </AppText>
-      <ActionButton
+      <CommitButton
         large
         look="danger"
         label={t('void.confirm')}

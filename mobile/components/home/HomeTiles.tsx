@@ -8,9 +8,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { OPERATION_ICONS } from '@/components/cards/operationIcons';
-import { AppText, IconDisc, Touchable } from '@/components/ui';
+import { AppText, IconDisc, Scroller, Touchable } from '@/components/ui';
 import { useStoreTime } from '@/lib/display';
-import { clearEntry, DESK_ROUTES } from '@/lib/entry/entry';
+import { DESK_ROUTES } from '@/lib/counter/store';
 import { useOpenShift } from '@/lib/session/till';
 import { PANEL_SHADOW, useFormFactor } from '@/lib/theme';
 
@@ -19,7 +19,7 @@ const TILES = [
   { name: 'redeem', route: DESK_ROUTES.redeem, icon: OPERATION_ICONS.redeem },
   { name: 'load', route: DESK_ROUTES.load, icon: OPERATION_ICONS.load },
   { name: 'loyalty', route: DESK_ROUTES.loyalty, icon: OPERATION_ICONS.loyalty },
-  { name: 'bulk', route: '/bulk-sell', icon: Layers },
+  { name: 'bulk', route: DESK_ROUTES.bulk, icon: Layers },
   { name: 'history', route: '/history', icon: History },
   { name: 'report', route: '/report', icon: ChartColumn },
   { name: 'shift', route: '/shift', icon: Clock },
@@ -33,19 +33,15 @@ interface TileProps {
 }
 
 function Tile({ label, detail, icon, route }: TileProps): ReactElement {
-  const { phone } = useFormFactor();
-  function open(): void {
-    clearEntry();
-    router.navigate(route);
-  }
+  const { phone, tight } = useFormFactor();
   return (
     <Touchable
       aria-label={label}
-      onPress={open}
+      onPress={() => router.navigate(route)}
       style={PANEL_SHADOW}
-      className={`flex-1 flex-row items-center rounded-2xl border border-line bg-paper ${phone ? 'gap-2 p-3' : 'gap-4 p-4'}`}
+      className={`flex-1 flex-row items-center rounded-2xl border border-line bg-paper ${tight ? 'gap-3 px-3 py-2' : 'gap-4 p-4'}`}
     >
-      <IconDisc icon={icon} size={phone ? 44 : 64} />
+      <IconDisc icon={icon} size={tight ? 44 : 64} />
       <View className="flex-1">
         <AppText size={phone ? 'body' : 'lead'} strong>
           {label}
@@ -62,26 +58,29 @@ function Tile({ label, detail, icon, route }: TileProps): ReactElement {
 
 export function HomeTiles(): ReactElement {
   const { t } = useTranslation();
-  const { phone } = useFormFactor();
+  const { tight } = useFormFactor();
   const shift = useOpenShift();
   const time = useStoreTime();
   const opened = t('shift.openedBy', { time: time(shift.openedAt), name: shift.userName });
-  const gap = phone ? 'gap-2' : 'gap-4';
+  const gap = tight ? 'gap-2' : 'gap-4';
   return (
-    <View role="navigation" className={`grow ${gap}`}>
-      {[0, 2, 4, 6].map((start) => (
-        <View key={start} className={`grow flex-row ${gap}`}>
-          {TILES.slice(start, start + 2).map(({ name, route, icon }) => (
-            <Tile
-              key={name}
-              route={route}
-              icon={icon}
-              label={t(`home.${name}`)}
-              detail={name === 'shift' ? opened : t(`home.detail.${name}`)}
-            />
-          ))}
-        </View>
-      ))}
-    </View>
+    <Scroller>
+      {' '}
+      <View role="navigation" className={`grow ${gap}`}>
+        {[0, 2, 4, 6].map((start) => (
+          <View key={start} className={`grow flex-row ${gap}`}>
+            {TILES.slice(start, start + 2).map(({ name, route, icon }) => (
+              <Tile
+                key={name}
+                route={route}
+                icon={icon}
+                label={t(`home.${name}`)}
+                detail={name === 'shift' ? opened : t(`home.detail.${name}`)}
+              />
+            ))}
+          </View>
+        ))}
+      </View>
+    </Scroller>
   );
 }

@@ -6,12 +6,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, RoundButton, Sheet, TextField } from '@/components/ui';
+import type { Quantities } from '@/lib/counter/state';
 import { holdsCard } from '@/lib/reader/typedOrScanned';
 import { useScanProofText } from '@/lib/reader/useScanProofText';
 
 const SHOWN = 6;
-
-export type Quantities = Record<string, number>;
 
 interface Props {
   products: Product[];
@@ -41,6 +40,7 @@ export function ProductSheet({ products, quantities, onChange, onClose }: Props)
           icon={Minus}
           label={t('products.removeOne', { name })}
           disabled={quantity === 0}
+          run={`fewer ${id}`}
           onPress={step(-1)}
         />
         <AppText role="status" size="lead" strong className="min-w-10 text-center">
@@ -50,6 +50,7 @@ export function ProductSheet({ products, quantities, onChange, onClose }: Props)
           icon={Plus}
           label={t('products.addOne', { name })}
           disabled={quantity === MAX_ITEM_QUANTITY}
+          run={`more ${id}`}
           onPress={step(1)}
         />
       </View>

@@ -8,7 +8,8 @@ import type { Slip } from '@/lib/print/slip';
 import { usePreferences } from '@/lib/storage/preferences';
 
 interface Props {
-  slip: Slip;
+  /** A function is asked at the moment of printing. */
+  slip: Slip | (() => Promise<Slip>);
   /** The original has been offered already, so every copy is marked. */
   reprint?: boolean;
   /** Prints once without being pressed. */
@@ -34,13 +35,15 @@ export function PrintButton({
   const isCopy = reprint || printed;
 
   function send(): void {
-    printSlip(isCopy ? asReprint(slip) : slip).then(
-      () => {
-        setPrinted(true);
-        setStatus('idle');
-      },
-      () => setStatus('failed'),
-    );
+    Promise.resolve(typeof slip === 'function' ? slip() : slip)
+      .then((ready) => printSlip(isCopy ? asReprint(ready) : ready))
+      .then(
+        () => {
+          setPrinted(true);
+          setStatus('idle');
+        },
+        () => setStatus('failed'),
+      );
   }
 
   function print(): void {

@@ -1,39 +1,28 @@
-import { maskCard, readCardInput, type CardInputReading } from '@giftcards/rules';
+import { maskCard } from '@giftcards/rules';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardFault } from '@/components/cards/CardFault';
 import { Page } from '@/components/shell/Page';
-import { AppText, FactLine, Notice, Panel, Placeholder } from '@/components/ui';
-import type { Burst } from '@/lib/reader/keyStream';
+import { AppText, FactLine, Notice, Pane, Placeholder } from '@/components/ui';
+import type { Scan } from '@/lib/reader/keyStream';
 import { maskScan } from '@/lib/reader/maskScan';
 import { useKeyTarget } from '@/lib/reader/useKeyTarget';
 import { useTill } from '@/lib/session/till';
 
-interface Trial {
-  masked: string;
-  length: number;
-  ending: Burst['ending'];
-  reading: CardInputReading;
-}
+/** A scan whose text is masked, with the length that it had. */
+type Trial = Scan & { length: number };
 
 export function ReaderTestScreen(): ReactElement {
   const { t } = useTranslation();
-  const { cardPrefixes } = useTill().program;
+  const { name } = useTill().program;
   const [trial, setTrial] = useState<Trial | null>(null);
   useKeyTarget({
-    onBurst: ({ text, ending }) =>
-      setTrial({
-        masked: maskScan(text),
-        length: text.length,
-        ending,
-        reading: readCardInput(text, cardPrefixes),
-      }),
+    onScan: (scan) => setTrial({ ...scan, text: maskScan(scan.text), length: scan.text.length }),
   });
   return (
     <Page title={t('readerTest.title')}>
-      <Panel className="my-auto w-full max-w-xl self-center">
+      <Pane alone>
         <Placeholder
           icon={ScanLine}
           title={t('readerTest.prompt')}
@@ -45,7 +34,7 @@ export function ReaderTestScreen(): ReactElement {
               {t('readerTest.delivered')}
             </AppText>
             <AppText strong className="rounded-xl bg-well p-3">
-              {trial.masked}
+              {trial.text}
             </AppText>
             <FactLine label={t('readerTest.length')} value={String(trial.length)} />
             <FactLine
@@ -61,11 +50,14 @@ export function ReaderTestScreen(): ReactElement {
                 })}
               />
             ) : (
-              <CardFault fault={trial.reading} />
+              <Notice
+                text={t(`cardInput.${trial.reading.refuse}`)}
+                advice={t(`cardAdvice.${trial.reading.refuse}`, { name })}
+              />
             )}
           </>
         )}
-      </Panel>
+      </Pane>
     </Page>
   );
 }

@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import { useCameraAccess } from '@/components/camera';
 import { PrintButton } from '@/components/receipt/PrintButton';
 import { Page } from '@/components/shell/Page';
-import { ActionButton, AppText, FactLine, Panel, Panes, Sheet } from '@/components/ui';
+import { ActionButton, AppText, FactLine, Panel, Panes, Scroller, Sheet } from '@/components/ui';
 import { canPairPrinter, pairPrinter } from '@/lib/print/printer';
 import { letterhead } from '@/lib/print/receiptSlips';
 import { signOut } from '@/lib/session/session';
@@ -105,9 +105,8 @@ function TabletTopic(): ReactElement {
           title={t('settings.signOutTitle')}
           advice={t('settings.signOutAdvice')}
           onCancel={() => setAsking(false)}
-        >
-          <ActionButton large label={t('settings.signOutAnyway')} onPress={signOut} />
-        </Sheet>
+          footer={<ActionButton large label={t('settings.signOutAnyway')} onPress={signOut} />}
+        />
       )}
     </Topic>
   );
@@ -118,12 +117,17 @@ export function SettingsScreen(): ReactElement {
   return (
     <Page title={t('settings.title')}>
       <Panes
-        first={<TabletTopic />}
+        main="first"
+        first={
+          <Scroller>
+            <TabletTopic />
+          </Scroller>
+        }
         second={
-          <>
+          <Scroller>
             <PrinterTopic />
             <ScanningTopic />
-          </>
+          </Scroller>
         }
       />
     </Page>

@@ -6,13 +6,15 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
+import { UntakenScan } from '@/components/ui';
 import { startCrashReports } from '@/lib/crash';
 import { KeyCatcher } from '@/lib/reader/KeyCatcher';
-import { readClient } from '@/lib/reads/readCache';
+import { readClient } from '@/lib/reads/readClient';
+import { restoreCache } from '@/lib/reads/savedReads';
 import { restoreSession } from '@/lib/session/session';
 import { useSession } from '@/lib/session/till';
-import { useUpkeep } from '@/lib/session/useUpkeep';
 import { TYPEFACES } from '@/lib/theme/typefaces';
+import { useUpkeep } from '@/lib/upkeep/useUpkeep';
 import { GatedRoutes } from './GatedRoutes';
 import { WriteCover } from './WriteCover';
 
@@ -28,6 +30,7 @@ function RunningApp(): ReactElement {
         <StatusBar style="dark" />
         <GatedRoutes />
         <WriteCover />
+        <UntakenScan />
         <KeyCatcher />
       </QueryClientProvider>
     </View>
@@ -40,7 +43,7 @@ export function AppRoot(): ReactElement | null {
   const restored = useSession((session) => session.restored);
   const [failure, setFailure] = useState<{ error: unknown } | null>(null);
   useEffect(() => {
-    restoreSession().catch((error: unknown) => setFailure({ error }));
+    restoreSession(restoreCache).catch((error: unknown) => setFailure({ error }));
   }, []);
   if (failure) throw failure.error;
   // A browser swaps fonts in as they arrive; a tablet needs them first.

@@ -8,9 +8,11 @@ import { useTranslation } from 'react-i18next';
 import { HandOverButton } from '@/components/auth/HandOverButton';
 import { Notice, RoundButton } from '@/components/ui';
 import { useOnline } from '@/lib/api/connection';
+import { useStanding } from '@/lib/api/freshness';
 import { useServerNow } from '@/lib/api/serverClock';
 import { useStoreTime } from '@/lib/display';
-import { useTill } from '@/lib/session/till';
+import { useChosenStore, useTill } from '@/lib/session/till';
+import { TILL_READ } from '@/lib/session/tillSync';
 import { dismissNews } from '@/lib/writes/counterWriter';
 import { isInDoubt, useWrites } from '@/lib/writes/writeState';
 
@@ -21,6 +23,8 @@ export function Banners(): ReactElement {
   const { t } = useTranslation();
   const { identity, shift, checkedAt } = useTill();
   const online = useOnline();
+  const { fresh, failure } = useStanding(TILL_READ);
+  const store = useChosenStore();
   const time = useStoreTime();
   const inDoubt = useWrites((writes) => writes.inBackground && isInDoubt(writes));
   const news = useWrites((writes) => writes.news);
@@ -35,6 +39,16 @@ export function Banners(): ReactElement {
           icon={WifiOff}
           text={t('banners.offline')}
           advice={t('banners.offlineAdvice', { time: time(checkedAt) })}
+        />
+      )}
+      {online && !fresh && failure !== null && (
+        <Notice banner tone="caution" text={t('banners.stale', { time: time(checkedAt) })} />
+      )}
+      {shift && store?.active === false && (
+        <Notice
+          banner
+          text={t('banners.inactive', { store: store.name })}
+          advice={t('banners.inactiveAdvice')}
         />
       )}
       {inDoubt && <Notice banner text={t('writes.checking')} advice={t('writes.checkingAdvice')} />}

@@ -6,8 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton, Placeholder } from '@/components/ui';
 import { reportProblem } from '@/lib/crash';
-import { clearEntry } from '@/lib/entry/entry';
-import { discardCache } from '@/lib/reads/readCache';
+import { discardCache } from '@/lib/reads/savedReads';
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
   const { t } = useTranslation();
@@ -18,7 +17,6 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
 
   // Whatever was being shown may be the cause, so it is read afresh.
   async function startAgain(): Promise<void> {
-    clearEntry();
     await discardCache().catch(reportProblem);
     await retry();
   }

@@ -2,7 +2,10 @@
 'use no memo';
 
 import { Navigator, Slot, Stack } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
+import { ReceiptScreen } from '@/components/receipt/ReceiptScreen';
+import { nameOf } from '@/lib/counter/state';
+import { deskAt, send, useCounter } from '@/lib/counter/store';
 import { useAccess, type Access } from '@/lib/session/till';
 
 /**
@@ -19,19 +22,26 @@ const GROUPS: { folder: string; needs: Access; routes: string[] }[] = [
   {
     folder: '(staff)',
     needs: 'signedIn',
-    routes: ['stores', 'receipt', 'history', 'transaction', 'report', 'settings', 'reader-test'],
+    routes: ['stores', 'history', 'transaction', 'report', 'settings', 'reader-test'],
   },
   { folder: '(manager)', needs: 'manager', routes: ['shifts'] },
   { folder: '(public)', needs: 'signedOut', routes: ['sign-in'] },
 ];
 
+function ReceiptOrRoute(): ReactElement {
+  const result = useCounter((counter) => counter.result);
+  return result ? <ReceiptScreen key={nameOf(result)} result={result} /> : <Slot />;
+}
+
 /** Only the screen in front is mounted: it alone hears the reader, and no guest lingers behind. */
 function FrontScreen(): ReactElement {
   // Without this wrapper, the screen is never told that it has the focus.
-  const { NavigationContent } = Navigator.useContext();
+  const { NavigationContent, state } = Navigator.useContext();
+  const desk = deskAt(state.routes[state.index]?.name.replace(/^\(counter\)|index$/g, ''));
+  useLayoutEffect(() => desk && send({ type: 'arrive', desk }), [desk]);
   return (
     <NavigationContent>
-      <Slot />
+      <ReceiptOrRoute />
     </NavigationContent>
   );
 }

@@ -33,8 +33,8 @@ export function NotLoaded({ read }: { read: Read<unknown> }): ReactElement {
     <Placeholder
       icon={WifiOff}
       tone="caution"
-      title={t('reads.unreachable')}
-      advice={t('reads.unreachableAdvice')}
+      title={t(online ? 'reads.failing' : 'reads.unreachable')}
+      advice={t(online ? 'reads.failingAdvice' : 'reads.unreachableAdvice')}
     >
       {online && <ActionButton look="outlined" label={t('common.retry')} onPress={read.retry} />}
     </Placeholder>

@@ -11,7 +11,7 @@ import { useGoBack } from '@/lib/session/navigation';
 import { signOut } from '@/lib/session/session';
 import { useChosenStore, useTill } from '@/lib/session/till';
 import { palette, useFormFactor } from '@/lib/theme';
-import { useHardwareBack } from '@/lib/useHardwareBack';
+import { useHardwareBack } from '@/lib/platform/useHardwareBack';
 
 export interface TitleBarProps {
   title: string;
@@ -39,7 +39,7 @@ function SwitchUser({ compact }: { compact: boolean }): ReactElement {
 
 export function TitleBar({ title, landing = false, onBack }: TitleBarProps): ReactElement {
   const { t } = useTranslation();
-  const { phone } = useFormFactor();
+  const { phone, wide, tight } = useFormFactor();
   const { identity, shift } = useTill();
   const store = useChosenStore();
   const time = useStoreTime();
@@ -49,7 +49,8 @@ export function TitleBar({ title, landing = false, onBack }: TitleBarProps): Rea
     if (!landing) back();
     return !landing;
   });
-  const since = shift && !phone && t('shift.since', { time: time(shift.openedAt, 'time') });
+  const since =
+    shift && (wide || !tight) && t('shift.since', { time: time(shift.openedAt, 'time') });
   const side = phone ? 'w-12' : 'min-w-40';
   return (
     <View

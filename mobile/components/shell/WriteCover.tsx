@@ -4,16 +4,22 @@ import { ActivityIndicator, View } from 'react-native';
 import { ActionButton, AppText } from '@/components/ui';
 import { useKeyTarget } from '@/lib/reader/useKeyTarget';
 import { palette } from '@/lib/theme';
-import { useHardwareBack } from '@/lib/useHardwareBack';
+import { useHardwareBack } from '@/lib/platform/useHardwareBack';
 import { useWrites } from '@/lib/writes/writeState';
 import type { WritePhase } from '@/lib/writes/writer';
 
 function Cover({ phase }: { phase: WritePhase }): ReactElement {
   const { t } = useTranslation();
-  useKeyTarget({});
+  useKeyTarget({ covers: true });
   useHardwareBack(() => true);
   if (phase === 'sending')
-    return <View className="absolute inset-0" onStartShouldSetResponder={() => true} />;
+    return (
+      <View
+        testID="write-cover"
+        className="absolute inset-0"
+        onStartShouldSetResponder={() => true}
+      />
+    );
   return (
     <View className="absolute inset-0 items-center justify-center bg-scrim p-4">
       <View

@@ -1,4 +1,4 @@
-import type { PosFigures, Shift } from '@giftcards/rules';
+import type { Shift } from '@giftcards/rules';
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import History from 'lucide-react-native/icons/history';
@@ -12,9 +12,11 @@ import { SlipView } from '@/components/receipt/SlipView';
 import { LandingRedirect } from '@/components/shell/LandingRedirect';
 import { Loaded } from '@/components/shell/Loaded';
 import { Page } from '@/components/shell/Page';
-import { ActionButton, Notice, Panel, Panes, Placeholder } from '@/components/ui';
+import { ActionButton, Notice, Pane, Panes, Placeholder } from '@/components/ui';
+import { figuresOf, usePosTotals } from '@/lib/counter/posTotals';
 import { reportSlip } from '@/lib/print/reportSlip';
-import { useShiftById } from '@/lib/reads/queries';
+import type { Slip } from '@/lib/print/slip';
+import { readShiftAfresh, useShiftById } from '@/lib/reads/shifts';
 import { useGoHome, useShiftInView } from '@/lib/session/navigation';
 import { useTill } from '@/lib/session/till';
 import { useChange } from '@/lib/writes/useChange';
@@ -26,11 +28,19 @@ function Report({ shift }: { shift: Shift }): ReactElement {
   const till = useTill();
   const goHome = useGoHome();
   const change = useChange();
+  const isManager = till.identity.role === 'manager';
+  const posTotals = usePosTotals(`${till.identity.user.id} ${shift.id}`);
   const closed = shift.state === 'closed';
   const [closedBefore] = useState(closed);
   const [ownClose, setOwnClose] = useState<{ print: boolean } | null>(null);
   const closedHere = closed && ownClose !== null && change.refusal === null;
-  const slip = reportSlip(till, shift, closed ? shift : null);
+
+  async function slipToPrint(): Promise<Slip> {
+    const fresh = closed ? shift : await readShiftAfresh(shift.id);
+    const typed = isManager ? figuresOf(posTotals.drafts) : null;
+    const slip = reportSlip(till, fresh ?? shift, fresh?.state === 'closed' ? fresh : typed);
+    return fresh ? slip : { ...slip, marks: [t('report.markStale'), ...slip.marks] };
+  }
 
   function openHistory(): void {
     const params = { shiftId: shift.id };
@@ -39,11 +49,11 @@ function Report({ shift }: { shift: Shift }): ReactElement {
     router.push({ pathname: '/history', params });
   }
 
-  const buttons = (figures: PosFigures | null): ReactElement => (
+  const buttons = (
     <View className="flex-row gap-2">
       <PrintButton
         className="flex-1"
-        slip={reportSlip(till, shift, figures)}
+        slip={slipToPrint}
         reprint={closedBefore}
         atOnce={closedHere && ownClose.print}
       />
@@ -58,50 +68,48 @@ function Report({ shift }: { shift: Shift }): ReactElement {
   );
 
   const action = closed ? (
-    <>
+    <Pane
+      footer={
+        <>
+          {!closedBefore && !closedHere && <Notice text={t('report.closedByOther')} />}
+          <VarianceNotice totals={shift.totals} figures={shift} />
+          <ActionButton large label={t('common.done')} onPress={goHome} />
+        </>
+      }
+    >
       <Placeholder
         icon={CircleCheck}
         tone="good"
         title={t('report.isClosed')}
         advice={t('report.closeAdvice')}
       />
-      {!closedBefore && !closedHere && <Notice text={t('report.closedByOther')} />}
-      <VarianceNotice totals={shift.totals} figures={shift} />
-      {buttons(shift)}
-      <ActionButton large label={t('common.done')} onPress={goHome} />
-    </>
-  ) : till.identity.role === 'manager' ? (
+    </Pane>
+  ) : isManager ? (
     <Reconciliation
       shift={shift}
+      posTotals={posTotals}
       change={change}
-      buttons={buttons}
       onClosing={(print) => setOwnClose({ print })}
     />
   ) : (
-    <>
+    <Pane footer={<HandOverButton />}>
       <Placeholder
         icon={ShieldCheck}
         title={t('report.managersOnly')}
         advice={t('report.managersOnlyAdvice')}
-      >
-        <HandOverButton />
-      </Placeholder>
-      {buttons(null)}
-    </>
+      />
+    </Pane>
   );
 
   return (
     <Panes
+      main="second"
       first={
-        <Panel className="grow">
-          <SlipView slip={slip} />
-        </Panel>
+        <Pane key={shift.state} footer={buttons}>
+          <SlipView slip={reportSlip(till, shift, closed ? shift : null)} />
+        </Pane>
       }
-      second={
-        <Panel key={shift.state} className="grow">
-          {action}
-        </Panel>
-      }
+      second={action}
     />
   );
 }

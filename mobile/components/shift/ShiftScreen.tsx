@@ -7,12 +7,25 @@ import { View } from 'react-native';
 import { HandOverButton } from '@/components/auth/HandOverButton';
 import { Loaded } from '@/components/shell/Loaded';
 import { Page } from '@/components/shell/Page';
-import { ActionButton, FactLine, Notice, Panel, Placeholder } from '@/components/ui';
+import { ActionButton, FactLine, Notice, Pane, Placeholder } from '@/components/ui';
 import { changes } from '@/lib/api/calls';
 import { useMoney, useStoreTime } from '@/lib/display';
-import { useShiftById } from '@/lib/reads/queries';
+import { useShiftById } from '@/lib/reads/shifts';
 import { useChosenStore, useSession, useTill } from '@/lib/session/till';
 import { useChange } from '@/lib/writes/useChange';
+
+function StoreShiftsButton(): ReactElement | null {
+  const { t } = useTranslation();
+  if (useTill().identity.role !== 'manager') return null;
+  return (
+    <ActionButton
+      look="outlined"
+      className="flex-1"
+      label={t('shift.all')}
+      onPress={() => router.push('/shifts')}
+    />
+  );
+}
 
 function NoShift({ store }: { store: Store }): ReactElement {
   const { t } = useTranslation();
@@ -20,8 +33,29 @@ function NoShift({ store }: { store: Store }): ReactElement {
   const closedId = useSession((session) => session.closedElsewhereId);
   const obstacle = store.active ? change.blocked : t('shift.storeInactive');
   const problem = obstacle ?? change.refusal;
-  return (
+  const footer = (
     <>
+      {problem !== null && <Notice text={problem} />}
+      <ActionButton
+        large
+        label={t('shift.open')}
+        busy={change.busy}
+        disabled={obstacle !== null}
+        onPress={() => change.submit(changes.openShift({ storeId: store.id }))}
+      />
+      <View className="flex-row gap-2">
+        <ActionButton
+          look="outlined"
+          className="flex-1"
+          label={t('shift.changeStore')}
+          onPress={() => router.push('/stores')}
+        />
+        <StoreShiftsButton />
+      </View>
+    </>
+  );
+  return (
+    <Pane alone footer={footer}>
       {closedId !== null && (
         <Notice
           tone="caution"
@@ -40,29 +74,35 @@ function NoShift({ store }: { store: Store }): ReactElement {
         title={t('shift.none')}
         advice={t('shift.noneAdvice', { store: store.name })}
       />
-      {problem !== null && <Notice text={problem} />}
-      <ActionButton
-        large
-        label={t('shift.open')}
-        busy={change.busy}
-        disabled={obstacle !== null}
-        onPress={() => change.submit(changes.openShift({ storeId: store.id }))}
-      />
-      <ActionButton
-        look="outlined"
-        label={t('shift.changeStore')}
-        onPress={() => router.push('/stores')}
-      />
-    </>
+    </Pane>
   );
 }
 
-function OpenShift({ shift, isManager }: { shift: Shift; isManager: boolean }): ReactElement {
+function OpenShift({ shift }: { shift: Shift }): ReactElement {
   const { t } = useTranslation();
   const money = useMoney();
   const time = useStoreTime();
-  return (
+  const isManager = useTill().identity.role === 'manager';
+  const footer = (
     <>
+      <ActionButton large label={t('shift.continue')} onPress={() => router.dismissTo('/')} />
+      {isManager ? (
+        <View className="flex-row gap-2">
+          <ActionButton
+            look="outlined"
+            className="flex-1"
+            label={t('shift.close')}
+            onPress={() => router.push('/report')}
+          />
+          <StoreShiftsButton />
+        </View>
+      ) : (
+        <HandOverButton label={t('shift.closeAsManager')} />
+      )}
+    </>
+  );
+  return (
+    <Pane alone footer={footer}>
       <Placeholder
         icon={Clock}
         tone="good"
@@ -83,41 +123,17 @@ function OpenShift({ shift, isManager }: { shift: Shift; isManager: boolean }): 
           </View>
         )}
       </Loaded>
-      <ActionButton large label={t('shift.continue')} onPress={() => router.dismissTo('/')} />
-      {isManager ? (
-        <ActionButton
-          look="outlined"
-          label={t('shift.close')}
-          onPress={() => router.push('/report')}
-        />
-      ) : (
-        <HandOverButton label={t('shift.closeAsManager')} />
-      )}
-    </>
+    </Pane>
   );
 }
 
 export function ShiftScreen(): ReactElement {
   const { t } = useTranslation();
-  const { shift, identity } = useTill();
+  const { shift } = useTill();
   const store = useChosenStore();
-  const isManager = identity.role === 'manager';
   return (
     <Page title={t('shift.title')} landing={!shift}>
-      <Panel className="my-auto w-full max-w-xl self-center">
-        {shift ? (
-          <OpenShift shift={shift} isManager={isManager} />
-        ) : (
-          store && <NoShift store={store} />
-        )}
-        {isManager && (
-          <ActionButton
-            look="outlined"
-            label={t('shift.all')}
-            onPress={() => router.push('/shifts')}
-          />
-        )}
-      </Panel>
+      {shift ? <OpenShift shift={shift} /> : store && <NoShift store={store} />}
     </Page>
   );
 }

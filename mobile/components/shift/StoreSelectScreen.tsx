@@ -4,15 +4,14 @@ import StoreIcon from 'lucide-react-native/icons/store';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '@/components/shell/Page';
-import { ActionButton, ListRow, Notice, Panel, Placeholder, Tag } from '@/components/ui';
-import { useStores } from '@/lib/reads/queries';
+import { ActionButton, ListRow, Notice, Pane, Placeholder, Tag } from '@/components/ui';
 import { useChosenStore, useTill } from '@/lib/session/till';
 import { usePreferences } from '@/lib/storage/preferences';
 
 export function StoreSelectScreen(): ReactElement {
   const { t } = useTranslation();
   const { identity, shift, shiftElsewhere } = useTill();
-  const stores = useStores(identity.stores).data ?? identity.stores;
+  const { stores } = identity;
   const chosen = useChosenStore();
   const isManager = identity.role === 'manager';
   const canChoose = (store: Store): boolean =>
@@ -27,7 +26,7 @@ export function StoreSelectScreen(): ReactElement {
 
   return (
     <Page title={t('stores.title')} landing={!chosen}>
-      <Panel className="my-auto w-full max-w-xl self-center">
+      <Pane alone>
         <Placeholder
           icon={StoreIcon}
           title={t(`stores.${prompt}`)}
@@ -53,7 +52,7 @@ export function StoreSelectScreen(): ReactElement {
             onPress={() => router.push('/shifts')}
           />
         )}
-      </Panel>
+      </Pane>
     </Page>
   );
 }

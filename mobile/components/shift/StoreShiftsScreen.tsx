@@ -10,7 +10,7 @@ import { ChipStrip, ListRow, Placeholder, Tag } from '@/components/ui';
 import { serverNow } from '@/lib/api/serverClock';
 import { useStoreTime } from '@/lib/display';
 import { describeDifference } from '@/lib/print/reportSlip';
-import { useShiftList } from '@/lib/reads/queries';
+import { useShiftList } from '@/lib/reads/shifts';
 import { useChosenStore, useTill } from '@/lib/session/till';
 import { deviceId } from '@/lib/storage/device';
 
@@ -65,7 +65,7 @@ export function StoreShiftsScreen(): ReactElement {
   const chosen = useChosenStore() ?? stores[0];
   const { storeId = chosen?.id } = useLocalSearchParams<{ storeId?: string }>();
   return (
-    <Page fixed title={t('shifts.title')}>
+    <Page title={t('shifts.title')}>
       <View className="w-full max-w-3xl flex-1 gap-3 self-center">
         {stores.length > 1 && (
           <ChipStrip

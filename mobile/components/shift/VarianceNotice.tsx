@@ -17,8 +17,8 @@ export function VarianceNotice({
   const { t } = useTranslation();
   const { currency } = useTill().program;
   const verdict = reconcileShift(totals, figures);
-  if (!verdict.ok) return <Notice tone="neutral" text={verdict.refusal.message} />;
+  if (!verdict.ok) return <Notice steady tone="neutral" text={verdict.refusal.message} />;
   const difference = describeDifference(totals, figures, currency);
-  if (difference) return <Notice text={difference.headline} advice={difference.parts} />;
-  return <Notice tone="good" icon={CircleCheck} text={t('report.balanced')} />;
+  if (difference) return <Notice steady text={difference.headline} advice={difference.parts} />;
+  return <Notice steady tone="good" icon={CircleCheck} text={t('report.balanced')} />;
 }

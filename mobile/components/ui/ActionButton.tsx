@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
-import { palette, type Colour } from '@/lib/theme';
+import { ActivityIndicator, View } from 'react-native';
+import { palette, useFormFactor, type Colour } from '@/lib/theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -13,8 +13,10 @@ const LOOKS = {
   disabled: { box: 'border-well bg-well', ink: 'ink-muted' },
 } satisfies Record<string, { box: string; ink: Colour }>;
 
-interface Props {
+export interface ActionButtonProps {
   label: string;
+  /** The rest of the label, drawn smaller beneath it. */
+  detail?: string;
   onPress: () => void;
   look?: Exclude<keyof typeof LOOKS, 'disabled'>;
   icon?: LucideIcon;
@@ -23,40 +25,47 @@ interface Props {
   /** The screen's main action, drawn taller. */
   large?: boolean;
   className?: string;
+  'aria-keyshortcuts'?: string;
 }
 
 export function ActionButton({
   label,
-  onPress,
+  detail,
   look = 'filled',
   icon: Icon,
   disabled = false,
   busy = false,
   large = false,
   className = '',
-}: Props): ReactElement {
+  ...rest
+}: ActionButtonProps): ReactElement {
+  const { tight } = useFormFactor();
   const { box, ink } = LOOKS[disabled && !busy ? 'disabled' : look];
+  const height = large ? 'min-h-16' : tight ? 'min-h-12' : 'min-h-14';
   return (
     <Touchable
-      aria-label={label}
+      testID={large ? 'main-button' : undefined}
+      aria-label={detail ? `${label} ${detail}` : label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={onPress}
-      className={`${large ? 'min-h-16' : 'min-h-14'} flex-row items-center justify-center gap-2 rounded-2xl border px-4 py-2 ${box} ${className}`}
+      className={`${height} flex-row items-center justify-center gap-2 rounded-2xl border px-4 py-1 ${box} ${className}`}
+      {...rest}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={palette[ink]} />
       ) : (
         <>
           {Icon && <Icon color={palette[ink]} size={22} />}
-          <AppText
-            strong
-            size={large ? 'lead' : 'body'}
-            colour={ink}
-            className="shrink text-center"
-          >
-            {label}
-          </AppText>
+          <View className="shrink">
+            <AppText strong size={large ? 'lead' : 'body'} colour={ink} className="text-center">
+              {label}
+            </AppText>
+            {detail !== undefined && (
+              <AppText strong size="small" colour={ink} className="text-center">
+                {detail}
+              </AppText>
+            )}
+          </View>
         </>
       )}
     </Touchable>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { ViewProps } from 'react-native';
-import { useFormFactor } from '@/lib/theme';
+import { palette, TONES, useFormFactor, type Tone } from '@/lib/theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -8,6 +8,7 @@ interface Props {
   label: string;
   chosen: boolean;
   onPress: () => void;
+  tone?: Tone;
   onLayout?: ViewProps['onLayout'];
   disabled?: boolean;
   className?: string;
@@ -18,12 +19,13 @@ export function Chip({
   label,
   chosen,
   onPress,
+  tone = 'accent',
   onLayout,
   disabled,
   className = '',
 }: Props): ReactElement {
-  const { phone } = useFormFactor();
-  const ground = chosen ? 'border-accent bg-accent-tint' : 'border-line bg-paper';
+  const { tight } = useFormFactor();
+  const { ink, ground } = chosen ? TONES[tone] : ({ ink: 'ink', ground: 'paper' } as const);
   return (
     <Touchable
       aria-pressed={chosen}
@@ -31,13 +33,10 @@ export function Chip({
       disabled={disabled}
       onPress={onPress}
       onLayout={onLayout}
-      className={`${phone ? 'min-h-12' : 'min-h-14'} items-center justify-center rounded-xl border-2 px-3 ${ground} ${className}`}
+      className={`${tight ? 'min-h-12' : 'min-h-14'} items-center justify-center rounded-xl border-2 px-3 ${className}`}
+      style={{ borderColor: palette[chosen ? ink : 'line'], backgroundColor: palette[ground] }}
     >
-      <AppText
-        className="text-center"
-        strong
-        colour={disabled ? 'ink-muted' : chosen ? 'accent' : 'ink'}
-      >
+      <AppText className="text-center" strong colour={disabled ? 'ink-muted' : ink}>
         {label}
       </AppText>
     </Touchable>

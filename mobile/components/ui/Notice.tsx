@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { palette, TONES, useFormFactor, type Tone } from '@/lib/theme';
 import { AppText } from './AppText';
 
-interface Props {
+export interface NoticeProps {
   text: string;
   /** What to do about it. */
   advice?: string;
@@ -14,6 +14,8 @@ interface Props {
   icon?: LucideIcon;
   /** Runs edge to edge, under the header. */
   banner?: boolean;
+  /** As tall with one line as with two, for a place whose words change while keys are pressed. */
+  steady?: boolean;
   children?: ReactNode;
 }
 
@@ -23,15 +25,16 @@ export function Notice({
   tone = 'danger',
   icon,
   banner = false,
+  steady = false,
   children,
-}: Props): ReactElement {
-  const { phone } = useFormFactor();
+}: NoticeProps): ReactElement {
+  const { tight } = useFormFactor();
   const { ink, ground } = TONES[tone];
   const urgent = tone === 'danger' || tone === 'caution';
   const Icon = icon ?? (urgent ? CircleAlert : Info);
   return (
     <View
-      className={`min-h-11 flex-row items-center gap-3 py-2 ${banner ? 'px-5' : 'rounded-xl px-3'}`}
+      className={`${!steady ? 'min-h-11' : tight ? 'min-h-12' : 'min-h-16'} flex-row items-center gap-3 ${tight ? 'py-1' : 'py-2'} ${banner ? 'px-5' : 'rounded-xl px-3'}`}
       style={{ backgroundColor: palette[ground] }}
     >
       <Icon color={palette[ink]} size={20} />
@@ -40,7 +43,7 @@ export function Notice({
         aria-live="polite"
         className={`flex-1 ${banner ? 'flex-row flex-wrap items-baseline gap-x-3' : ''}`}
       >
-        <AppText size={phone ? 'small' : 'body'} strong colour={ink} className="shrink">
+        <AppText size={tight ? 'small' : 'body'} strong colour={ink} className="shrink">
           {text}
         </AppText>
         {advice !== undefined && (

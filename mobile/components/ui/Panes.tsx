@@ -1,21 +1,34 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFormFactor } from '@/lib/theme';
+import { MakesDo } from './Scroller';
 
-interface Props {
-  first: ReactNode;
-  second: ReactNode;
+type Side = 'first' | 'second';
+
+interface Props extends Record<Side, ReactNode> {
+  /** The pane where the work is. Stacked, it gets the height that it needs, and the other the rest. */
+  main: Side;
 }
 
 /** Side by side on a tablet in landscape, else stacked. Turning the tablet remounts nothing. */
-export function Panes({ first, second }: Props): ReactElement {
-  const { wide, phone } = useFormFactor();
-  const gap = phone ? 'gap-2' : 'gap-4';
-  const pane = `${gap} ${wide ? 'flex-1' : ''}`;
+export function Panes(props: Props): ReactElement {
+  const { wide, tight } = useFormFactor();
+  const gap = tight ? 'gap-2' : 'gap-4';
+
+  function pane(side: Side): ReactElement {
+    const makesDo = !wide && side !== props.main;
+    const share = wide ? 'flex-1' : makesDo ? 'grow' : 'shrink';
+    return (
+      <View className={`${gap} ${share}`}>
+        <MakesDo value={makesDo}>{props[side]}</MakesDo>
+      </View>
+    );
+  }
+
   return (
-    <View className={`grow ${gap} ${wide ? 'flex-row' : ''}`}>
-      <View className={pane}>{first}</View>
-      <View className={`${pane} grow`}>{second}</View>
+    <View className={`flex-1 ${gap} ${wide ? 'flex-row' : ''}`}>
+      {pane('first')}
+      {pane('second')}
     </View>
   );
 }

@@ -23,12 +23,12 @@ export function Readout({
   active = true,
   faulty,
 }: Props): ReactElement {
-  const { phone } = useFormFactor();
+  const { phone, tight } = useFormFactor();
   const size = large ? 'figure' : phone ? 'lead' : 'title';
   const border = faulty ? 'border-danger' : active ? 'border-ink-soft' : 'border-line';
   return (
     <View
-      className={`justify-center rounded-xl border-2 bg-paper px-4 ${phone ? 'py-1' : 'py-2'} ${border}`}
+      className={`justify-center rounded-xl border-2 bg-paper px-4 ${tight ? 'py-0.5' : 'py-2'} ${border}`}
     >
       <AppText size="small" colour="ink-muted" numberOfLines={1}>
         {label}

@@ -8,14 +8,16 @@ interface Props {
   label: string;
   onPress: () => void;
   disabled?: boolean;
+  run?: string;
 }
 
-export function RoundButton({ icon: Icon, label, onPress, disabled }: Props): ReactElement {
+export function RoundButton({ icon: Icon, label, onPress, disabled, run }: Props): ReactElement {
   return (
     <Touchable
       aria-label={label}
       onPress={onPress}
       disabled={disabled}
+      run={run}
       className={`h-12 w-12 items-center justify-center rounded-full ${disabled ? 'bg-well' : 'bg-accent-tint'}`}
     >
       <Icon color={disabled ? palette['line-strong'] : palette.accent} size={22} />

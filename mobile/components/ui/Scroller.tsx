@@ -1,6 +1,9 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { createContext, use, type ReactElement, type ReactNode, type Ref } from 'react';
 import { ScrollView } from 'react-native';
 import { useFormFactor } from '@/lib/theme';
+
+/** True in a pane that makes do with the height that another leaves. */
+export const MakesDo = createContext(false);
 
 interface Props {
   children: ReactNode;
@@ -15,7 +18,7 @@ export function Scroller({ children, ref }: Props): ReactElement {
       ref={ref}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      className="-m-1"
+      className={`-m-1 ${use(MakesDo) ? 'h-14' : ''}`}
       contentContainerClassName={`grow p-1 ${tight ? 'gap-2' : 'gap-3'}`}
     >
       {children}

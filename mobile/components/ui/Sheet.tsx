@@ -11,7 +11,8 @@ import { useKeepEndInView } from '@/lib/theme/useKeepEndInView';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { IconDisc } from './IconDisc';
-import { Scroller } from './Scroller';
+import { MakesDo, Scroller } from './Scroller';
+import { UntakenScan } from './UntakenScan';
 
 interface Props {
   icon: LucideIcon;
@@ -47,7 +48,7 @@ export function Sheet(props: Props): ReactElement {
 
   const scroller = useKeepEndInView();
   // Scans end here, rather than on the screen underneath.
-  useKeyTarget({});
+  useKeyTarget({ covers: true });
   return (
     <Layer title={props.title} onCancel={props.onCancel}>
       <KeyboardAvoidingView behavior="padding" className="flex-1 bg-scrim">
@@ -58,20 +59,28 @@ export function Sheet(props: Props): ReactElement {
           <View
             className={`w-full max-w-lg shrink rounded-3xl bg-paper ${tight ? 'gap-2 p-4' : 'gap-3 p-6'}`}
           >
-            <Scroller ref={scroller}>
-              <View className="mb-1 items-center gap-2">
-                {!tight && <IconDisc icon={props.icon} tone={props.tone} size={64} />}
-                <AppText role="heading" aria-level={2} size="title" strong className="text-center">
-                  {props.title}
-                </AppText>
-                {props.advice !== undefined && (
-                  <AppText colour="ink-soft" className="text-center">
-                    {props.advice}
+            <MakesDo value={false}>
+              <Scroller ref={scroller}>
+                <View className="mb-1 items-center gap-2">
+                  {!tight && <IconDisc icon={props.icon} tone={props.tone} size={64} />}
+                  <AppText
+                    role="heading"
+                    aria-level={2}
+                    size="title"
+                    strong
+                    className="text-center"
+                  >
+                    {props.title}
                   </AppText>
-                )}
-              </View>
-              {props.children}
-            </Scroller>
+                  {props.advice !== undefined && (
+                    <AppText colour="ink-soft" className="text-center">
+                      {props.advice}
+                    </AppText>
+                  )}
+                </View>
+                {props.children}
+              </Scroller>
+            </MakesDo>
             {props.footer}
             <ActionButton
               look="outlined"
@@ -81,6 +90,7 @@ export function Sheet(props: Props): ReactElement {
           </View>
         </View>
       </KeyboardAvoidingView>
+      <UntakenScan />
       <KeyCatcher />
     </Layer>
   );

@@ -11,5 +11,9 @@ export function Wobble({ cause, children }: { cause: unknown; children: ReactNod
       SWING_MS * SWINGS.length,
     );
   }, [cause]);
-  return <div ref={box}>{children}</div>;
+  return (
+    <div ref={box} className="flex flex-col">
+      {children}
+    </div>
+  );
 }

@@ -33,7 +33,6 @@ export const calls = {
   signIn: (body: wire.SignInRequest) => post('/auth/sign-in', body, wire.signInReply),
   signOut: () => post('/auth/sign-out', {}, z.unknown()),
   identity: () => get('/auth/session', wire.identityReply),
-  stores: () => get('/stores', wire.storesReply),
   program: () => get('/program', wire.programSchema),
   currentShift: () => get('/shifts/current', wire.currentShiftReply),
   shift: (id: string) => get(`/shifts/${part(id)}`, wire.shiftSchema),

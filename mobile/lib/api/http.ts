@@ -10,11 +10,12 @@ export interface Call<Value> {
   schema: ZodType<Value>;
 }
 
-export type Answer<Value> =
-  | { kind: 'ok'; value: Value }
+export type Failure =
   | { kind: 'refused'; status: number; refusal: Refusal; retryAfterSeconds: number | null }
   /** No reply, a 5xx, or one that is not the API's. The server may or may not have acted. */
-  | { kind: 'unknown' };
+  | { kind: 'unknown'; status?: number; retryAfterSeconds?: number | null };
+
+export type Answer<Value> = { kind: 'ok'; value: Value } | Failure;
 
 export type Send = <Value>(call: Call<Value>) => Promise<Answer<Value>>;
 
@@ -37,7 +38,7 @@ export function interpret<Value>(
     return success ? { kind: 'ok', value: data } : { kind: 'unknown' };
   }
   const { data: refusal } = refusalSchema.safeParse(body);
-  if (!refusal || status >= 500) return { kind: 'unknown' };
+  if (!refusal || status >= 500) return { kind: 'unknown', status, retryAfterSeconds };
   return { kind: 'refused', status, refusal, retryAfterSeconds };
 }
 
@@ -56,7 +57,9 @@ async function fetchAnswer<Value>(
     signal,
   });
   const retryAfter = Number(response.headers.get('retry-after')) || null;
-  const answer = interpret(response.status, await response.json(), call.schema, retryAfter);
+  // A proxy's own page is no JSON, but its status still says what happened.
+  const body: unknown = await response.json().catch(() => null);
+  const answer = interpret(response.status, body, call.schema, retryAfter);
   const serverTime = Date.parse(response.headers.get('date') ?? '');
   if (answer.kind !== 'unknown' && serverTime) endpoint.onServerTime?.(serverTime);
   return answer;

@@ -1,13 +1,11 @@
-import { showMoney, type Transaction } from '@giftcards/rules';
-import { DESK_ROUTES } from '../entry/entry';
+import { showMoney } from '@giftcards/rules';
+import type { Booking } from '../api/calls';
 import { i18n } from '../i18n';
 import type { Till } from '../session/till';
-import type { Receipt } from '../writes/writeState';
 import {
   batchSlip,
   batchVoidSlip,
   movesPoints,
-  remainderOf,
   showPointsChange,
   transactionSlip,
 } from './receiptSlips';
@@ -21,9 +19,8 @@ export interface ReceiptFacts {
   /** The one large figure, and what to do with it on the register. */
   figure: string;
   register: string;
-  remainder: number;
-  /** Where "New transaction" leads. */
-  again: string;
+  /** How many of a batch's cards it failed on. */
+  failures: number;
 }
 
 const REGISTER_STEPS = {
@@ -35,16 +32,10 @@ const REGISTER_STEPS = {
   void: ['none', 'none'],
 } as const;
 
-const AGAIN: Record<Transaction['type'], string> = {
-  sell: DESK_ROUTES.sell,
-  load: DESK_ROUTES.load,
-  redeem: DESK_ROUTES.redeem,
-  visit: DESK_ROUTES.loyalty,
-  rewardRedeem: DESK_ROUTES.loyalty,
-  void: DESK_ROUTES.home,
-};
-
-export function receiptFacts(till: Till, booking: Receipt['booking']): ReceiptFacts {
+export function receiptFacts(
+  till: Till,
+  booking: Exclude<Booking, { kind: 'shift' }>,
+): ReceiptFacts {
   const money = (cents: number): string => showMoney(cents, till.program.currency);
   if (booking.kind === 'transaction') {
     const { transaction } = booking;
@@ -56,17 +47,15 @@ export function receiptFacts(till: Till, booking: Receipt['booking']): ReceiptFa
         ? showPointsChange(transaction.pointsDelta)
         : money(transaction.amount),
       register: t(`receipt.register.${step}`, { reward: rewardName }),
-      remainder: remainderOf(transaction),
-      again: AGAIN[voidsType ?? type],
+      failures: 0,
     };
   }
   const sold = booking.kind === 'batch';
-  const { total } = sold ? booking.batch : booking.batchVoid;
+  const { total, cardCount, results } = sold ? booking.batch : booking.batchVoid;
   return {
     slip: sold ? batchSlip(till, booking.batch) : batchVoidSlip(till, booking.batchVoid),
     figure: money(total),
     register: t(`receipt.register.${total === 0 ? 'none' : sold ? 'sale' : 'refund'}`),
-    remainder: 0,
-    again: '/bulk-sell',
+    failures: results.length - cardCount,
   };
 }

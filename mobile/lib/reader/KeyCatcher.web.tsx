@@ -2,6 +2,10 @@ import { keyStream } from './keyStream';
 
 const TERMINATORS: Record<string, 'enter' | 'tab' | undefined> = { Enter: 'enter', Tab: 'tab' };
 
+/** How a `CommitButton` says that it takes Ctrl+Enter, and no key that a reader can send. */
+const COMMITS = '[aria-keyshortcuts]';
+const CONTROLS = 'button, [role=tab], [role=radio]';
+
 function inTextField(event: Event): boolean {
   return event.target instanceof HTMLInputElement || event.target instanceof HTMLTextAreaElement;
 }
@@ -18,13 +22,27 @@ function characterOf(event: KeyboardEvent, inBurst: boolean): string | null {
   return event.key === ' ' && !inBurst ? null : event.key;
 }
 
-/** Returns whether the key stream took the key. */
+/** Presses the button with the focus, or else the first in front, as a tap would. */
+function commit(): void {
+  const front = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document;
+  const button = document.activeElement?.closest(COMMITS) ?? front.querySelector(COMMITS);
+  if (button instanceof HTMLElement) button.click();
+}
+
+/** Returns whether the key was taken, and so must not reach the browser. */
 function route(event: KeyboardEvent): boolean {
+  if (event.key === 'Enter' && (event.ctrlKey || event.metaKey)) {
+    keyStream.afterKeys(commit);
+    return true;
+  }
+  if (inTextField(event)) return false;
   const terminator = TERMINATORS[event.key];
-  if (terminator) {
-    if (keyStream.terminate(terminator)) return true;
-    if (terminator === 'enter' && event.target === document.body) keyStream.enterAlone();
-    return false;
+  if (terminator && keyStream.terminate(terminator)) return true;
+  const focused = event.target instanceof Element ? event.target.closest(CONTROLS) : null;
+  const presses = terminator === 'enter' || (event.key === ' ' && keyStream.isQuiet());
+  if (presses && (focused ? focused.matches(COMMITS) : terminator)) {
+    keyStream.enterAlone();
+    return true;
   }
   if (event.key === 'Backspace') {
     keyStream.erase();
@@ -49,7 +67,7 @@ function swallow(event: Event): void {
 window.addEventListener(
   'keydown',
   (event) => {
-    keyTaken = !inTextField(event) && route(event);
+    keyTaken = route(event);
     if (keyTaken) swallow(event);
   },
   true,

@@ -1,26 +1,31 @@
-import { useLayoutEffect, useRef, useState } from 'react';
-import { useStore } from 'zustand';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { keyStream, type KeyTarget } from './keyStream';
 
-/**
- * Gives the keyboard and any reader to `handlers` while mounted and `enabled`.
- * Returns the burst so far as `preview` shows it, so that a person's typing appears at once.
- */
-export function useKeyTarget(
-  handlers: KeyTarget,
-  { enabled = true, preview }: { enabled?: boolean; preview?: (text: string) => string } = {},
-): string {
-  const latest = useRef(handlers);
+const ANSWER_SHOWN_MS = 5000;
+
+/** Gives the keyboard and any reader to `target` while mounted. */
+export function useKeyTarget(target: KeyTarget): void {
+  const latest = useRef(target);
   useLayoutEffect(() => {
-    latest.current = handlers;
+    latest.current = target;
   });
-  const [target] = useState<KeyTarget>(() => ({
-    onBurst: (burst) => latest.current.onBurst?.(burst),
-    onErase: () => latest.current.onErase?.(),
-    onEnter: () => latest.current.onEnter?.(),
-  }));
-  useLayoutEffect(() => (enabled ? keyStream.claim(target) : undefined), [enabled, target]);
-  return useStore(keyStream.pending, (pending) =>
-    preview && pending.target === target ? preview(pending.text) : '',
+  useLayoutEffect(() => keyStream.claim(latest), []);
+}
+
+/** For a few seconds after such keys found no taker, a number that differs each time; else null. */
+export function useUntaken(keys: 'scans' | 'enters'): number | null {
+  const [count, setCount] = useState<number | null>(null);
+  useEffect(
+    () =>
+      keyStream.untaken.subscribe(
+        (now, before) => now[keys] !== before[keys] && setCount(now[keys]),
+      ),
+    [keys],
   );
+  useEffect(() => {
+    if (count === null) return undefined;
+    const timer = setTimeout(() => setCount(null), ANSWER_SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [count]);
+  return count;
 }

@@ -1,5 +1,9 @@
 import { useRef, useState } from 'react';
-import { keyStream, SILENCE_MS, STALL_MS } from './keyStream';
+import { SILENCE_MS } from './bursts';
+import { keyStream } from './keyStream';
+
+/** Keys this soon after an unfinished scan are its tail. */
+const STALL_MS = 1000;
 
 export interface ScanProofText {
   value: string;

@@ -1,24 +1,21 @@
 import type { Refusal } from '@giftcards/rules';
-import { hashKey, useInfiniteQuery, type UseQueryResult } from '@tanstack/react-query';
+import { hashKey, useInfiniteQuery, useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { useOnline } from '../api/connection';
+import { useStanding } from '../api/freshness';
 import type { Call } from '../api/http';
 import { serverClockLead } from '../api/serverClock';
 import { sendAsUser } from '../session/session';
-import { firstPages, readClient } from './readCache';
+import { ReadFailure, readClient } from './readClient';
+import { firstPages } from './savedReads';
 
-class ReadFailure extends Error {
-  constructor(readonly refusal: Refusal | null) {
-    super(refusal?.code ?? 'unreachable');
-  }
-}
-
-/** A read as a screen sees it. With no `data` and no `refusal`, it is loading or offline. */
+/** A read as a screen sees it. With no `data`, no `refusal` and not `unreachable`, it is loading. */
 export interface Read<Data> {
   data: Data | undefined;
-  /** When `data` was read, if it comes from the cache because the server is out of reach. */
+  /** When `data` was read, if that is too long ago or the server is out of reach. */
   staleSince: number | null;
   refusal: Refusal | null;
+  /** The tablet is offline, or this route is failing. */
   unreachable: boolean;
   retry: () => void;
 }
@@ -27,42 +24,45 @@ export interface PagedRead<Row> extends Read<Row[]> {
   loadMore: () => void;
 }
 
-/** A read this recent is as good as a new one. */
-export const JUST_READ_MS = 500;
-
 export const STORED = { meta: { stored: true } };
 export const UNSTORED = { gcTime: 0 };
 
 export async function fetchOrThrow<Value>(call: Call<Value>): Promise<Value> {
   const answer = await sendAsUser(call);
   if (answer.kind === 'ok') return answer.value;
-  throw new ReadFailure(answer.kind === 'refused' ? answer.refusal : null);
+  throw new ReadFailure(answer);
 }
 
-type QueryFacts<Data> = Pick<
-  UseQueryResult<Data>,
-  'data' | 'error' | 'dataUpdatedAt' | 'isFetchedAfterMount'
-> & { refetch: () => Promise<unknown> };
+interface Copy<Data> {
+  data: Data | undefined;
+  dataUpdatedAt: number;
+  isPlaceholderData?: boolean;
+  refetch: () => Promise<unknown>;
+}
 
-/** With `freshOnly`, an older copy shows only once the server has proved out of reach. */
-export function useRead<Data>(query: QueryFacts<Data>, { freshOnly = false } = {}): Read<Data> {
+/** An old copy waits for the server's answer. It shows, marked, only if none comes or it showed before. */
+function useJudged<Data>(key: string, copy: Copy<Data>): Read<Data> {
   const online = useOnline();
-  const refusal = query.error instanceof ReadFailure ? query.error.refusal : null;
-  const unreachable = !online || (query.error !== null && !refusal);
-  const [wasUnreachable, setWasUnreachable] = useState(false);
-  if (unreachable && !wasUnreachable) setWasUnreachable(true);
-  const [staleAtFirst] = useState(() => Date.now() - query.dataUpdatedAt > JUST_READ_MS);
-  const old = staleAtFirst && !query.isFetchedAfterMount;
-  const withheld = refusal !== null || (freshOnly && old && !wasUnreachable);
-  const data = withheld ? undefined : query.data;
-  const readAt = query.dataUpdatedAt + serverClockLead();
+  const { fresh, failure } = useStanding(key);
+  const refusal = failure?.kind === 'refused' ? failure.refusal : null;
+  const unreachable = !online || failure?.kind === 'unknown';
+  const current = online && (fresh || copy.isPlaceholderData === true);
+  const [shownKey, setShownKey] = useState<string | null>(null);
+  const shown = refusal === null && (current || unreachable || shownKey === key);
+  if (shown && copy.data !== undefined && shownKey !== key) setShownKey(key);
+  const data = shown ? copy.data : undefined;
   return {
     data,
     refusal,
     unreachable,
-    staleSince: (unreachable || (old && wasUnreachable)) && data !== undefined ? readAt : null,
-    retry: () => void query.refetch(),
+    staleSince: data === undefined || current ? null : copy.dataUpdatedAt + serverClockLead(),
+    retry: () => void copy.refetch(),
   };
+}
+
+export function useRead<Data>(options: UseQueryOptions<Data>): Read<Data> {
+  const { data, dataUpdatedAt, isPlaceholderData, refetch } = useQuery(options);
+  return useJudged(hashKey(options.queryKey), { data, dataUpdatedAt, isPlaceholderData, refetch });
 }
 
 interface Page<Row> {
@@ -94,21 +94,18 @@ export function usePages<Row>(options: PagedQuery<Row>): PagedRead<Row> {
   const query = useInfiniteQuery(options);
   const pages = query.data?.pages;
   // Otherwise the next visit would read again every page that this one scrolled through.
-  const hash = hashKey(options.queryKey);
+  const key = hashKey(options.queryKey);
   useEffect(
     () => () => {
-      const left = readClient.getQueryCache().get(hash);
+      const left = readClient.getQueryCache().get(key);
       left?.setState({ data: firstPages(left.state.data) });
     },
-    [hash],
+    [key],
   );
   const data = useMemo(() => pages?.flatMap((page) => page.rows), [pages]);
-  const { error, dataUpdatedAt, isFetchedAfterMount, refetch } = query;
+  const { dataUpdatedAt, refetch } = query;
   const loadMore = (): void => {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
   };
-  return {
-    ...useRead({ data, error, dataUpdatedAt, isFetchedAfterMount, refetch }),
-    loadMore,
-  };
+  return { ...useJudged(key, { data, dataUpdatedAt, refetch }), loadMore };
 }

@@ -2,8 +2,6 @@ import type { SignInRequest } from '@giftcards/rules';
 import { calls } from '../api/calls';
 import { callServer } from '../api/connection';
 import type { Answer, Call } from '../api/http';
-import { clearEntry } from '../entry/entry';
-import { discardCache, readClient, restoreCache, saveCache } from '../reads/readCache';
 import { deviceId, loadDevice } from '../storage/device';
 import { usePreferences } from '../storage/preferences';
 import { vaults } from '../storage/vault';
@@ -29,8 +27,7 @@ function revoke(token: string | null): void {
 
 export async function forgetSession(endedBecause: string | null): Promise<void> {
   useSession.setState({ token: null, till: null, closedElsewhereId: null, endedBecause });
-  clearEntry();
-  await Promise.all([vaults.session.remove(TOKEN_ENTRY), discardCache()]);
+  await vaults.session.remove(TOKEN_ENTRY);
 }
 
 /** Forgets the session at once, whether or not the server hears of it. */
@@ -58,15 +55,13 @@ export async function signIn(credentials: Omit<SignInRequest, 'deviceId'>): Prom
   });
   useSession.setState({ token, till, endedBecause: null });
   revoke(previous);
-  // After a hand-over the screen stays, and what it shows is read again as the new user.
-  readClient.removeQueries({ type: 'inactive' });
-  void readClient.invalidateQueries();
-  await saveCache();
   return { kind: 'ok', value: till };
 }
 
 /** Picks up where the last run stopped, from storage alone where it can. */
-export async function restoreSession(): Promise<void> {
+export async function restoreSession(
+  savedTill: (token: string) => Promise<Till | null>,
+): Promise<void> {
   const [token] = await Promise.all([
     vaults.session.read(TOKEN_ENTRY),
     loadDevice(),
@@ -74,7 +69,7 @@ export async function restoreSession(): Promise<void> {
   ]);
   useSession.setState({ token });
   // The cache is only a copy: if it cannot be read, the server has the original.
-  const cached = token === null ? null : await restoreCache(token).catch(() => null);
+  const cached = token === null ? null : await savedTill(token).catch(() => null);
   const till = cached ?? (await fetchTill(sendAsUser));
   if (!till) await forgetSession(useSession.getState().endedBecause);
   useSession.setState({ till, restored: true });

@@ -1,10 +1,12 @@
 import { foldCode, type SignInRequest } from '@giftcards/rules';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Failure } from '../api/http';
 import { reportProblem } from '../crash';
+import { i18n } from '../i18n';
 import { signIn } from './session';
 
-interface Failure {
+interface Setback {
   message: string;
   /** Whose attempt it was: one person's wait does not hold up the next. */
   login: string;
@@ -24,11 +26,19 @@ function showWait(seconds: number): string {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
+/** A proxy in front of the server may answer for it, with no message of its own. */
+function explain(failure: Failure): string {
+  if (failure.kind === 'refused') return failure.refusal.message;
+  const { status } = failure;
+  if (status === undefined) return i18n.t('signIn.unreachable');
+  return status === 429 ? i18n.t('signIn.busy') : i18n.t('signIn.serverFailed', { status });
+}
+
 export function useSignInAttempt(credentials: Omit<SignInRequest, 'deviceId'>): SignInAttempt {
   const { t } = useTranslation();
   const [busy, setBusy] = useState(false);
   const inHand = useRef(false);
-  const [failure, setFailure] = useState<Failure | null>(null);
+  const [failure, setFailure] = useState<Setback | null>(null);
   const [now, setNow] = useState(0);
   const login = `${foldCode(credentials.merchantCode)} ${foldCode(credentials.userCode)}`;
 
@@ -47,18 +57,16 @@ export function useSignInAttempt(credentials: Omit<SignInRequest, 'deviceId'>): 
     if (inHand.current || wait !== null) return false;
     inHand.current = true;
     setBusy(true);
-    const answer = await signIn(credentials).catch(reportProblem);
+    const answer = await signIn(credentials).catch((error: unknown) => void reportProblem(error));
     inHand.current = false;
     setBusy(false);
     if (answer?.kind === 'ok') return true;
-    const refused = answer?.kind === 'refused' ? answer : null;
     const answeredAt = Date.now();
     setNow(answeredAt);
     setFailure({
       login,
-      message:
-        refused?.refusal.message ?? t(answer ? 'signIn.unreachable' : 'signIn.storageFailed'),
-      retryAt: refused?.retryAfterSeconds ? answeredAt + refused.retryAfterSeconds * 1000 : null,
+      message: answer ? explain(answer) : t('signIn.storageFailed'),
+      retryAt: answer?.retryAfterSeconds ? answeredAt + answer.retryAfterSeconds * 1000 : null,
     });
     return false;
   }

@@ -1,9 +1,6 @@
-/** The part of AsyncStorage that the journal uses. */
-export interface KeyValueStore {
-  getAllKeys: () => Promise<readonly string[]>;
-  setItem: (key: string, value: string) => Promise<void>;
-  removeItem: (key: string) => Promise<void>;
-}
+import type { KeyValueStore } from '../storage/durable';
+
+type Disk = Omit<KeyValueStore, 'getItem'>;
 
 /** The `clientRef`s whose outcome nobody has seen yet. Nothing else of a request is stored. */
 export interface Journal {
@@ -15,12 +12,12 @@ export interface Journal {
 const PREFIX = 'unsettled:';
 
 /** Whether any merchant's request is in doubt on this tablet. */
-export async function hasUnsettled(storage: KeyValueStore): Promise<boolean> {
+export async function hasUnsettled(storage: Disk): Promise<boolean> {
   return (await storage.getAllKeys()).some((key) => key.startsWith(PREFIX));
 }
 
 /** One key an entry, so that two browser tabs never overwrite each other's. */
-export function openJournal(storage: KeyValueStore, merchantId: string): Journal {
+export function openJournal(storage: Disk, merchantId: string): Journal {
   const prefix = `${PREFIX}${merchantId}:`;
   return {
     list: async () =>

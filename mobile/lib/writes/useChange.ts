@@ -7,24 +7,21 @@ import { makeChange } from './counterWriter';
 import { isInDoubt, useWrites } from './writeState';
 
 export interface ChangeControl {
-  submit: (change: Change<Booking>) => Promise<void>;
+  /** Resolves to why the change was not made, which is then `refusal` too. */
+  submit: (change: Change<Booking>) => Promise<string | null>;
   busy: boolean;
   /** Why no change can be made at the moment. */
   blocked: string | null;
   /** Why the last one was not made. */
   refusal: string | null;
-  clearRefusal: () => void;
 }
 
-/** A screen's handle on the write path. It makes at most one change. */
+/** A screen's handle on the write path. */
 export function useChange(): ChangeControl {
   const { t } = useTranslation();
   const online = useOnline();
+  const inDoubt = useWrites(isInDoubt);
   const [busy, setBusy] = useState(false);
-  const inHand = useRef(false);
-  const waiting = useWrites((writes) =>
-    inHand.current ? isInDoubt(writes) : writes.phase !== 'idle',
-  );
   const [refusal, setRefusal] = useState<string | null>(null);
   const mounted = useRef(false);
   useEffect(() => {
@@ -32,25 +29,16 @@ export function useChange(): ChangeControl {
     return () => void (mounted.current = false);
   }, []);
 
-  async function submit(change: Change<Booking>): Promise<void> {
-    if (inHand.current) return;
-    inHand.current = true;
+  async function submit(change: Change<Booking>): Promise<string | null> {
     const spinner = setTimeout(() => setBusy(true), UNNOTICED_MS);
     setRefusal(null);
-    const ending = await makeChange(change, () => mounted.current);
+    const reason = await makeChange(change, () => mounted.current);
     clearTimeout(spinner);
-    // The screen lingers for a moment after a booking, and a late second tap must not repeat it.
-    if (ending.made) return;
-    inHand.current = false;
     setBusy(false);
-    setRefusal(ending.reason);
+    setRefusal(reason);
+    return reason;
   }
 
-  return {
-    submit,
-    busy,
-    blocked: !online ? t('writes.offline') : waiting ? t('writes.checking') : null,
-    refusal,
-    clearRefusal: () => setRefusal(null),
-  };
+  const blocked = !online ? t('writes.offline') : inDoubt ? t('writes.checking') : null;
+  return { submit, busy, blocked, refusal };
 }

@@ -1,4 +1,5 @@
 import { isKeptStatus, type Refusal } from '@giftcards/rules';
+import { backoff } from '../api/backoff';
 import { bookingSchema, calls, type Booking, type Change } from '../api/calls';
 import { interpret, type Answer, type Send } from '../api/http';
 import type { Journal } from './journal';
@@ -49,11 +50,13 @@ function resultOf(answer: Answer<Booking>): Result | null {
 
 /** The one path for every change: store the reference, send, repeat, settle. */
 export function createWriter(parts: WriterParts): Writer {
-  const { send, journal, onPhase, signal, resendForMs = 30_000, pauseMs = 700 } = parts;
+  const { send, journal, onPhase, signal, resendForMs = 30_000, pauseMs = 500 } = parts;
   let busy = false;
   let unacknowledged: string | null = null;
+  let attempts = 0;
 
-  const pause = (): Promise<void> => new Promise((resolve) => setTimeout(resolve, pauseMs));
+  const pause = (): Promise<void> =>
+    new Promise((resolve) => setTimeout(resolve, backoff(attempts++, pauseMs, 8 * pauseMs)));
 
   async function settle(clientRef: string): Promise<Result | null> {
     onPhase('settling');
@@ -72,12 +75,12 @@ export function createWriter(parts: WriterParts): Writer {
 
   async function deliver(change: Change<Booking>, clientRef: string): Promise<Result | null> {
     const call = { ...change, body: { ...change.body, clientRef } };
-    const giveUpAt = Date.now() + resendForMs;
+    const giveUpAt = performance.now() + resendForMs;
     const first = resultOf(await send(call));
     if (first) return first;
 
     onPhase('checking');
-    for (await pause(); !signal.aborted && Date.now() < giveUpAt; await pause()) {
+    for (await pause(); !signal.aborted && performance.now() < giveUpAt; await pause()) {
       const answer = await send(call);
       // A 401, 403 or 429 speaks of this attempt only: the first one may still have landed.
       if (answer.kind === 'refused' && !isKeptStatus(answer.status)) break;
@@ -108,6 +111,7 @@ export function createWriter(parts: WriterParts): Writer {
   async function alone(work: () => Promise<Outcome | null>): Promise<Outcome | null> {
     if (busy) return null;
     busy = true;
+    attempts = 0;
     try {
       return await work();
     } finally {

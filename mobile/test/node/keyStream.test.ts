@@ -1,72 +1,170 @@
-import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import fc from 'fast-check';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import cases from '../../../rules/test/fixtures/card-input.json';
-import { applyCardBurst } from '../../lib/entry/cardDraft';
-import { createKeyStream, SILENCE_MS } from '../../lib/reader/keyStream';
-import { couldBeAmount } from '../../lib/reader/typedOrScanned';
+import { SILENCE_MS } from '../../lib/reader/bursts';
+import { PIECES_APART_MS } from '../../lib/reader/keyStream';
+import { BANK_CARD, CARDS, Desk, swipe, UPC } from './desk';
 
-const PREFIXES = ['603571'];
+const [A, B] = CARDS;
+const LONG = '6035717472832992452';
+const SPEEDS = [0, 5, 30, 40, 140];
 
 beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
 
-function burstsOf(keys, msPerKey) {
-  const stream = createKeyStream();
-  const bursts = [];
-  stream.claim({ onBurst: (burst) => bursts.push(burst) });
-  for (const key of keys) {
-    stream.type(key);
-    vi.advanceTimersByTime(msPerKey);
-  }
-  vi.advanceTimersByTime(SILENCE_MS);
-  expect(stream.terminate('enter')).toBe(false);
-  return bursts;
+/** Card A is open on Redeem with $25 entered. */
+function withAmount() {
+  const desk = new Desk();
+  desk.send({ type: 'arrive', desk: 'redeem' }, { type: 'present', number: A });
+  desk.send({ type: 'amount', edit: { type: 'choose', cents: 2500 } });
+  return desk;
 }
 
 const readable = cases.filter((one) => one.expect.number);
 
-test.each([0, 5, 30, 140])(
-  'every readable input is one burst and one card at %i ms a key',
-  (msPerKey) => {
+describe.each(SPEEDS)('at %i ms a key', (msPerKey) => {
+  test('every readable input is one card', () => {
     for (const { name, input, expect: card } of readable) {
-      const steps = burstsOf(input, msPerKey).map((burst) => applyCardBurst('', burst, PREFIXES));
-      expect(steps, name).toEqual([card]);
+      const desk = new Desk().keys(input, msPerKey).rest();
+      expect(desk.scans, name).toEqual([card]);
     }
-  },
-);
+  });
 
-test('no scan or swipe could be taken for an amount', () => {
-  for (const { name, input } of cases) {
-    for (const { text } of burstsOf(input, 30))
-      expect(couldBeAmount(text.trim(), 7), name).toBe(false);
+  test('no scan or swipe changes an amount', () => {
+    for (const { name, input } of cases.filter(({ input }) => input.trim().length > 7)) {
+      expect(withAmount().keys(input, msPerKey).rest().amount, name).toBe('25.00');
+    }
+  });
+});
+
+/** The text in up to four pieces, with a stall after each but the last. */
+const inPieces = (text) =>
+  fc.record({
+    cuts: fc.uniqueArray(fc.integer({ min: 1, max: text.length - 1 }), { maxLength: 3 }),
+    stallMs: fc.integer({ min: SILENCE_MS + 1, max: PIECES_APART_MS - 140 }),
+    msPerKey: fc.constantFrom(...SPEEDS),
+    end: fc.constantFrom('\r', '\t', ''),
+    text: fc.constant(text),
+  });
+
+function deliver(desk, { text, cuts, stallMs, msPerKey, end }) {
+  const edges = [0, ...cuts.toSorted((a, b) => a - b), text.length];
+  edges.slice(1).forEach((edge, at) => {
+    if (at > 0) desk.wait(stallMs);
+    desk.keys(text.slice(edges[at], edge), msPerKey);
+  });
+  return desk.keys(end, msPerKey).rest();
+}
+
+const anyOf = (...texts) => fc.oneof(...texts.map(inPieces));
+const SEEDED = { seed: 27, numRuns: 1500 };
+
+test('a card in pieces is that card, and leaves the amount alone', () => {
+  const scans = anyOf(B, `;${B}=4912101?`, swipe(B), `]C1${B}`);
+  const property = fc.property(scans, (scan) => {
+    const desk = deliver(withAmount(), scan);
+    expect([desk.counter.card, desk.amount, desk.counter.notice]).toEqual([B, '25.00', null]);
+  });
+  fc.assert(property, SEEDED);
+});
+
+test('a product code or bank card in pieces is refused, and leaves the amount alone', () => {
+  const property = fc.property(anyOf(UPC, BANK_CARD, swipe(BANK_CARD)), (scan) => {
+    const desk = deliver(withAmount(), scan);
+    expect([desk.counter.card, desk.amount]).toEqual([A, '25.00']);
+    expect(desk.counter.notice).toMatchObject({ kind: 'misread' });
+  });
+  fc.assert(property, SEEDED);
+});
+
+test('a card in pieces is taken back from a phone number, and no lookup is made', () => {
+  const property = fc.property(anyOf(B, BANK_CARD), (scan) => {
+    const desk = new Desk();
+    desk.send({ type: 'tab', tab: 'phone' });
+    deliver(desk, scan);
+    expect(desk.seen.filter(({ entry }) => entry.phone !== null)).toEqual([]);
+    expect([desk.counter.entry.digits, desk.counter.card]).toEqual([
+      '',
+      scan.text === B ? B : null,
+    ]);
+  });
+  fc.assert(property, SEEDED);
+});
+
+test('a card in pieces joins a stack once, and counts as no misread', () => {
+  const property = fc.property(anyOf(B, `;${B}=4912101?`), (scan) => {
+    fc.pre(scan.end !== '' || scan.msPerKey < 50);
+    const desk = new Desk();
+    desk.send({ type: 'arrive', desk: 'bulk' });
+    expect(deliver(desk, scan).counter.stack).toMatchObject({
+      rows: [{ number: B }],
+      misreadsAfter: [],
+    });
+  });
+  fc.assert(property, SEEDED);
+});
+
+test.each(['0042', '4011'])('the shelf code %s at 40 ms a key is no amount', (code) => {
+  expect(withAmount().keys(`${code}\r`, 40).rest().amount).toBe('25.00');
+});
+
+test('an amount that a person typed stays when a stalled scan follows it', () => {
+  const desk = withAmount().keys('12.5', 200).wait(600);
+  desk
+    .keys(B.slice(0, 3), 140)
+    .wait(900)
+    .keys(`${B.slice(3)}\r`, 140);
+  expect([desk.counter.card, desk.amount]).toEqual([B, '12.5']);
+});
+
+test('an amount typed straight after a scan with no terminator is no part of it', () => {
+  // With these two digits more, the number would pass its check too.
+  for (const digits of ['00', '18', '26', '34', '42', '59', '67', '75', '83', '91']) {
+    const desk = new Desk().keys(A, 5).wait(500).keys(digits, 150).rest();
+    expect([desk.counter.card, Number(desk.amount)]).toEqual([A, Number(digits)]);
   }
 });
 
-test('first tracks swiped back to back are separate cards', () => {
-  const numbers = readable.slice(0, 3).map((one) => one.expect.number);
-  const bursts = burstsOf(numbers.map((number) => `%B${number}^GIFT^49?\r`).join(''), 0);
-  expect(bursts.map((burst) => applyCardBurst('', burst, PREFIXES).number)).toEqual(numbers);
+test('a stall after 16 digits that check still gives the 19', () => {
+  const desk = new Desk()
+    .keys(LONG.slice(0, 16), 5)
+    .wait(900)
+    .keys(`${LONG.slice(16)}\r`, 5);
+  expect([desk.counter.card, desk.amount]).toEqual([LONG, '']);
 });
 
 test('a person typing in groups is not cut short at 16 digits that check', () => {
-  let step = { digits: '' };
-  for (const group of ['6035', '7174', '7283', '2992', '452']) {
-    expect(step).toHaveProperty('digits');
-    step = applyCardBurst(step.digits, burstsOf(group, 150)[0], PREFIXES);
-  }
-  expect(step).toEqual({ number: '6035717472832992452' });
+  const desk = new Desk();
+  for (const group of LONG.match(/.{1,4}/g)) desk.keys(group, 150).wait(700);
+  expect(desk.scans).toEqual([{ number: LONG }]);
+});
+
+test('first tracks swiped back to back are separate cards', () => {
+  const desk = new Desk().keys(CARDS.map((number) => `%B${number}^GIFT^49?\r`).join(''), 0).rest();
+  expect(desk.scans).toEqual(CARDS.map((number) => ({ number })));
 });
 
 test.each([
   ['a reader', 5, []],
   ['a person', 150, ['6', '60', '603']],
 ])('of the keys from %s, at %i ms each, the screen echoes %j', (_who, msPerKey, expected) => {
-  const stream = createKeyStream();
-  const echoes = [];
-  stream.pending.subscribe(({ text }) => text && echoes.push(text));
-  for (const key of '603\r') {
-    stream.type(key);
-    vi.advanceTimersByTime(msPerKey);
-  }
-  vi.runAllTimers();
-  expect(echoes).toEqual(expected);
+  const { seen } = new Desk().keys('603', msPerKey);
+  expect([...new Set(seen.map(({ entry }) => entry.digits).filter(Boolean))]).toEqual(expected);
+});
+
+test('a tap in a stall waits for the rest of the scan', () => {
+  const desk = withAmount().keys('60', 5).wait(500);
+  const cardsAtTap = [];
+  desk.stream.afterKeys(() => cardsAtTap.push(desk.counter.card));
+  desk
+    .wait(1000)
+    .keys(`${B.slice(2)}\r`, 5)
+    .wait(1);
+  expect(cardsAtTap).toEqual([B]);
+});
+
+test('Enter after an amount only points at the button', () => {
+  const desk = withAmount().keys('12\r', 200).wait(1000);
+  desk.stream.enterAlone();
+  expect(desk.stream.untaken.getState().enters).toBe(2);
 });

@@ -1,1 +1,0 @@
-export { ReceiptScreen as default } from '@/components/receipt/ReceiptScreen';

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Viewfinder } from '@/components/camera';
+import { CounterKeys } from '@/components/counter/CounterKeys';
+import { Remark } from '@/components/counter/Remark';
+import { ActionButton, Pane, Segments } from '@/components/ui';
+import type { EntryTab } from '@/lib/counter/cardEntry';
+import { send, useCounter } from '@/lib/counter/store';
+import { useTill } from '@/lib/session/till';
+import { usePreferences } from '@/lib/storage/preferences';
+import { useFormFactor } from '@/lib/theme';
+import { DigitsFooter, DigitsPad } from './DigitsEntry';
+import { PhoneMatches } from './PhoneMatches';
+
+const TABS = ['number', 'camera', 'phone'] as const;
+
+const present = (number: string): void => send({ type: 'present', number });
+
+function chooseTab(tab: EntryTab): void {
+  send({ type: 'tab', tab });
+  if (tab !== 'phone') usePreferences.setState({ cameraFirst: tab === 'camera' });
+}
+
+interface Props {
+  /** Keeps taking cards, as Bulk Sell does, with this name for the next one. */
+  nextCard?: string;
+}
+
+/** Takes a card by reader, keypad, camera or phone number. A reader works on every tab. */
+export function CardSearch({ nextCard }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { tight, wide } = useFormFactor();
+  const { cardPrefixes } = useTill().program;
+  const cameraFirst = usePreferences((preferences) => preferences.cameraFirst);
+  const tab = useCounter(({ entry }) => entry.tab) ?? (cameraFirst ? 'camera' : 'number');
+  const phone = useCounter(({ entry }) => entry.phone);
+  const continuous = nextCard !== undefined;
+
+  const footer =
+    tab === 'camera' ? (
+      <Remark />
+    ) : phone === null ? (
+      <DigitsFooter of={tab} adds={continuous} />
+    ) : (
+      <>
+        <Remark />
+        <ActionButton
+          look="outlined"
+          label={t('entry.anotherPhone')}
+          onPress={() => chooseTab('phone')}
+        />
+      </>
+    );
+
+  return (
+    <Pane footer={footer}>
+      <CounterKeys to={tab === 'phone' ? 'phone' : 'number'} />
+      <Segments
+        label={t('entry.tabs')}
+        options={TABS.map((value) => ({ value, label: t(`entry.${value}`) }))}
+        value={tab}
+        onChange={chooseTab}
+      />
+      {tab === 'camera' ? (
+        <View className={`grow ${wide || tight ? 'min-h-80' : 'min-h-[448px]'}`}>
+          <Viewfinder
+            prefixes={cardPrefixes}
+            onCard={present}
+            continuous={continuous}
+            onTypeInstead={() => chooseTab('number')}
+          />
+        </View>
+      ) : phone === null ? (
+        <DigitsPad of={tab} label={tab === 'number' ? nextCard : undefined} />
+      ) : (
+        <PhoneMatches phone={phone} onCard={present} />
+      )}
+    </Pane>
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CardSearch } from '@/components/cards/CardSearch';
+import { OpenCard } from '@/components/cards/OpenCard';
+import { OPERATION_ICONS } from '@/components/cards/operationIcons';
+import { HomeTiles } from '@/components/home/HomeTiles';
+import { Page } from '@/components/shell/Page';
+import { Notice, Pane, Panes, Placeholder } from '@/components/ui';
+import { useOnline } from '@/lib/api/connection';
+import { centsOf } from '@/lib/counter/amount';
+import { amountOf, fixedAction, hasEntered, type DeskAction } from '@/lib/counter/state';
+import { send, useCounter } from '@/lib/counter/store';
+import { useMoney } from '@/lib/display';
+import { useGoHome } from '@/lib/session/navigation';
+import { useTill } from '@/lib/session/till';
+import { BillBar } from './BillBar';
+
+function Waiting({ action }: { action: DeskAction }): ReactElement {
+  const { t } = useTranslation();
+  const money = useMoney();
+  const cents = useCounter((counter) => centsOf(amountOf(counter)));
+  return (
+    <Pane footer={!useOnline() && <Notice text={t('writes.offline')} />}>
+      <Placeholder
+        icon={OPERATION_ICONS[action]}
+        title={t(`desk.prompt.${action}`)}
+        advice={cents ? t(`desk.kept.${action}`, { amount: money(cents) }) : t('desk.promptAdvice')}
+      />
+    </Pane>
+  );
+}
+
+/** The search for a card beside what is waiting for it; then the card beside what can be done with it. */
+export function CardDesk({ desk }: { desk: DeskAction | 'home' }): ReactElement {
+  const { t } = useTranslation();
+  const { program } = useTill();
+  const goHome = useGoHome();
+  const card = useCounter((counter) => counter.card);
+  const awaited = useCounter((counter) =>
+    counter.desk !== 'home' || hasEntered(counter) ? fixedAction(counter) : null,
+  );
+  const atHome = desk === 'home';
+  return (
+    <Page
+      title={atHome ? program.name : t(`desk.title.${desk}`)}
+      landing={card === null && awaited === null}
+      onBack={atHome ? () => send({ type: 'back' }) : goHome}
+    >
+      {card === null ? (
+        <Panes
+          main="first"
+          first={<CardSearch />}
+          second={
+            <>
+              <BillBar />
+              {awaited ? <Waiting action={awaited} /> : <HomeTiles />}
+            </>
+          }
+        />
+      ) : (
+        <OpenCard number={card} />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CommitButton } from '@/components/ui';
+import type { Plan } from '@/lib/counter/plans';
+import { send } from '@/lib/counter/store';
+import { useChosenStore } from '@/lib/session/till';
+import { useChange } from '@/lib/writes/useChange';
+import { Remark } from './Remark';
+
+/** What `plan` would do, and the one button that does it. */
+export function ConfirmFooter({ plan, label }: { plan: Plan; label?: string }): ReactElement {
+  const { t } = useTranslation();
+  const { submit, busy, blocked } = useChange();
+  const store = useChosenStore();
+  const obstacle = store?.active === false ? t('banners.inactive', { store: store.name }) : blocked;
+  const { note, tone, offer }: Plan = obstacle === null ? plan : { note: obstacle, tone: 'danger' };
+
+  async function confirm(): Promise<void> {
+    const message = offer && (await submit(offer.change));
+    if (message) send({ type: 'refused', message });
+  }
+
+  return (
+    <>
+      <Remark usual={{ text: note, tone }} />
+      <CommitButton
+        large
+        label={offer?.label ?? label ?? t('common.confirm')}
+        detail={offer?.detail}
+        disabled={!offer}
+        busy={busy}
+        onPress={confirm}
+      />
+    </>
+  );
+}

@@ -1,0 +1,190 @@
+import { MAX_CARD_DIGITS, readCardInput, readPhone, type CardInputRefusal } from '@giftcards/rules';
+import { couldBeOurs, isProductCode } from '../reader/codes';
+import { editAmount, type AmountEdit } from './amount';
+import { billAfter, unpaid, withPaymentVoided, type Bill } from './bill';
+import { isWholePhone, LONGEST_PHONE, NO_ENTRY, type EntryTab } from './cardEntry';
+import { cardsOf, editStack, NO_STACK, type StackEdit } from './stack';
+import { amountOf, billOfResult, hasEntered, hasStack, isLeavingStack, NOBODY } from './state';
+import type { Counter, Desk, DeskAction, Result } from './state';
+
+export type CounterEvent =
+  /** The router has come to this desk, by a tile, Back or Forward. */
+  | { type: 'arrive'; desk: Desk }
+  | { type: 'tab'; tab: EntryTab }
+  /** From our keypad, where the last digit is itself the tap that sends the number. */
+  | { type: 'digit'; digit: string }
+  | { type: 'digits'; digits: string }
+  | { type: 'find'; byKey: boolean }
+  | { type: 'present'; number: string }
+  | { type: 'misread'; refuse: CardInputRefusal; text: string }
+  | { type: 'anotherCard' }
+  | { type: 'pick' | 'shown'; action: DeskAction }
+  | { type: 'amount'; edit: AmountEdit }
+  /** Keys that passed for typing were the start of a scan. */
+  | { type: 'takeBack'; to: Partial<Pick<Counter, 'entry' | 'amount'>> }
+  | { type: 'visit'; visit: Counter['visit'] }
+  | { type: 'reward'; reward: Counter['reward'] }
+  | { type: 'stack'; edit: StackEdit }
+  | { type: 'discardStack' }
+  | { type: 'refused'; message: string }
+  | ({ type: 'booked' } & Omit<Result, 'cards'>)
+  | { type: 'paymentVoided'; id: string }
+  /** `back` leaves the guest and keeps the bill; `done` ends the bill on screen too. */
+  | { type: 'back' | 'done' }
+  | { type: 'shiftChanged' | 'signedOut' }
+  | { type: 'billRestored'; bill: Bill };
+
+/** Lets the guest go. An unpaid bill and unsold cards end only when the clerk says so. */
+function nextGuest(counter: Counter, desk = counter.desk): Counter {
+  const next = { ...NOBODY, desk, bill: unpaid(counter.bill) };
+  return hasStack(counter) ? { ...next, stack: counter.stack, amount: counter.amount } : next;
+}
+
+function isUnfinished({ booking, earlier }: Result): boolean {
+  if (booking.kind === 'transaction') return earlier;
+  const { results } = booking.kind === 'batch' ? booking.batch : booking.batchVoid;
+  return earlier || results.some(({ ok }) => !ok);
+}
+
+function present(counter: Counter, number: string, warned: boolean): Counter {
+  const { result, entry } = counter;
+  if (result) {
+    // A reader that fires twice must not hide a receipt, nor the next guest one that asks for something.
+    const why = result.cards.includes(number) ? 'sameCard' : isUnfinished(result) && 'unfinished';
+    if (why && !warned) return { ...counter, notice: { kind: 'held', number, why } };
+    return present(nextGuest(counter), number, warned);
+  }
+  if (isLeavingStack(counter)) return counter;
+  // The list of a phone's cards stays, in case the wrong one was picked from it.
+  const next = { ...counter, entry: { ...entry, digits: '' } };
+  if (counter.desk !== 'bulk') return { ...next, card: number };
+  return { ...next, stack: editStack(counter.stack, { type: 'present', number }) };
+}
+
+function refuse(counter: Counter, refusal: CardInputRefusal, scanned: boolean): Counter {
+  const counts = scanned && counter.desk === 'bulk';
+  const stack = counts ? editStack(counter.stack, { type: 'misread' }) : counter.stack;
+  return { ...counter, stack, notice: { kind: 'misread', refuse: refusal } };
+}
+
+function find(counter: Counter, byKey: boolean, prefixes: readonly string[]): Counter {
+  const { entry } = counter;
+  if (entry.digits === '') return counter;
+  if (entry.tab === 'phone') {
+    const phone = readPhone(entry.digits);
+    if (phone) return { ...counter, entry: { ...entry, digits: '', phone } };
+    return { ...counter, notice: { kind: 'badPhone' } };
+  }
+  const reading = readCardInput(entry.digits, prefixes);
+  if ('number' in reading) return present(counter, reading.number, false);
+  // A slow reader passes for a typist, but what it sends of another kind of code is no slip to mend.
+  const isForeign = reading.refuse === 'not_in_program' || isProductCode(entry.digits);
+  const digits = byKey && isForeign && !couldBeOurs(entry.digits, prefixes) ? '' : entry.digits;
+  return refuse({ ...counter, entry: { ...entry, digits } }, reading.refuse, byKey);
+}
+
+function withDigits(counter: Counter, digits: string): Counter {
+  const byPhone = counter.entry.tab === 'phone';
+  const entry = {
+    tab: byPhone ? ('phone' as const) : ('number' as const),
+    digits: digits.slice(0, byPhone ? LONGEST_PHONE : MAX_CARD_DIGITS),
+    phone: null,
+  };
+  return { ...counter, entry };
+}
+
+function booked(counter: Counter, { booking, earlier }: Omit<Result, 'cards'>): Counter {
+  const sold = booking.kind === 'batch';
+  const inHand = sold ? cardsOf(counter.stack) : counter.card === null ? [] : [counter.card];
+  const bill =
+    booking.kind === 'transaction' ? billAfter(counter.bill, booking.transaction) : counter.bill;
+  const result = { booking, earlier, cards: earlier ? [] : inHand };
+  return { ...nextGuest(sold ? NOBODY : counter, 'home'), bill, result };
+}
+
+/** The counter after an event. It is pure: whatever must be read, sent or stored happens outside. */
+export function step(before: Counter, event: CounterEvent, prefixes: readonly string[]): Counter {
+  const counter = { ...before, notice: null };
+  switch (event.type) {
+    case 'arrive':
+      return event.desk === before.desk ? before : nextGuest(counter, event.desk);
+    case 'tab':
+      return { ...counter, entry: { ...NO_ENTRY, tab: event.tab } };
+    case 'digit': {
+      const next = withDigits(counter, counter.entry.digits + event.digit);
+      const { tab, digits } = next.entry;
+      // Only the longest number opens by itself: 16 digits may be the start of 19.
+      const isWhole = tab === 'phone' ? isWholePhone(digits) : digits.length === MAX_CARD_DIGITS;
+      return isWhole ? find(next, false, prefixes) : next;
+    }
+    case 'digits':
+      return withDigits(counter, event.digits);
+    case 'find':
+      return find(counter, event.byKey, prefixes);
+    case 'present': {
+      const { notice } = before;
+      return present(
+        counter,
+        event.number,
+        notice?.kind === 'held' && notice.number === event.number,
+      );
+    }
+    case 'misread': {
+      // A slip in a number of ours stays on screen to be mended.
+      const digits = event.text.replace(/[\s.-]/g, '');
+      const isSeeking = counter.card === null && !counter.result && counter.entry.tab !== 'phone';
+      const isSlip = /^\d{1,19}$/.test(digits) && couldBeOurs(digits, prefixes);
+      const entry = isSeeking && isSlip ? { ...counter.entry, digits } : counter.entry;
+      return refuse({ ...counter, entry }, event.refuse, true);
+    }
+    case 'anotherCard':
+      return { ...counter, card: null, picked: counter.picked && hasEntered(counter) };
+    case 'pick':
+      if (event.action === counter.action) return { ...counter, picked: true };
+      return {
+        ...counter,
+        action: event.action,
+        picked: true,
+        amount: null,
+        visit: null,
+        reward: null,
+      };
+    case 'shown':
+      return event.action === before.action ? before : { ...before, action: event.action };
+    case 'amount':
+      return { ...counter, amount: editAmount(amountOf(counter), event.edit) };
+    case 'takeBack':
+      return { ...before, ...event.to };
+    case 'visit':
+      return {
+        ...counter,
+        visit: event.visit,
+        reward: null,
+        amount: event.visit && counter.amount,
+      };
+    case 'reward':
+      return { ...counter, reward: event.reward };
+    case 'stack':
+      return { ...counter, stack: editStack(counter.stack, event.edit) };
+    case 'discardStack':
+      return nextGuest({ ...counter, stack: NO_STACK });
+    case 'refused':
+      return { ...counter, notice: { kind: 'refused', message: event.message } };
+    case 'booked':
+      return booked(counter, event);
+    case 'paymentVoided':
+      return { ...before, bill: before.bill && withPaymentVoided(before.bill, event.id) };
+    case 'back':
+      return nextGuest(counter);
+    case 'done':
+      return nextGuest(
+        counter.result && !billOfResult(counter) ? counter : { ...counter, bill: null },
+      );
+    case 'shiftChanged':
+      return { ...NOBODY, desk: counter.desk, result: counter.result };
+    case 'signedOut':
+      return { ...NOBODY, desk: counter.desk };
+    case 'billRestored':
+      return { ...before, bill: event.bill };
+  }
+}

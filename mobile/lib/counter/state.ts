@@ -1,0 +1,109 @@
+import type { CardInputRefusal } from '@giftcards/rules';
+import type { Booking } from '../api/calls';
+import { chosenAmount, NO_AMOUNT, type AmountDraft } from './amount';
+import { isOnBill, leftOf, unpaid, type Bill } from './bill';
+import { NO_ENTRY, type CardEntry } from './cardEntry';
+import { cardsOf, NO_STACK, type Stack } from './stack';
+
+export type DeskAction = 'sell' | 'load' | 'redeem' | 'loyalty';
+/** A screen that takes cards: one action's, Bulk Sell, or Home, which offers whichever fit. */
+export type Desk = DeskAction | 'bulk' | 'home';
+
+/** By product id. */
+export type Quantities = Record<string, number>;
+
+export interface Result {
+  booking: Exclude<Booking, { kind: 'shift' }>;
+  /** It answers a request that the clerk has since moved on from, maybe before a restart. */
+  earlier: boolean;
+  /** The cards that it was made on, as far as the tablet still knows them. */
+  cards: string[];
+}
+
+/** What the last event has to say to the clerk. The next one clears it. */
+export type CounterNotice =
+  | { kind: 'misread'; refuse: CardInputRefusal }
+  | { kind: 'badPhone' }
+  | { kind: 'refused'; message: string }
+  /** A receipt stayed up in spite of this card. Presented again, it opens. */
+  | { kind: 'held'; number: string; why: 'sameCard' | 'unfinished' };
+
+/** Everything about the guest in hand. */
+export interface Counter {
+  desk: Desk;
+  entry: CardEntry;
+  card: string | null;
+  /** At Home: the action that the clerk picked, or else the one that the card last showed. */
+  action: DeskAction | null;
+  picked: boolean;
+  /** Null until the clerk enters one. */
+  amount: AmountDraft | null;
+  /** The products of a visit that is being entered. */
+  visit: Quantities | null;
+  /** With its cost as the clerk saw it. */
+  reward: { id: string; pointCost: number } | null;
+  stack: Stack;
+  bill: Bill | null;
+  result: Result | null;
+  notice: CounterNotice | null;
+}
+
+export const NOBODY: Counter = {
+  desk: 'home',
+  entry: NO_ENTRY,
+  card: null,
+  action: null,
+  picked: false,
+  amount: null,
+  visit: null,
+  reward: null,
+  stack: NO_STACK,
+  bill: null,
+  result: null,
+  notice: null,
+};
+
+/** Whether the clerk has entered something that another card should inherit. */
+export function hasEntered({ amount, visit, reward }: Counter): boolean {
+  return Boolean(amount?.text) || visit !== null || reward !== null;
+}
+
+/** The action that holds whichever card comes; null where the card decides. */
+export function fixedAction(counter: Counter): DeskAction | null {
+  const { desk, action, picked, bill } = counter;
+  if (desk !== 'home') return desk === 'bulk' ? null : desk;
+  if (action && (picked || hasEntered(counter))) return action;
+  return unpaid(bill) ? 'redeem' : null;
+}
+
+/** What has been entered, or else what is left of the bill. */
+export function amountOf(counter: Counter): AmountDraft {
+  const bill = fixedAction(counter) === 'redeem' && unpaid(counter.bill);
+  return counter.amount ?? (bill ? chosenAmount(leftOf(bill)) : NO_AMOUNT);
+}
+
+export const hasStack = ({ stack }: Counter): boolean => cardsOf(stack).length > 0;
+
+/** The clerk has left Bulk Sell with unsold cards, and has yet to say what becomes of them. */
+export function isLeavingStack(counter: Counter): boolean {
+  return counter.desk !== 'bulk' && counter.result === null && hasStack(counter);
+}
+
+/** Tells one result from any other. */
+export function nameOf({ booking }: Result): string {
+  if (booking.kind === 'batchVoid') return booking.batchVoid.createdAt;
+  return (booking.kind === 'batch' ? booking.batch : booking.transaction).id;
+}
+
+/** Where another of the same kind is made. */
+export function deskOf({ booking }: Result): Desk {
+  if (booking.kind !== 'transaction') return 'bulk';
+  const type = booking.transaction.voidsType ?? booking.transaction.type;
+  return type === 'sell' || type === 'load' || type === 'redeem' ? type : 'loyalty';
+}
+
+/** The bill that the receipt on screen is about, if it is about one. */
+export function billOfResult({ result, bill }: Counter): Bill | null {
+  const booking = result?.booking;
+  return booking?.kind === 'transaction' && isOnBill(bill, booking.transaction) ? bill : null;
+}

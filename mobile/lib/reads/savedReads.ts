@@ -1,0 +1,99 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { dehydrate, hydrate, type DehydratedState, type InfiniteData } from '@tanstack/react-query';
+import { noteServerTime, serverClockLead } from '../api/serverClock';
+import { useSession, type Till } from '../session/till';
+import { fingerprint } from '../storage/device';
+import { readClient, rereadAll } from './readClient';
+
+const STORAGE_KEY = 'cache';
+const FORMAT = 1;
+const SAVE_DELAY_MS = 500;
+const SAVED_READS = 60;
+const SAVED_PAGES = 2;
+
+interface Snapshot {
+  format: number;
+  /** The fingerprint of the token that read all this. */
+  owner: string;
+  till: Till;
+  clockLead: number;
+  reads: DehydratedState;
+}
+
+export function firstPages(data: unknown): unknown {
+  if (typeof data !== 'object' || data === null || !('pages' in data)) return data;
+  const { pages, pageParams } = data as InfiniteData<unknown>;
+  return { pages: pages.slice(0, SAVED_PAGES), pageParams: pageParams.slice(0, SAVED_PAGES) };
+}
+
+async function saveCache(): Promise<void> {
+  const { token, till } = useSession.getState();
+  if (!token || !till) return AsyncStorage.removeItem(STORAGE_KEY);
+  const { queries } = dehydrate(readClient, {
+    // A read is stored only if it says so, which keeps full card numbers off the disk.
+    shouldDehydrateQuery: ({ meta, state }) => meta?.stored === true && state.data !== undefined,
+    serializeData: firstPages,
+  });
+  const newest = queries
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .slice(0, SAVED_READS)
+    .map((query) => ({
+      ...query,
+      // A copy whose refresh failed is still a good copy.
+      state: { ...query.state, status: 'success' as const, error: null, fetchFailureReason: null },
+    }));
+  const reads = { mutations: [], queries: newest };
+  const snapshot: Snapshot = {
+    format: FORMAT,
+    owner: fingerprint(token),
+    till,
+    clockLead: serverClockLead(),
+    reads,
+  };
+  return AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(snapshot));
+}
+
+/** Loads what this session saved before a restart, and returns its till; null if there is none. */
+export async function restoreCache(token: string): Promise<Till | null> {
+  const snapshot = JSON.parse(
+    (await AsyncStorage.getItem(STORAGE_KEY)) ?? 'null',
+  ) as Snapshot | null;
+  if (snapshot?.format !== FORMAT || snapshot.owner !== fingerprint(token)) return null;
+  noteServerTime(Date.now() + snapshot.clockLead);
+  hydrate(readClient, snapshot.reads);
+  return snapshot.till;
+}
+
+/** Ties the reads to the session: saved while it lasts, and gone when it ends. */
+export function keepCacheSaved(onError: (error: unknown) => void): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const saveNow = (): void => {
+    clearTimeout(timer);
+    timer = undefined;
+    saveCache().catch(onError);
+  };
+  const saveSoon = (): void => void (timer ??= setTimeout(saveNow, SAVE_DELAY_MS));
+  saveNow();
+  const stops = [
+    useSession.subscribe((now, before) => {
+      if (now.token === null) readClient.clear();
+      else if (now.token !== before.token) {
+        // After a hand-over the screen stays, and what it shows is read again as the new user.
+        readClient.removeQueries({ type: 'inactive' });
+        rereadAll();
+      }
+      // The session and the shift decide which screen a restart opens on.
+      if (now.token === before.token && now.till?.shift?.id === before.till?.shift?.id) saveSoon();
+      else saveNow();
+    }),
+    readClient.getQueryCache().subscribe((event) => event.type === 'updated' && saveSoon()),
+    () => clearTimeout(timer),
+  ];
+  return () => stops.forEach((stop) => stop());
+}
+
+/** Drops every cached read, and keeps the session. */
+export function discardCache(): Promise<void> {
+  readClient.clear();
+  return saveCache();
+}

@@ -1,0 +1,72 @@
+import { router } from 'expo-router';
+import type { Booking } from '../api/calls';
+import { loadBill, saveBill } from '../counter/savedBill';
+import { send, useCounter } from '../counter/store';
+import { reportProblem } from '../crash';
+import { noteLateEffect } from '../reader/tapGuard';
+import { mendSavedCards } from '../reads/cards';
+import { rereadAll } from '../reads/readClient';
+import { readShiftAhead, rememberShift } from '../reads/shifts';
+import { useSession } from '../session/till';
+import { noteShift } from '../session/tillSync';
+import { acknowledge, startWriter } from '../writes/counterWriter';
+
+/** Long enough for the receipt to be drawn first. */
+const READ_AHEAD_DELAY_MS = 400;
+
+const openShiftId = (): string | undefined => useSession.getState().till?.shift?.id;
+
+function onBooked(booking: Booking, earlier: boolean): void {
+  noteLateEffect();
+  if (booking.kind === 'shift') {
+    const { shift } = booking;
+    noteShift(shift);
+    rememberShift(shift);
+    // A close is made from its report, which stays on screen unless the app has restarted.
+    if (shift.state === 'open') router.dismissTo('/');
+    else if (earlier) router.push({ pathname: '/report', params: { shiftId: shift.id } });
+    return acknowledge();
+  }
+  const { card } = useCounter.getState();
+  send({ type: 'booked', booking, earlier });
+  // By now the receipt has taken the screen, so no read that is dropped here is in use.
+  setTimeout(() => {
+    mendSavedCards(booking, earlier ? null : card);
+    rereadAll();
+  });
+  setTimeout(() => {
+    const shiftId = openShiftId();
+    if (shiftId) readShiftAhead(shiftId);
+  }, READ_AHEAD_DELAY_MS);
+}
+
+/** Joins the counter to a merchant's session: its bill, its shift and its changes. */
+export function runCounter(merchantId: string): () => void {
+  const stops: (() => void)[] = [];
+  let stopped = false;
+
+  function start(): void {
+    if (stopped) return;
+    stops.push(
+      useSession.subscribe(({ till }, before) => {
+        if (till && till.shift?.id !== before.till?.shift?.id) send({ type: 'shiftChanged' });
+      }),
+      useCounter.subscribe((now, before) => {
+        if (now.bill !== before.bill) saveBill(merchantId, openShiftId(), now.bill);
+        // Until the clerk has left a receipt, a restart shows it again.
+        if (before.result && !now.result) acknowledge();
+      }),
+      startWriter(merchantId, onBooked),
+    );
+  }
+
+  // The bill comes first, since a change left in doubt may be one of its payments.
+  void loadBill(merchantId, openShiftId())
+    .then((bill) => bill && !stopped && send({ type: 'billRestored', bill }), reportProblem)
+    .then(start);
+  return () => {
+    stopped = true;
+    stops.forEach((stop) => stop());
+    send({ type: 'signedOut' });
+  };
+}
