@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { checkDigitFor } from '@giftcards/rules';
-import { SYMBOLOGIES } from '../bench/scan/symbols';
+import { SYMBOLOGIES } from '../decoder/simulation/symbols';
 import { expectAccessible } from './support/accessibility';
 import { launchOptions } from './support/browser';
 import type { Counter } from './support/counter';

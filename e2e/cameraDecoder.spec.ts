@@ -1,15 +1,10 @@
-import { createRequire } from 'node:module';
+import { decodeFrame, loadZxing } from '@giftcards/decoder';
 import { expect, test } from '@playwright/test';
 import { readCardInput } from '@giftcards/rules';
-import { FRAME, type Shot } from '../bench/scan/camera';
-import type { CardArt } from '../bench/scan/card';
-import { SYMBOLOGIES, zxingBinary } from '../bench/scan/symbols';
+import { FRAME, type Shot } from '../decoder/simulation/camera';
+import type { CardArt } from '../decoder/simulation/card';
+import { SYMBOLOGIES, zxingBinary } from '../decoder/simulation/symbols';
 import { pictureOf } from './support/fakeCamera';
-
-// Playwright loads the app's files as CommonJS.
-const load = createRequire(import.meta.url);
-const { decodeFrame } = load('../mobile/lib/camera/decoder/decodeFrame');
-const { loadZxing } = load('../mobile/lib/camera/decoder/zxing');
 
 const PREFIXES = ['603571'];
 const NUMBER = '6035719626661960215';

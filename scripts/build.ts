@@ -9,8 +9,8 @@ const NOT_SOURCE = /^(\..*|node_modules|test|dist|android|ios|expo-env\.d\.ts)$/
 const SHARED_INPUTS = ['rules', 'scripts', 'package.json', 'package-lock.json'];
 
 const PARTS = [
-  { name: 'command', output: 'dist/cli.js', input: 'api', make: buildCommand },
-  { name: 'web app', output: 'dist/web', input: 'mobile', make: buildWeb },
+  { name: 'command', output: 'dist/cli.js', sources: ['api'], make: buildCommand },
+  { name: 'web app', output: 'dist/web', sources: ['mobile', 'decoder'], make: buildWeb },
 ];
 
 function filesIn(path: string): string[] {
@@ -29,9 +29,9 @@ function fingerprint(paths: string[]): string {
 
 /** Builds each part whose inputs have changed since it was last built. */
 export async function build(): Promise<void> {
-  for (const { name, output, input, make } of PARTS) {
+  for (const { name, output, sources, make } of PARTS) {
     const stamp = `${output}.inputs`;
-    const inputs = fingerprint([input, ...SHARED_INPUTS]);
+    const inputs = fingerprint([...sources, ...SHARED_INPUTS]);
     if ([output, stamp].every(existsSync) && readFileSync(stamp, 'utf8') === inputs) continue;
     announce(`Building the ${name}`);
     rmSync(stamp, { force: true });

@@ -2,8 +2,8 @@ import { closeSync, mkdtempSync, openSync, rmSync, writeSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
-import { FRAME, photograph, type Shot } from '../../bench/scan/camera';
-import { drawCard, type CardArt } from '../../bench/scan/card';
+import { FRAME, photograph, type Shot } from '../../decoder/simulation/camera';
+import { drawCard, type CardArt } from '../../decoder/simulation/card';
 
 const HEADER = `YUV4MPEG2 W${FRAME.width} H${FRAME.height} F30:1 Ip A1:1 C420jpeg\nFRAME\n`;
 const PIXELS = FRAME.width * FRAME.height;

@@ -54,7 +54,7 @@ test('the package brings no Expo toolchain and no sources', () => {
   const packages = readdirSync(join(folder, 'node_modules'));
   expect(packages.filter((name) => /\bexpo\b|react|metro|babel|typescript/.test(name))).toEqual([]);
   expect(
-    readdirSync(installed).filter((name) => /^(api|mobile|rules|scripts)$/.test(name)),
+    readdirSync(installed).filter((name) => /^(api|decoder|mobile|rules|scripts)$/.test(name)),
   ).toEqual([]);
 });
 

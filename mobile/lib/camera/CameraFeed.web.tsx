@@ -3,7 +3,7 @@ import { useEffectEvent, useLayoutEffect, useRef, type ReactElement } from 'reac
 import { StyleSheet } from 'react-native';
 import { abilitiesOf, faultOf, superviseStream } from './browserStream';
 import type { CameraFault, CameraFeedProps } from './feed';
-import type { SeenCode } from './seenCode';
+import type { SeenCode } from '@giftcards/decoder';
 import { scanVideo } from './videoScanner';
 
 const FILL = { position: 'absolute', inset: 0 } as const;

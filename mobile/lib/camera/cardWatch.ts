@@ -1,5 +1,5 @@
 import { readCardInput } from '@giftcards/rules';
-import type { SeenCode } from './seenCode';
+import type { SeenCode } from '@giftcards/decoder';
 import { InView } from './inView';
 
 /** These carry a checksum or error correction. ITF, Code 39 and Codabar must be read twice. */

@@ -1,5 +1,5 @@
-import type { DecoderReply, DecoderRequest } from './decoder/worker';
-import type { SeenCode } from './seenCode';
+import type { DecoderReply, DecoderRequest } from './worker';
+import type { SeenCode } from '@giftcards/decoder';
 
 /** Long enough to fetch the decoder over poor Wi-Fi. */
 const PATIENCE_MS = 20_000;
@@ -28,7 +28,7 @@ function request(worker: Worker, message: DecoderRequest): Promise<SeenCode[]> {
 
 async function launch(): Promise<Worker> {
   // Metro bundles the worker and the WebAssembly apart from the app, under hashed names.
-  const worker = new Worker(new URL('./decoder/worker', window.location.href));
+  const worker = new Worker(new URL('./worker', window.location.href));
   const wasmPath: string = require('zxing-wasm/reader/zxing_reader.wasm');
   await request(worker, { wasmUrl: new URL(wasmPath, window.location.href).href });
   return worker;

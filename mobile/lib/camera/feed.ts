@@ -1,5 +1,5 @@
 import type { CameraType } from 'expo-camera';
-import type { SeenCode } from './seenCode';
+import type { SeenCode } from '@giftcards/decoder';
 
 export type CameraFault = 'noCamera' | 'insecure' | 'notStarted' | 'noDecoder';
 

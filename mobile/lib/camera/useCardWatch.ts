@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { CardWatch, TAKEN_FOR_MS, type Sighting, type WatchTerms } from './cardWatch';
 import { giveCue } from './cues';
-import type { SeenCode } from './seenCode';
+import type { SeenCode } from '@giftcards/decoder';
 import { GONE_AFTER_MS } from './inView';
 
 interface Watching {

@@ -1,5 +1,5 @@
 import { decodeInWorker, startDecoder } from './decoderClient';
-import type { SeenCode } from './seenCode';
+import type { SeenCode } from '@giftcards/decoder';
 
 /** Between frames the decoder rests, which spares the battery of a tablet that watches all day. */
 const REST_MS = 50;

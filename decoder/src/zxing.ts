@@ -4,7 +4,7 @@ import {
   type ReaderOptions,
   type ZXingModuleOverrides,
 } from 'zxing-wasm/reader';
-import type { SeenCode } from '../seenCode';
+import type { SeenCode } from './seenCode';
 import type { ColourPicture } from './picture';
 
 export const LINEAR: ReaderOptions['formats'] = ['Code128', 'Code39', 'ITF', 'Codabar'];

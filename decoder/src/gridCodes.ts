@@ -1,5 +1,5 @@
 import type { ReaderOptions } from 'zxing-wasm/reader';
-import type { SeenCode } from '../seenCode';
+import type { SeenCode } from './seenCode';
 import { boxBlur, sharpen } from './deblur';
 import { filterBothWays, filterRows } from './patches';
 import { colourOf, negativeOf, type Picture } from './picture';

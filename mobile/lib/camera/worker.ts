@@ -1,6 +1,4 @@
-import type { SeenCode } from '../seenCode';
-import { decodeFrame } from './decodeFrame';
-import { loadZxing } from './zxing';
+import { decodeFrame, loadZxing, type SeenCode } from '@giftcards/decoder';
 
 export type DecoderRequest =
   { wasmUrl: string } | { frame: VideoFrame; prefixes: readonly string[] };

@@ -1,6 +1,6 @@
 // By file, which keeps the rest of the rules and zod out of the worker's bundle.
-import { readCardInput } from '@giftcards/rules/src/cardInput';
-import type { SeenCode } from '../seenCode';
+import { readCardInput } from '@giftcards/rules/cardInput';
+import type { SeenCode } from './seenCode';
 import { AS_IT_IS, readPatch, RETOUCHED } from './gridCodes';
 import { readBlurredLines, readSharpLines } from './linearCodes';
 import { cutPatch, evenOut } from './patches';

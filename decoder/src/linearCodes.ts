@@ -1,5 +1,5 @@
 import type { ReaderOptions } from 'zxing-wasm/reader';
-import type { SeenCode } from '../seenCode';
+import type { SeenCode } from './seenCode';
 import { blackAndWhiteVersions } from './bars';
 import { boxBlur, sharpen, unblur } from './deblur';
 import { colourOf, negativeOf } from './picture';

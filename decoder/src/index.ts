@@ -1,0 +1,3 @@
+export { decodeFrame } from './decodeFrame';
+export type { SeenCode } from './seenCode';
+export { loadZxing } from './zxing';
