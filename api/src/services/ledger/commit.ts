@@ -1,4 +1,5 @@
 // The only SQL that writes to the ledger.
+import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import { statement } from '../../database/statement';
 import type { Row } from '../../database/tables';
@@ -96,7 +97,12 @@ export async function write(database: Database, commit: Commit): Promise<Obstacl
 }
 
 /** Waits for the commit's rows, in the one order that no lock can cross: shifts, then cards. */
-export async function lock(transaction: Database, { shifts, cards }: Commit): Promise<void> {
+export async function lock(
+  transaction: Database,
+  { shifts, cards }: Commit,
+  waitMs: number,
+): Promise<void> {
+  await sql`set local lock_timeout = ${sql.lit(Math.ceil(waitMs))}`.execute(transaction);
   await lockShifts(transaction, { shifts: JSON.stringify(shifts) });
   await lockCards(transaction, { cards: JSON.stringify(cards) });
 }

@@ -33,6 +33,8 @@ export interface Operation<Result = unknown> {
 export interface Posting {
   actor: Actor;
   operation: Operation;
+  /** When it stops waiting for a held row, by `performance.now()`. */
+  deadline: number;
 }
 
 /** Resolves once the operation is on disk, or with the stored result of its `clientRef`. */

@@ -16,7 +16,7 @@ const LARGEST_GROUP = 16;
 export const MOST_UNANSWERED = 500;
 /** Of the pool's connections, how many may be waiting for a row. */
 const MOST_WAITING = 4;
-const FIRST_PAUSE_MS = 10;
+const SHORTEST_WAIT_MS = 20;
 const PATIENCE_MS = 3000;
 
 interface MerchantTurns {
@@ -85,15 +85,20 @@ export function createPost(context: Context): Post {
     },
     async run(group) {
       const { apart } = turnsOf((group[0] as Queued).item.actor);
-      const deadline = performance.now() + PATIENCE_MS;
       let left = group;
-      for (let pause = FIRST_PAUSE_MS; left.length > 0; pause *= 2) {
-        if (performance.now() > deadline)
-          throw new Busy('A card or the shift is in use elsewhere.');
-        left = await apart(attempt, context, left);
+      while (left.length > 0) {
+        const blocked = await apart(attempt, context, left);
+        const now = performance.now();
+        left = blocked.filter(({ item }) => item.deadline > now);
+        for (const { item, reject } of blocked) {
+          if (item.deadline <= now) reject(new Busy('A card or the shift is in use elsewhere.'));
+        }
         if (left.length === 0) return;
-        if (waiting.activeCount < MOST_WAITING) left = await waiting(attempt, context, left, true);
-        else await sleep(Math.min(pause, 500) * (1 + Math.random()));
+        const waitMs = Math.min(...left.map(({ item }) => item.deadline)) - now + SHORTEST_WAIT_MS;
+        if (waiting.activeCount < MOST_WAITING)
+          left = await waiting(attempt, context, left, waitMs);
+        // The longer it has waited, the less often it asks.
+        else await sleep(SHORTEST_WAIT_MS + Math.max(0, PATIENCE_MS - waitMs) / 3);
       }
     },
   });
@@ -114,7 +119,8 @@ export function createPost(context: Context): Post {
 
   return <Result>(actor: Actor, operation: Operation<Result>) => {
     const clientRef = operation.clientRef.toLowerCase();
-    const posting = { actor, operation: { ...operation, clientRef } };
+    const deadline = performance.now() + PATIENCE_MS;
+    const posting = { actor, operation: { ...operation, clientRef }, deadline };
     const key = { merchantId: actor.merchantId, clientRef };
     return answerOnce(context, key, () => land(posting) as Promise<Result>);
   };
