@@ -36,7 +36,7 @@ test("a reprint shows the balance after that transaction, not today's", async ({
   await ok(till.redeem(merchant.card(0), 1100));
   await ok(till.redeem(merchant.card(0), 900));
   await counter.tap('History');
-  await counter.rows.filter({ hasText: '−$11.00' }).click();
+  await counter.press(counter.rows.filter({ hasText: '−$11.00' }));
   await counter.tap('Reprint');
   await expect
     .poll(() => words(counter.printed[0]))
@@ -98,8 +98,8 @@ test('a batch is reprinted from History, and a closed report from the list of sh
     .toMatch(/Shift report Reprint.*Sales \(2\) \$40.00/);
 
   await counter.tap('History');
-  await counter.rows.first().click();
-  await counter.tap('Reprint batch');
+  await counter.press(counter.rows.first());
+  await counter.tap('Reprint');
   await expect.poll(() => words(counter.printed[1])).toMatch(/Bulk sale Reprint Cards sold 2 of 2/);
 });
 
@@ -112,6 +112,8 @@ test('Settings names the tablet and prints a test', async ({ counter }) => {
   await counter.sees(/^(Not asked yet|None found)$/);
   await counter.tap('Test print');
   await expect.poll(() => words(counter.printed[0])).toContain('The printer works');
+  await counter.tap('Test print');
+  await expect.poll(() => counter.printed[1]).toBe(counter.printed[0]);
 });
 
 test('a voided batch reprints as voided, and cannot be voided again', async ({
@@ -121,13 +123,71 @@ test('a voided batch reprints as voided, and cannot be voided again', async ({
   await counter.start('manager1');
   await ok((await counter.sameTill()).batch([merchant.card(0), merchant.card(1)], 2000));
   await counter.tap('History');
-  await counter.rows.first().click();
+  await counter.press(counter.rows.first());
   await counter.voidIt('Payment declined', 'Void batch');
   await counter.done();
   await counter.tap('History');
-  await counter.rows.last().click();
+  await counter.press(counter.rows.last());
 
   await expect(counter.button('Void batch')).toBeDisabled();
-  await counter.tap('Reprint batch');
+  await counter.tap('Reprint');
   await expect.poll(() => words(counter.printed[0])).toContain('Reprint 2 of 2 voided');
+});
+
+test("a receipt's second print is marked also after a reload", async ({
+  counter,
+  merchant,
+  page,
+}) => {
+  await counter.start();
+  await counter.transact('Sell', merchant.card(0), '25');
+  await counter.tap('Print');
+  await expect(counter.button('Reprint')).toBeVisible();
+  await page.reload();
+  await counter.tap('Reprint');
+  await expect.poll(() => words(counter.printed[1])).toContain('Gift card sale Reprint');
+});
+
+test('a report is a reprint only while it says the same, and its figures never break', async ({
+  counter,
+  merchant,
+  page,
+}) => {
+  await counter.start();
+  const till = await counter.sameTill();
+  async function printed() {
+    const count = counter.printed.length;
+    await counter.tap(/^(Print|Reprint)$/);
+    await expect.poll(() => counter.printed).toHaveLength(count + 1);
+    return counter.printed[count]!;
+  }
+  await counter.tap('Shift Report');
+  expect(await printed()).not.toContain('Reprint');
+  expect(await printed()).toContain('Reprint');
+  await ok(till.void(await ok(till.sell(merchant.card(0), 500))));
+  await ok(
+    till.batch(
+      [...Array(30).keys()].map((n) => merchant.card(n)),
+      50_000,
+    ),
+  );
+  const changed = await printed();
+  expect(changed).toContain('−$5.00');
+  expect(changed).not.toContain('Reprint');
+
+  // 48 mm, less the page's margins.
+  await page.setViewportSize({ width: 151, height: 900 });
+  await page.goto('about:blank');
+  await page.setContent(changed);
+  const broken = await page.getByText('$').evaluateAll((figures) =>
+    figures.flatMap((figure) => {
+      const { height, right } = figure.getBoundingClientRect();
+      const range = document.createRange();
+      range.selectNodeContents(figure);
+      return range.getClientRects().length > 1 || right > innerWidth || height === 0
+        ? figure.textContent
+        : [];
+    }),
+  );
+  expect(broken).toEqual([]);
 });

@@ -12,6 +12,7 @@ jest.mock(
 );
 
 const SLIP = {
+  identity: 'sale-1',
   heading: 'Juniper Grill',
   subheading: 'Downtown',
   title: 'Sale',
@@ -32,7 +33,7 @@ async function failToPrint() {
 
 beforeEach(() => {
   Print.printAsync.mockReset();
-  usePreferences.setState({ printer: Platform.OS === 'ios' ? GONE : null });
+  usePreferences.setState({ printer: Platform.OS === 'ios' ? GONE : null, printed: [] });
 });
 
 test('a print that starts by itself cannot be started again meanwhile', async () => {
@@ -41,6 +42,16 @@ test('a print that starts by itself cannot be started again meanwhile', async ()
   await act(async () => {});
   expect(Print.printAsync).toHaveBeenCalledTimes(1);
   expect(button('Print')).toBeDisabled();
+});
+
+test('a slip that cannot be read afresh is not printed, and a retry reads it again', async () => {
+  const read = jest.fn().mockRejectedValueOnce(new Error('Offline')).mockResolvedValueOnce(SLIP);
+  render(<PrintButton slip={read} />);
+  await press('Print');
+  expect(screen.getByText(/latest figures could not be read/)).toBeTruthy();
+  expect(Print.printAsync).not.toHaveBeenCalled();
+  await press('Retry printing');
+  expect(Print.printAsync).toHaveBeenCalledTimes(1);
 });
 
 if (Platform.OS === 'ios') {

@@ -52,7 +52,7 @@ export function OpenCard({ number }: { number: string }): ReactElement {
               {another}
               <RecentActivity
                 title={t(visits ? 'card.recentVisits' : 'card.recent')}
-                transactions={visits ? card.recentVisits : card.recent}
+                transactions={visits ? (card.recentLoyalty ?? card.recentVisits) : card.recent}
               />
             </Scroller>
           )}

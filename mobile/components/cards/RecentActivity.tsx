@@ -1,9 +1,11 @@
-import type { Transaction } from '@giftcards/rules';
+import type { Activity, Transaction } from '@giftcards/rules';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TransactionRow } from '@/components/history/TransactionRow';
 import { AppText, Panel } from '@/components/ui';
+import { storeOf } from '@/lib/display';
+import { useTill } from '@/lib/session/till';
 
 function openTransaction({ id }: Transaction): void {
   router.push({ pathname: '/transaction', params: { id } });
@@ -14,9 +16,10 @@ export function RecentActivity({
   transactions,
 }: {
   title: string;
-  transactions: Transaction[];
+  transactions: Activity[];
 }): ReactElement {
   const { t } = useTranslation();
+  const till = useTill();
   return (
     <Panel flush className="grow">
       <AppText role="heading" aria-level={2} strong className="px-5 py-3">
@@ -31,8 +34,9 @@ export function RecentActivity({
         <TransactionRow
           key={transaction.id}
           ofOneCard
-          transaction={transaction}
-          onOpen={openTransaction}
+          row={transaction}
+          // The server opens a transaction only to its own store's staff.
+          onOpen={storeOf(till, transaction.storeId) && openTransaction}
         />
       ))}
     </Panel>

@@ -1,52 +1,62 @@
-import { transactionTypeSchema, type Transaction, type TransactionType } from '@giftcards/rules';
+import { OPERATION_TYPES, type HistoryRow, type TransactionType } from '@giftcards/rules';
 import { FlashList } from '@shopify/flash-list';
 import History from 'lucide-react-native/icons/history';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { LandingRedirect } from '@/components/shell/LandingRedirect';
 import { NotLoaded, StaleMark } from '@/components/shell/Loaded';
 import { Page } from '@/components/shell/Page';
-import { ChipStrip, Panel, Placeholder } from '@/components/ui';
+import { ChipStrip, Pane, Panel, Placeholder } from '@/components/ui';
 import { useHistory } from '@/lib/reads/records';
 import { useShiftInView } from '@/lib/session/navigation';
 import { useFormFactor } from '@/lib/theme';
-import { TransactionDetail } from './TransactionDetail';
+import { Covered } from './Covered';
+import { RecordDetail } from './RecordDetail';
 import { TransactionRow } from './TransactionRow';
 
 function ShiftHistory({ shiftId }: { shiftId: string }): ReactElement {
   const { t } = useTranslation();
   const { wide } = useFormFactor();
   const [type, setType] = useState<TransactionType | null>(null);
-  const [chosen, setChosen] = useState<Transaction | null>(null);
-  const everything = useHistory(shiftId, null);
-  const filtered = useHistory(shiftId, type);
-  // Offline, a filter that was never read is answered from the rows that were.
-  const read =
-    filtered.data === undefined && filtered.unreachable
-      ? { ...everything, data: everything.data?.filter((row) => row.type === type) }
-      : filtered;
-  const detailOnly = !wide && chosen !== null;
-  const options = transactionTypeSchema.options.map((value) => ({
+  const [chosen, setChosen] = useState<HistoryRow | null>(null);
+  const read = useHistory(shiftId, type);
+  const options = OPERATION_TYPES.map((value) => ({
     value,
     label: t(`types.plural.${value}`),
   }));
-  const nothing = type === null ? 'none' : 'noneOfType';
+  const nothing = type === null ? 'none' : read.unreachable ? 'noneSaved' : 'noneOfType';
+  const detail = chosen && (
+    <RecordDetail
+      key={chosen.id}
+      id={chosen.id}
+      row={read.data?.find(({ id }) => id === chosen.id) ?? chosen}
+    />
+  );
+  const prompt = wide && read.data?.length !== 0 && (
+    <Pane>
+      <Placeholder icon={ReceiptText} title={t('history.pick')} advice={t('history.pickAdvice')} />
+    </Pane>
+  );
+  const backToList = chosen && !wide ? () => setChosen(null) : undefined;
+
+  function filterBy(chosenType: TransactionType | null): void {
+    setType(chosenType);
+    backToList?.();
+  }
 
   return (
-    <Page title={t('history.title')} onBack={detailOnly ? () => setChosen(null) : undefined}>
-      {!detailOnly && (
-        <ChipStrip
-          label={t('history.filter')}
-          options={[{ value: null, label: t('history.all') }, ...options]}
-          value={type}
-          onChange={setType}
-        />
-      )}
+    <Page title={t('history.title')} onBack={backToList}>
+      <ChipStrip
+        label={t('history.filter')}
+        options={[{ value: null, label: t('history.all') }, ...options]}
+        value={type}
+        onChange={filterBy}
+      />
       <StaleMark read={read} />
-      <View className="flex-1 flex-row gap-4">
-        <Panel flush className={detailOnly ? 'hidden' : 'flex-1'}>
+      <Covered cover={detail ?? prompt} beside={wide}>
+        <Panel flush className="flex-1">
           {read.data === undefined ? (
             <NotLoaded read={read} />
           ) : read.data.length === 0 ? (
@@ -68,34 +78,13 @@ function ShiftHistory({ shiftId }: { shiftId: string }): ReactElement {
                 onEndReached={read.loadMore}
                 onEndReachedThreshold={2}
                 renderItem={({ item }) => (
-                  <TransactionRow
-                    transaction={item}
-                    chosen={item.id === chosen?.id}
-                    onOpen={setChosen}
-                  />
+                  <TransactionRow row={item} chosen={item.id === chosen?.id} onOpen={setChosen} />
                 )}
               />
             </View>
           )}
         </Panel>
-        {((wide && read.data?.length !== 0) || chosen) && (
-          <View className="flex-1">
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
-              <Panel className="grow">
-                {chosen ? (
-                  <TransactionDetail key={chosen.id} id={chosen.id} known={chosen} />
-                ) : (
-                  <Placeholder
-                    icon={ReceiptText}
-                    title={t('history.pick')}
-                    advice={t('history.pickAdvice')}
-                  />
-                )}
-              </Panel>
-            </ScrollView>
-          </View>
-        )}
-      </View>
+      </Covered>
     </Page>
   );
 }

@@ -1,51 +1,60 @@
 import type { Transaction } from '@giftcards/rules';
+import Layers from 'lucide-react-native/icons/layers';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PrintButton } from '@/components/receipt/PrintButton';
 import { SlipView } from '@/components/receipt/SlipView';
 import { NotLoaded } from '@/components/shell/Loaded';
-import { batchSlip, transactionSlip } from '@/lib/print/receiptSlips';
-import { useBatch, useTransaction } from '@/lib/reads/records';
+import { ActionButton, Pane } from '@/components/ui';
+import { transactionSlip } from '@/lib/print/receiptSlips';
+import { useTransaction } from '@/lib/reads/records';
 import { useTill } from '@/lib/session/till';
-import { VoidBatchButton, VoidButton } from './VoidButtons';
+import { VoidButton } from './VoidButtons';
 
-function BatchButtons({ batchId }: { batchId: string }): ReactElement | null {
-  const { t } = useTranslation();
-  const till = useTill();
-  const batch = useBatch(batchId).data;
-  if (!batch) return null;
-  return (
-    <View className="gap-2 border-t border-line pt-3">
-      <PrintButton reprint label={t('print.reprintBatch')} slip={batchSlip(till, batch)} />
-      <VoidBatchButton batch={batch} />
-    </View>
-  );
+interface Props {
+  id: string;
+  /** Shows at once; the server then adds whether a void would pass. */
+  known?: Transaction;
+  onBatch: (batchId: string) => void;
 }
 
-/** `known` shows at once; the server then adds whether a void would pass. */
-export function TransactionDetail({
-  id,
-  known,
-}: {
-  id: string;
-  known?: Transaction;
-}): ReactElement {
+export function TransactionDetail({ id, known, onBatch }: Props): ReactElement {
+  const { t } = useTranslation();
   const till = useTill();
   const read = useTransaction(id);
   const transaction = read.data ?? known;
-  if (!transaction) return <NotLoaded read={read} />;
+  if (!transaction) {
+    return (
+      <Pane>
+        <NotLoaded read={read} />
+      </Pane>
+    );
+  }
   const slip = transactionSlip(till, transaction);
-  return (
+  const { batchId } = transaction;
+  const footer = (
     <>
-      <View className="grow">
-        <SlipView slip={slip} />
+      <View className="flex-row gap-2">
+        <PrintButton reprint slip={slip} className="flex-1" />
+        {batchId !== null && (
+          <ActionButton
+            look="outlined"
+            className="flex-1"
+            icon={Layers}
+            label={t('history.openBatch')}
+            onPress={() => onBatch(batchId)}
+          />
+        )}
       </View>
-      <PrintButton reprint slip={slip} />
-      <VoidButton transaction={transaction} serverRefusal={read.data?.voidRefusal} />
-      {transaction.batchId !== null && transaction.type === 'sell' && (
-        <BatchButtons batchId={transaction.batchId} />
+      {transaction.type !== 'void' && transaction.voidedBy === null && (
+        <VoidButton transaction={transaction} serverRefusal={read.data?.voidRefusal} />
       )}
     </>
+  );
+  return (
+    <Pane footer={footer}>
+      <SlipView slip={slip} />
+    </Pane>
   );
 }

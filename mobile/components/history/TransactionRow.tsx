@@ -1,59 +1,59 @@
-import { balanceChangeOf, maskCard, type Transaction } from '@giftcards/rules';
+import { balanceChangeOf, maskCard, type Activity, type HistoryRow } from '@giftcards/rules';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { AppText, Tag, Touchable } from '@/components/ui';
 import { useMoney, useStoreTime } from '@/lib/display';
 import { movesPoints, showPointsChange, transactionTitle } from '@/lib/print/receiptSlips';
+import { present } from '@/lib/print/slip';
+import { RecordRow } from './RecordRow';
 
 interface Props {
-  transaction: Transaction;
+  row: HistoryRow & Activity;
   chosen?: boolean;
-  /** In one card's own list, the clerk's name takes the place of the number. */
+  /** In one card's own list, the store's name takes the place of the number. */
   ofOneCard?: boolean;
-  onOpen: (transaction: Transaction) => void;
+  onOpen?: (row: HistoryRow) => void;
 }
 
+const dotted = (parts: (string | false | null | undefined)[]): string => present(parts).join(' · ');
+
 export const TransactionRow = memo(function TransactionRow({
-  transaction,
+  row,
   chosen = false,
   ofOneCard = false,
   onOpen,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const money = useMoney();
-  const time = useStoreTime(transaction.storeId);
-  const voided = transaction.voidedBy !== null;
-  const figure = movesPoints(transaction)
-    ? showPointsChange(transaction.pointsDelta)
-    : money(balanceChangeOf(transaction), { plus: true });
-  const source = ofOneCard ? transaction.userName : maskCard(transaction.cardLast4);
+  const time = useStoreTime(row.storeId);
+  const { wholeBatch, items } = row;
+  const cardCount = wholeBatch?.cardCount ?? 1;
+  const voidedCount = wholeBatch?.voidedCount ?? (row.voidedBy === null ? 0 : 1);
+  const voided = voidedCount === cardCount;
+  const cards = wholeBatch ? t('history.cards', { count: cardCount }) : maskCard(row.cardLast4);
+  const title = wholeBatch
+    ? t(row.type === 'void' ? 'types.batchVoid' : 'types.batch')
+    : dotted([transactionTitle(row), row.rewardName ?? (movesPoints(row) && money(row.amount))]);
+  const mark = voided
+    ? t('slip.markVoided')
+    : voidedCount > 0
+      ? t('history.someVoided', { count: voidedCount })
+      : row.fromEarlierShift && t('history.earlierShift');
   return (
-    <Touchable
-      testID="transaction-row"
-      onPress={() => onOpen(transaction)}
-      className={`min-h-16 flex-row items-center gap-3 border-t border-line px-5 web:focus-visible:-outline-offset-4 ${chosen ? 'bg-accent-tint' : 'bg-paper'}`}
-    >
-      <View className="flex-1">
-        <AppText strong numberOfLines={1}>
-          {transactionTitle(transaction)}
-        </AppText>
-        <AppText
-          size="small"
-          colour="ink-muted"
-          numberOfLines={1}
-        >{`${source} · ${time(transaction.createdAt)}`}</AppText>
-      </View>
-      {voided && <Tag tone="danger" label={t('slip.markVoided')} />}
-      {transaction.fromEarlierShift && <Tag tone="caution" label={t('history.earlierShift')} />}
-      <AppText
-        size="lead"
-        strong
-        colour={voided ? 'ink-muted' : 'ink'}
-        className={voided ? 'line-through' : ''}
-      >
-        {figure}
-      </AppText>
-    </Touchable>
+    <RecordRow
+      title={title}
+      details={present([
+        items.map(({ name, qty }) => `${qty}\u00a0×\u00a0${name}`).join(' · '),
+        dotted([ofOneCard ? row.storeName : cards, row.userName, time(row.createdAt)]),
+      ])}
+      figure={
+        movesPoints(row)
+          ? showPointsChange(row.pointsDelta)
+          : money(cardCount * balanceChangeOf(row), { plus: true })
+      }
+      struck={voided}
+      tag={mark ? { label: mark, tone: voided ? 'danger' : 'caution' } : null}
+      chosen={chosen}
+      onPress={onOpen && (() => onOpen(row))}
+    />
   );
 });

@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { LandingRedirect } from '@/components/shell/LandingRedirect';
 import { Page } from '@/components/shell/Page';
-import { Pane } from '@/components/ui';
-import { TransactionDetail } from './TransactionDetail';
+import { RecordDetail } from './RecordDetail';
 
 export function TransactionScreen(): ReactElement {
   const { t } = useTranslation();
@@ -12,9 +12,9 @@ export function TransactionScreen(): ReactElement {
   if (!id) return <LandingRedirect />;
   return (
     <Page title={t('history.detail')}>
-      <Pane alone>
-        <TransactionDetail id={id} />
-      </Pane>
+      <View className="w-full max-w-xl flex-1 self-center">
+        <RecordDetail key={id} id={id} />
+      </View>
     </Page>
   );
 }

@@ -2,7 +2,7 @@ import {
   maskCard,
   voidDeadline,
   voidObstacle,
-  type Batch,
+  type BatchReply,
   type Refusal,
   type Role,
   type Transaction,
@@ -19,12 +19,12 @@ import { useMoney, useStoreTime } from '@/lib/display';
 import { transactionTitle } from '@/lib/print/receiptSlips';
 import { useTill } from '@/lib/session/till';
 import { useChange } from '@/lib/writes/useChange';
-import { VoidSheet } from './VoidSheet';
+import { BatchVoidSheet } from './BatchVoidSheet';
+import { VoidSheet, type VoidAsking } from './VoidSheet';
 
 interface Props {
   label: string;
-  title: string;
-  summary: string;
+  sheet: (asking: VoidAsking) => ReactElement;
   target: VoidTarget;
   /** Why not, beyond what the tablet can work out from `target`. */
   otherObstacle: string | null;
@@ -55,7 +55,7 @@ function VoidControl(props: Props): ReactElement {
 
   const ownObstacle = obstacleFor(identity.role);
   const obstacle = ownObstacle ?? change.blocked ?? props.otherObstacle;
-  const deadline = time(voidDeadline(props.target.createdAt, voidWindowMinutes).getTime(), 'time');
+  const deadline = time(voidDeadline(props.target.createdAt, voidWindowMinutes).getTime());
 
   function confirm(reason: string): void {
     setAsking(false);
@@ -82,14 +82,7 @@ function VoidControl(props: Props): ReactElement {
           onPress={() => setAsking(true)}
         />
       )}
-      {asking && (
-        <VoidSheet
-          title={props.title}
-          summary={`${props.summary}\n${t('void.until', { time: deadline })}`}
-          onConfirm={confirm}
-          onCancel={() => setAsking(false)}
-        />
-      )}
+      {asking && props.sheet({ deadline, onConfirm: confirm, onCancel: () => setAsking(false) })}
     </>
   );
 }
@@ -104,15 +97,15 @@ export function VoidButton({
   const { t } = useTranslation();
   const money = useMoney();
   const { id, amount, cardLast4, rewardName } = transaction;
+  const summary = [
+    transactionTitle(transaction),
+    rewardName ?? money(amount),
+    maskCard(cardLast4),
+  ].join(' · ');
   return (
     <VoidControl
       label={t('void.button')}
-      title={t('void.title')}
-      summary={[
-        transactionTitle(transaction),
-        rewardName ?? money(amount),
-        maskCard(cardLast4),
-      ].join(' · ')}
+      sheet={(asking) => <VoidSheet {...asking} title={t('void.title')} summary={summary} />}
       target={transaction}
       otherObstacle={serverRefusal?.message ?? null}
       toChange={(shiftId, reason) =>
@@ -122,19 +115,18 @@ export function VoidButton({
   );
 }
 
-export function VoidBatchButton({ batch }: { batch: Batch }): ReactElement {
+export function VoidBatchButton({ batch }: { batch: BatchReply }): ReactElement {
   const { t } = useTranslation();
   return (
     <VoidControl
       label={t('void.batchButton')}
-      title={t('void.batchTitle')}
-      summary={t('void.batchAdvice')}
+      sheet={(asking) => <BatchVoidSheet {...asking} batchId={batch.id} />}
       target={{
         ...batch,
         type: 'sell',
         voidedBy: batch.voidedCount === batch.cardCount ? batch.id : null,
       }}
-      otherObstacle={null}
+      otherObstacle={batch.voidable?.cardCount === 0 ? t('void.batchSpent') : null}
       managersOnly={t('void.batchManagersOnly')}
       toChange={(shiftId, reason) => changes.voidBatch(batch.id, { shiftId, reason })}
     />

@@ -1,6 +1,6 @@
 import { MAX_REASON_LENGTH, scrubProse } from '@giftcards/rules';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Chip, CommitButton, Sheet, TextField } from '@/components/ui';
@@ -9,22 +9,64 @@ import { useScanProofText } from '@/lib/reader/useScanProofText';
 
 const USUAL_REASONS = ['amount', 'card', 'mind', 'payment'] as const;
 
-interface Props {
-  title: string;
-  summary: string;
+export interface VoidAsking {
+  deadline: string;
   onConfirm: (reason: string) => void;
   onCancel: () => void;
 }
 
-export function VoidSheet({ title, summary, onConfirm, onCancel }: Props): ReactElement {
+interface Props extends VoidAsking {
+  title: string;
+  /** What would be voided. It stays in view, beside the button that confirms it. */
+  summary: string;
+  disabled?: boolean;
+  children?: ReactNode;
+}
+
+export function VoidSheet({
+  title,
+  summary,
+  deadline,
+  disabled = false,
+  onConfirm,
+  onCancel,
+  children,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const [usual, setUsual] = useState('');
   const typed = useScanProofText('', holdsScan);
   // Digits typed slowly enough to pass for a person's still never leave the tablet whole.
   const own = scrubProse(typed.value.replace(/\s+/g, ' ').trim());
   const reason = [usual, own].filter(Boolean).join(': ').slice(0, MAX_REASON_LENGTH);
+  const footer = (
+    <>
+      <View role="status" className="items-center">
+        <AppText size="lead" strong className="text-center">
+          {summary}
+        </AppText>
+        <AppText size="small" colour="ink-muted" numberOfLines={2} className="text-center">
+          {reason === '' ? t('void.needsReason') : t('void.reasonIs', { reason })}
+        </AppText>
+      </View>
+      <CommitButton
+        large
+        look="danger"
+        label={t('void.confirm')}
+        disabled={disabled || reason === ''}
+        onPress={() => onConfirm(reason)}
+      />
+    </>
+  );
   return (
-    <Sheet icon={Undo2} tone="danger" title={title} advice={summary} onCancel={onCancel}>
+    <Sheet
+      icon={Undo2}
+      tone="danger"
+      title={title}
+      advice={t('void.until', { time: deadline })}
+      footer={footer}
+      onCancel={onCancel}
+    >
+      {children}
       <View className="flex-row flex-wrap gap-2">
         {USUAL_REASONS.map((key) => t(`void.reasons.${key}`)).map((label) => (
           <Chip
@@ -42,16 +84,7 @@ export function VoidSheet({ title, summary, onConfirm, onCancel }: Props): React
         maxLength={MAX_REASON_LENGTH - 40}
         value={typed.value}
         onChangeText={typed.onChangeText}
-      />
-      <AppText size="small" colour="ink-muted" className="text-center">
-        {reason === '' ? t('void.needsReason') : t('void.reasonIs', { reason })}
-      </AppText>
-      <CommitButton
-        large
-        look="danger"
-        label={t('void.confirm')}
-        disabled={reason === ''}
-        onPress={() => onConfirm(reason)}
+        onSubmitEditing={typed.onEnter}
       />
     </Sheet>
   );

@@ -1,16 +1,19 @@
 import { MAX_ITEM_QUANTITY, type Product } from '@giftcards/rules';
+import { FlashList } from '@shopify/flash-list';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, RoundButton, Sheet, TextField } from '@/components/ui';
 import type { Quantities } from '@/lib/counter/state';
+import { productSearch } from '@/lib/counter/productSearch';
 import { holdsCard } from '@/lib/reader/typedOrScanned';
 import { useScanProofText } from '@/lib/reader/useScanProofText';
 
-const SHOWN = 6;
+const ROWS_IN_VIEW = 6;
+const ROW_HEIGHT = 56;
 
 interface Props {
   products: Product[];
@@ -22,20 +25,19 @@ interface Props {
 export function ProductSheet({ products, quantities, onChange, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const search = useScanProofText('', holdsCard);
-  const sought = search.value.trim().toLowerCase();
-  const matches = products.filter(({ name, sku }) =>
-    `${name} ${sku}`.toLowerCase().includes(sought),
-  );
-  const first = new Set(matches.slice(0, SHOWN));
-  const shown = products.filter((product) => first.has(product) || quantities[product.id]);
-  const unshown = matches.filter((product) => !shown.includes(product)).length;
+  const find = useMemo(() => productSearch(products), [products]);
+  const matches = find(search.value);
+  // Half a row shows that there are more. A search leaves the height be, so that Done stays put.
+  const height = Math.min(products.length, ROWS_IN_VIEW + 0.5) * ROW_HEIGHT;
 
   function productRow({ id, name }: Product): ReactElement {
     const quantity = quantities[id] ?? 0;
     const step = (by: number) => (): void => onChange({ ...quantities, [id]: quantity + by });
     return (
-      <View key={id} className="flex-row items-center gap-2">
-        <AppText className="flex-1">{name}</AppText>
+      <View className="flex-row items-center gap-2 p-1">
+        <AppText strong={quantity > 0} className="flex-1">
+          {name}
+        </AppText>
         <RoundButton
           icon={Minus}
           label={t('products.removeOne', { name })}
@@ -57,25 +59,37 @@ export function ProductSheet({ products, quantities, onChange, onClose }: Props)
     );
   }
 
-  return (
-    <Sheet
-      icon={ShoppingBag}
-      title={t('products.title')}
-      cancelLabel={t('common.done')}
-      onCancel={onClose}
-    >
-      {products.length > SHOWN && (
+  // The list does its own scrolling, so it stands outside the sheet's.
+  const footer = (
+    <>
+      {products.length > ROWS_IN_VIEW && (
         <TextField
           label={t('products.search')}
           value={search.value}
           onChangeText={search.onChangeText}
         />
       )}
-      {shown.map(productRow)}
-      {matches.length === 0 && <AppText colour="ink-muted">{t('products.none')}</AppText>}
-      {unshown > 0 && (
-        <AppText colour="ink-muted">{t('products.more', { count: unshown })}</AppText>
-      )}
-    </Sheet>
+      <View className="shrink" style={{ height }}>
+        <FlashList
+          key={search.value}
+          testID="product-list"
+          keyboardShouldPersistTaps="handled"
+          data={matches}
+          extraData={quantities}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => productRow(item)}
+          ListEmptyComponent={<AppText colour="ink-muted">{t('products.none')}</AppText>}
+        />
+      </View>
+    </>
+  );
+  return (
+    <Sheet
+      icon={ShoppingBag}
+      title={t('products.title')}
+      cancelLabel={t('common.done')}
+      footer={footer}
+      onCancel={onClose}
+    />
   );
 }

@@ -2,13 +2,13 @@ import Printer from 'lucide-react-native/icons/printer';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Sheet } from '@/components/ui';
-import { pairPrinter, printSlip } from '@/lib/print/printer';
-import { asReprint } from '@/lib/print/receiptSlips';
+import { pairPrinter } from '@/lib/print/printer';
+import { printOnRecord, useWasPrinted } from '@/lib/print/printOnRecord';
 import type { Slip } from '@/lib/print/slip';
 import { usePreferences } from '@/lib/storage/preferences';
 
 interface Props {
-  /** A function is asked at the moment of printing. */
+  /** A function is called at each print, and rejects if it cannot read what the slip says. */
   slip: Slip | (() => Promise<Slip>);
   /** The original has been offered already, so every copy is marked. */
   reprint?: boolean;
@@ -27,23 +27,22 @@ export function PrintButton({
   className,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const [status, setStatus] = useState<'idle' | 'printing' | 'failed'>(
+  const [status, setStatus] = useState<'idle' | 'printing' | 'failed' | 'unread'>(
     atOnce ? 'printing' : 'idle',
   );
-  const [printed, setPrinted] = useState(false);
   const isPaired = usePreferences(({ printer }) => printer !== null);
-  const isCopy = reprint || printed;
+  const wasPrinted = useWasPrinted(typeof slip === 'function' ? null : slip);
+
+  function sendSlip(ready: Slip): void {
+    printOnRecord(ready, reprint).then(
+      () => setStatus('idle'),
+      () => setStatus('failed'),
+    );
+  }
 
   function send(): void {
-    Promise.resolve(typeof slip === 'function' ? slip() : slip)
-      .then((ready) => printSlip(isCopy ? asReprint(ready) : ready))
-      .then(
-        () => {
-          setPrinted(true);
-          setStatus('idle');
-        },
-        () => setStatus('failed'),
-      );
+    if (typeof slip === 'function') slip().then(sendSlip, () => setStatus('unread'));
+    else sendSlip(slip);
   }
 
   function print(): void {
@@ -66,25 +65,28 @@ export function PrintButton({
       <ActionButton
         look="outlined"
         icon={Printer}
-        label={label ?? t(isCopy ? 'print.reprint' : 'print.print')}
+        label={label ?? t(reprint || wasPrinted ? 'print.reprint' : 'print.print')}
         busy={status === 'printing'}
         className={className}
         onPress={print}
       />
-      {status === 'failed' && (
+      {(status === 'failed' || status === 'unread') && (
         <Sheet
           icon={Printer}
           tone="caution"
           title={t('print.failed')}
-          advice={t('print.failedAdvice')}
+          advice={t(`print.${status}Advice`)}
           cancelLabel={t('print.skip')}
           onCancel={() => setStatus('idle')}
-        >
-          <ActionButton label={t('print.retry')} onPress={print} />
-          {isPaired && (
-            <ActionButton look="tinted" label={t('settings.pair')} onPress={printElsewhere} />
-          )}
-        </Sheet>
+          footer={
+            <>
+              <ActionButton label={t('print.retry')} onPress={print} />
+              {isPaired && status === 'failed' && (
+                <ActionButton look="tinted" label={t('settings.pair')} onPress={printElsewhere} />
+              )}
+            </>
+          }
+        />
       )}
     </>
   );

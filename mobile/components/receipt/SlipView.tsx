@@ -24,7 +24,7 @@ export function SlipView({ slip }: { slip: Slip }): ReactElement {
           </View>
         )}
       </View>
-      {slip.sections.map(({ title, lines }, section) => (
+      {slip.sections.map(({ title, lines, text }, section) => (
         <View key={section} className="border-t border-line-firm py-2 web:border-dashed">
           {title !== undefined && (
             <AppText strong className="py-0.5">
@@ -34,6 +34,7 @@ export function SlipView({ slip }: { slip: Slip }): ReactElement {
           {lines.map((line, at) => (
             <FactLine key={at} {...line} />
           ))}
+          {text !== undefined && <AppText colour="ink-soft">{text}</AppText>}
         </View>
       ))}
     </View>

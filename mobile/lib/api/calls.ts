@@ -42,8 +42,12 @@ export const calls = {
   accounts: (phone: string) => get(query('/accounts', { phone }), wire.accountsReply),
   transaction: (id: string) => get(`/transactions/${part(id)}`, wire.transactionReply),
   transactions: (shiftId: string, type: wire.TransactionType | null, cursor: string | null) =>
-    get(query('/transactions', { shiftId, type, cursor }), wire.transactionPageReply),
-  batch: (id: string) => get(`/batches/${part(id)}`, wire.batchSchema),
+    get(
+      query('/transactions', { shiftId, type, batches: 'folded', cursor }),
+      wire.transactionPageReply,
+    ),
+  batch: (id: string) => get(`/batches/${part(id)}`, wire.batchReply),
+  batchVoid: (id: string) => get(`/batch-voids/${part(id)}`, wire.batchVoidSchema),
   batchPreview: (body: wire.BatchPreviewRequest) =>
     post('/batches/preview', body, wire.batchPreviewSchema),
   settle: (clientRef: string) => post(`/requests/${clientRef}/settle`, {}, wire.settleReply),

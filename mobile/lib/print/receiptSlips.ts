@@ -1,16 +1,8 @@
-import {
-  maskCard,
-  showMoney,
-  showPoints,
-  type Batch,
-  type BatchVoid,
-  type CardResult,
-  type Transaction,
-} from '@giftcards/rules';
-import { showTime, storeOf } from '../display';
+import { maskCard, showMoney, showPoints, type Transaction } from '@giftcards/rules';
+import { showTime, storeOf, type TimeStyle } from '../display';
 import { i18n } from '../i18n';
 import type { Till } from '../session/till';
-import { present, type Slip, type SlipSection } from './slip';
+import { present, type Slip, type SlipLine, type SlipSection } from './slip';
 
 const { t } = i18n;
 
@@ -36,22 +28,38 @@ export function showPointsChange(points: number): string {
   return (points < 0 ? '−' : '+') + showPoints(Math.abs(points));
 }
 
-type Booked = Pick<Transaction, 'storeId' | 'createdAt' | 'userName' | 'reference'>;
+function storeTime(till: Till, storeId: string, time: string, style: TimeStyle = 'full'): string {
+  return showTime(time, style, storeOf(till, storeId)?.timezone);
+}
 
-function particulars(till: Till, booked: Booked): SlipSection {
-  const timeZone = storeOf(till, booked.storeId)?.timezone;
+/** Whose register a void must be corrected on, if it is not the voider's own. */
+export function otherRegister(
+  till: Till,
+  { storeId, otherShift }: Pick<Transaction, 'storeId' | 'otherShift'>,
+): string | null {
+  if (!otherShift) return null;
+  const time = storeTime(till, storeId, otherShift.openedAt, 'moment');
+  return t('slip.otherShift', { name: otherShift.userName, time });
+}
+
+type Booked = Pick<Transaction, 'storeId' | 'createdAt' | 'userName' | 'otherShift'>;
+
+/** When, by whom and on which register, and then `references`. */
+export function particulars(till: Till, booked: Booked, references: SlipLine[]): SlipSection {
+  const register = otherRegister(till, booked);
   return {
-    lines: [
-      { label: t('slip.time'), value: showTime(booked.createdAt, 'full', timeZone) },
+    lines: present([
+      { label: t('slip.time'), value: storeTime(till, booked.storeId, booked.createdAt) },
       { label: t('slip.clerk'), value: booked.userName },
-      { label: t('slip.reference'), value: booked.reference },
-    ],
+      register !== null && { label: t('slip.register'), value: register },
+      ...references,
+    ]),
   };
 }
 
 export function transactionSlip(till: Till, transaction: Transaction): Slip {
   const money = (cents: number): string => showMoney(cents, till.program.currency);
-  const { amount, items, reason, rewardName } = transaction;
+  const { amount, items, reason, rewardName, voided, voidsReference } = transaction;
   const remainder = remainderOf(transaction);
   const outcome = movesPoints(transaction)
     ? [
@@ -67,6 +75,7 @@ export function transactionSlip(till: Till, transaction: Transaction): Slip {
       ];
   return {
     ...letterhead(till, transaction.storeId),
+    identity: transaction.id,
     title: transactionTitle(transaction),
     marks: present([
       transaction.type === 'void' && t('slip.markVoid'),
@@ -81,70 +90,29 @@ export function transactionSlip(till: Till, transaction: Transaction): Slip {
           reason !== null && { label: t('slip.reason'), value: reason },
         ]),
       },
+      voided && {
+        lines: [
+          { label: t('slip.voidedBy'), value: voided.userName },
+          { label: t('slip.reason'), value: voided.reason },
+          {
+            label: t('slip.voidTime'),
+            value: storeTime(till, transaction.storeId, voided.createdAt),
+          },
+          { label: t('slip.voidReference'), value: voided.reference },
+        ],
+      },
       items.length > 0 && {
         title: t('slip.products'),
         lines: items.map(({ name, qty }) => ({ label: name, value: `× ${qty}` })),
       },
-      particulars(till, transaction),
+      particulars(
+        till,
+        transaction,
+        present([
+          { label: t('slip.reference'), value: transaction.reference },
+          voidsReference ? { label: t('slip.undoes'), value: voidsReference } : null,
+        ]),
+      ),
     ]),
   };
-}
-
-function failures(title: string, results: CardResult[]): SlipSection | false {
-  const lines = results.flatMap(({ ok, cardLast4, message = '' }, index) =>
-    ok ? [] : [{ label: `#${index + 1}\u00a0 ${maskCard(cardLast4)}`, value: message }],
-  );
-  return lines.length > 0 && { title: `${title} (${lines.length})`, lines };
-}
-
-function countOf({ cardCount, results }: Batch | BatchVoid): string {
-  return t('slip.countOf', { done: cardCount, all: results.length });
-}
-
-export function batchSlip(till: Till, batch: Batch): Slip {
-  const money = (cents: number): string => showMoney(cents, till.program.currency);
-  return {
-    ...letterhead(till, batch.storeId),
-    title: t('types.batch'),
-    marks: present([
-      batch.state === 'partial' && t('slip.markPartial'),
-      batch.voidedCount > 0 &&
-        t('slip.markVoidedCards', { done: batch.voidedCount, all: batch.cardCount }),
-    ]),
-    sections: present([
-      {
-        lines: [
-          { label: t('slip.cardsSold'), value: countOf(batch) },
-          { label: t('slip.amountEach'), value: money(batch.amountEach) },
-          { label: t('slip.totalToCollect'), value: money(batch.total), strong: true },
-        ],
-      },
-      failures(t('slip.notSold'), batch.results),
-      particulars(till, batch),
-    ]),
-  };
-}
-
-export function batchVoidSlip(till: Till, batchVoid: BatchVoid): Slip {
-  const total = showMoney(batchVoid.total, till.program.currency);
-  return {
-    ...letterhead(till, batchVoid.storeId),
-    title: t('types.batchVoid'),
-    marks: [t('slip.markVoid')],
-    sections: present([
-      {
-        lines: [
-          { label: t('slip.cardsVoided'), value: countOf(batchVoid) },
-          { label: t('slip.amount'), value: total, strong: true },
-          { label: t('slip.reason'), value: batchVoid.reason },
-        ],
-      },
-      failures(t('slip.notVoided'), batchVoid.results),
-      particulars(till, batchVoid),
-    ]),
-  };
-}
-
-export function asReprint(slip: Slip): Slip {
-  return { ...slip, marks: [t('slip.markReprint'), ...slip.marks] };
 }

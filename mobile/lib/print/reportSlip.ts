@@ -51,7 +51,7 @@ export function reportSlip(till: Till, shift: Shift, figures: PosFigures | null)
   });
   const undone = OPERATIONS.filter((type) => totals.void[type].count > 0);
 
-  return {
+  const report: Slip = {
     ...letterhead(till, shift.storeId),
     title: t('report.slipTitle'),
     marks: present([shift.state === 'open' && t('report.markOpen')]),
@@ -84,6 +84,8 @@ export function reportSlip(till: Till, shift: Shift, figures: PosFigures | null)
       figures && reconciliation(shift, figures, currency),
     ]),
   };
+  // A report that says anything new is an original.
+  return { ...report, identity: JSON.stringify([shift.id, report]) };
 }
 
 /** How the figures differ from the shift's; null if both lines agree, or one is still blank. */

@@ -8,10 +8,14 @@ export interface SlipLine {
 export interface SlipSection {
   title?: string;
   lines: SlipLine[];
+  /** A paragraph, for a list too long to give each entry a line. */
+  text?: string;
 }
 
 /** A receipt or a report, as both the screen and the printer show it. */
 export interface Slip {
+  /** A slip whose identity has been printed before is a reprint. One without is never. */
+  identity?: string;
   heading: string;
   subheading: string;
   title: string;
@@ -21,6 +25,6 @@ export interface Slip {
 }
 
 /** Drops the entries that a condition left out. */
-export function present<Item>(items: (Item | false | null)[]): Item[] {
+export function present<Item>(items: (Item | false | null | undefined)[]): Item[] {
   return items.filter((item): item is Item => Boolean(item));
 }

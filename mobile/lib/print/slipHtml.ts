@@ -1,5 +1,5 @@
 import escapeHtml from 'escape-html';
-import type { Slip, SlipLine, SlipSection } from './slip';
+import { present, type Slip, type SlipLine, type SlipSection } from './slip';
 
 // Black only, for thermal paper. An 80 mm roll prints 72 mm; a sheet gets larger type.
 const STYLE = `
@@ -13,17 +13,28 @@ p { margin: 0 }
 section { padding: .5em 0; border-top: 1px dashed }
 .line { display: flex; justify-content: space-between; gap: 1em; break-inside: avoid }
 .line span + span { flex: 1 0 3em; max-width: 70%; overflow-wrap: break-word; text-align: end; white-space: pre-line }
+.figure { flex-wrap: wrap; row-gap: 0 }
+.figure span { flex: 1 1 5em }
+.line.figure span + span { flex: none; max-width: none; margin-inline-start: auto; white-space: nowrap }
 .strong { font-weight: bold }
 .flagged { margin: .2em 0; padding: .1em .3em; border: 2px solid; font-weight: bold }`;
 
+/** A browser would break a figure after its sign, or anywhere on a narrow roll. */
+const FIGURE = /^\D{0,5}[\d,.]{1,16}$/;
+
 function lineHtml({ label, value, strong, flagged }: SlipLine): string {
-  const look = flagged ? 'line flagged' : strong ? 'line strong' : 'line';
+  const look = present([
+    'line',
+    flagged ? 'flagged' : strong && 'strong',
+    FIGURE.test(value) && 'figure',
+  ]).join(' ');
   return `<p class="${look}"><span>${escapeHtml(label)}</span> <span>${escapeHtml(value)}</span></p>`;
 }
 
-function sectionHtml({ title, lines }: SlipSection): string {
+function sectionHtml({ title, lines, text }: SlipSection): string {
   const heading = title === undefined ? '' : `<h3>${escapeHtml(title)}</h3>`;
-  return `<section>${heading}${lines.map(lineHtml).join('')}</section>`;
+  const paragraph = text === undefined ? '' : `<p>${escapeHtml(text)}</p>`;
+  return `<section>${heading}${lines.map(lineHtml).join('')}${paragraph}</section>`;
 }
 
 export function slipHtml(slip: Slip): string {

@@ -11,7 +11,25 @@ export function holdsCard(text: string): boolean {
   return holdsStripe(text) || ('refuse' in reading && reading.refuse === 'not_in_program');
 }
 
-/** Whether keys that arrived together in a text field were a card, or a product's code. */
-export function holdsScan(text: string): boolean {
-  return /\d{8}|^[%;]E\?/i.test(text) || holdsCard(text);
+/** How keys that arrived together in a text field came. */
+export interface Delivery {
+  /** Faster than anyone keeps up. A slow run can still be a reader's. */
+  fast: boolean;
+  /** Enter followed at once. */
+  entered: boolean;
+}
+
+function isEan8(text: string): boolean {
+  const sum = [...text].reduce((total, digit, at) => total + Number(digit) * (at % 2 ? 1 : 3), 0);
+  return /^\d{8}$/.test(text) && sum % 10 === 0;
+}
+
+/**
+ * Whether keys that arrived together in a text field were a card or some other barcode. People type
+ * order numbers too, so a code shorter than a UPC needs a reader's speed, or its check digit and Enter.
+ */
+export function holdsScan(text: string, { fast, entered }: Delivery): boolean {
+  if (/\d{12}|^[%;]E\?/i.test(text) || holdsCard(text)) return true;
+  if (fast) return (entered ? /^\S*\d{4}/ : /^\S*\d{6}|^\S{20}/).test(text);
+  return entered && isEan8(text);
 }

@@ -5,6 +5,7 @@ import type {
   GuestAccount,
   Transaction,
 } from '@giftcards/rules';
+import { OPERATIONS } from '@giftcards/rules';
 import { hashKey, keepPreviousData } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { calls, type Booking } from '../api/calls';
@@ -63,13 +64,19 @@ export function useBatchPreview(request: BatchPreviewRequest): Read<PreviewOfCar
 function afterTransaction(card: MaskedCard, made: Transaction): MaskedCard {
   const marked = (rows: Transaction[]): Transaction[] =>
     rows.map((row) => (row.id === made.voidsTxnId ? { ...row, voidedBy: made.id } : row));
+  const withMade = (rows: Transaction[]): Transaction[] => [
+    made,
+    ...marked(rows.filter((row) => row.id !== made.id)),
+  ];
+  const loyalty = card.recentLoyalty ?? card.recentVisits;
+  const movesPoints = OPERATIONS[made.voidsType ?? made.type].points !== 0;
   return {
     ...card,
     state: made.voidsType === 'sell' ? 'inactive' : 'active',
     balance: made.balanceAfter,
     points: made.pointsAfter,
-    recent: [made, ...marked(card.recent.filter((row) => row.id !== made.id))],
-    recentVisits: marked(card.recentVisits),
+    recent: withMade(card.recent),
+    recentLoyalty: movesPoints ? withMade(loyalty) : loyalty,
   };
 }
 

@@ -1,20 +1,39 @@
-import type { Batch, Transaction, TransactionReply, TransactionType } from '@giftcards/rules';
+import type {
+  BatchReply,
+  BatchVoid,
+  HistoryRow,
+  TransactionReply,
+  TransactionType,
+} from '@giftcards/rules';
 import { calls } from '../api/calls';
-import { fetchOrThrow, pagedQuery, STORED, UNSTORED, usePages, useRead } from './read';
-import type { PagedQuery, PagedRead, Read } from './read';
+import {
+  fetchOrThrow,
+  pagedQuery,
+  STORED,
+  UNSTORED,
+  usePages,
+  useRead,
+  type PagedQuery,
+  type PagedRead,
+  type Read,
+} from './read';
 
 export function historyQuery(
   shiftId: string,
   type: TransactionType | null,
-): PagedQuery<Transaction> {
+): PagedQuery<HistoryRow> {
   return pagedQuery(['history', shiftId, type], async (cursor) => {
     const page = await fetchOrThrow(calls.transactions(shiftId, type, cursor));
     return { rows: page.transactions, nextCursor: page.nextCursor };
   });
 }
 
-export function useHistory(shiftId: string, type: TransactionType | null): PagedRead<Transaction> {
-  return usePages(historyQuery(shiftId, type));
+/** Offline, a filter picks from the whole list's rows: its own copy may be older, or missing. */
+export function useHistory(shiftId: string, type: TransactionType | null): PagedRead<HistoryRow> {
+  const everything = usePages(historyQuery(shiftId, null));
+  const filtered = usePages(historyQuery(shiftId, type));
+  if (type === null || !filtered.unreachable) return filtered;
+  return { ...everything, data: everything.data?.filter((row) => row.type === type) };
 }
 
 export function useTransaction(id: string): Read<TransactionReply> {
@@ -22,7 +41,19 @@ export function useTransaction(id: string): Read<TransactionReply> {
   return useRead({ ...UNSTORED, queryKey: ['transaction', id], queryFn });
 }
 
-export function useBatch(id: string): Read<Batch> {
-  const queryFn = (): Promise<Batch> => fetchOrThrow(calls.batch(id));
+export function useBatch(id: string): Read<BatchReply> {
+  const queryFn = (): Promise<BatchReply> => fetchOrThrow(calls.batch(id));
   return useRead({ ...STORED, queryKey: ['batch', id], queryFn });
+}
+
+/** Never from a saved copy, since a void is confirmed on its figures. */
+export function useBatchToVoid(id: string): Read<BatchReply> {
+  const queryFn = (): Promise<BatchReply> => fetchOrThrow(calls.batch(id));
+  return useRead({ ...UNSTORED, queryKey: ['batchToVoid', id], queryFn });
+}
+
+/** `id` is that of any void that the batch's void booked. */
+export function useBatchVoid(id: string): Read<BatchVoid> {
+  const queryFn = (): Promise<BatchVoid> => fetchOrThrow(calls.batchVoid(id));
+  return useRead({ ...STORED, queryKey: ['batchVoid', id], queryFn });
 }

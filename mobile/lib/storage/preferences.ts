@@ -8,11 +8,19 @@ interface Preferences {
   storeId: string | null;
   cameraFirst: boolean;
   printer: { name: string; url: string } | null;
+  /** Fingerprints of the slips printed last, newest first. */
+  printed: string[];
 }
 
 export const usePreferences = create<Preferences>()(
   persist(
-    (): Preferences => ({ merchantCode: '', storeId: null, cameraFirst: false, printer: null }),
+    (): Preferences => ({
+      merchantCode: '',
+      storeId: null,
+      cameraFirst: false,
+      printer: null,
+      printed: [],
+    }),
     {
       name: 'preferences',
       version: 1,

@@ -1,0 +1,28 @@
+import { act, renderHook } from '@testing-library/react-native';
+import { holdsScan } from '@/lib/reader/typedOrScanned';
+import { useScanProofText } from '@/lib/reader/useScanProofText';
+
+beforeEach(() => void jest.useFakeTimers());
+afterEach(() => void jest.useRealTimers());
+
+test.each([
+  ['an order number', 'Order 48213377', 120, 'Order 48213377'],
+  ['a bare order number and Enter', '48213377\n', 120, '48213377'],
+  ['an order number that is also a barcode', 'Order 96385074\n', 120, 'Order 96385074'],
+  ['a quick word and Enter', 'oops\n', 50, 'oops'],
+  ['words that run into a slow scan', 'Rang twice 036000291452\n', 140, 'Rang twice '],
+  ['an EAN-8 with no terminator', '96385074', 30, ''],
+  ['a slow EAN-8', '96385074\n', 140, ''],
+  ['a shelf code', '4011\n', 40, ''],
+  ['a web address', 'https://example.com/menu?table=nine\n', 5, ''],
+  ['a slow card in groups', '6035 7100 0000 0018\n', 140, ''],
+  ['a slow swipe', '%B4111111111111111^DOE JANE^2912?\n', 140, ''],
+])('a reason field given %s', (_, keys, msPerKey, kept) => {
+  const { result } = renderHook(() => useScanProofText('Note: ', holdsScan));
+  for (const key of keys) {
+    jest.advanceTimersByTime(msPerKey);
+    const { value, onChangeText, onEnter } = result.current;
+    act(() => (key === '\n' ? onEnter() : onChangeText(value + key)));
+  }
+  expect(result.current.value).toBe(`Note: ${kept}`);
+});
