@@ -13,6 +13,7 @@ const IN_THE_DOCS = [
   'sell',
   'receipt',
   'redeem-short',
+  'bill',
   'void',
   'bulk-amount',
   'loyalty',

@@ -43,7 +43,7 @@ export function look(page: Page): Promise<Screen> {
       alerts: all('[role=alert], [role=status]').map((alert) => alert.textContent).join(' | '),
       controls: controls.filter(isReachable).map((control) => ({
         name: control.ariaLabel ?? control.textContent,
-        commits: control.hasAttribute('aria-keyshortcuts'),
+        commits: control.hasAttribute('data-commits'),
         ...centre(control),
       })),
       outOfView: (${OUT_OF_VIEW})(),
@@ -85,7 +85,7 @@ export interface MeantTap {
 export async function watchTaps(page: Page, onTap: (tap: MeantTap) => void) {
   await page.exposeFunction('onMeantTap', onTap);
   await page.addInitScript(`addEventListener('click', ({ target }) => {
-    const button = window.meant && target.closest('[aria-keyshortcuts]');
+    const button = window.meant && target.closest('[data-commits]');
     window.meant = false;
     if (button) onMeantTap({
       says: button.ariaLabel,

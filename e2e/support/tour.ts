@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import type { StandIn } from '../../api/test/standIn';
+import { ok, tabletOnShift } from '../../api/test/support/tablet';
 import type { Counter } from './counter';
 
 export const SCREEN_SIZES = [
@@ -26,6 +27,9 @@ export async function tour(
   });
   merchant.program.products.push({ sku: 'SCONE', name: 'Blueberry scone' });
   await server.apply(merchant.program);
+
+  const otherTill = await tabletOnShift(server.url, merchant.login('manager1'), 'harbor');
+  await ok(otherTill.sell(card(30), 4000));
 
   async function stop(name: string, sign: string | RegExp) {
     await counter.sees(sign);
@@ -107,6 +111,12 @@ export async function tour(
   await stop('redeem-short', 'remaining to collect');
   await counter.confirm(/^Redeem full balance/);
   await stop('receipt-remainder', 'Pay the rest');
+  await counter.tap('Back');
+  await stop('home-bill', 'Shift Report');
+  await counter.openCard(card(30));
+  await stop('bill', 'All that is left');
+  await counter.scan('441943854983');
+  await stop('scan-ignored', 'The scan was ignored');
   await counter.done();
   await server.freeze(card(1));
   await counter.openCard(card(1));
@@ -119,6 +129,11 @@ export async function tour(
   await counter.scan(card(0));
   await counter.scan(card(9));
   await stop('bulk-cards', '2 cannot be sold');
+  await counter.tap('Remove card 9');
+  await counter.tap('Back');
+  await stop('bulk-leaving', 'Discard these cards?');
+  await counter.tap('Keep them');
+  await counter.tap('Undo');
   await counter.tap('Enter amount');
   await counter.tap('$25');
   await stop('bulk-amount', '8 cards × $25.00');

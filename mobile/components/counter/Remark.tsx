@@ -23,7 +23,7 @@ function wordsFor(notice: CounterNotice, name: string, isSeeking: boolean): Noti
       return {
         tone: 'caution',
         text: t(`scan.${notice.why}`, { card: maskCard(notice.number.slice(-4)) }),
-        advice: t('scan.heldAdvice'),
+        advice: t(`scan.${notice.why}Advice`),
       };
   }
 }

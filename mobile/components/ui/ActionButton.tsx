@@ -25,7 +25,8 @@ export interface ActionButtonProps {
   /** The screen's main action, drawn taller. */
   large?: boolean;
   className?: string;
-  'aria-keyshortcuts'?: string;
+  /** On the web, its `data-` attributes. */
+  dataSet?: Record<string, string>;
 }
 
 export function ActionButton({

@@ -14,7 +14,7 @@ export function CommitButton(props: ActionButtonProps): ReactElement {
   return (
     <View>
       <Wobble cause={pointed}>
-        <ActionButton aria-keyshortcuts="Control+Enter Meta+Enter" {...props} />
+        <ActionButton dataSet={{ commits: props.large ? 'main' : 'other' }} {...props} />
       </Wobble>
       {pointed !== null && (
         <View className="pointer-events-none absolute -top-5 self-center rounded-full bg-ink px-3">

@@ -49,9 +49,13 @@ function isUnfinished({ booking, earlier }: Result): boolean {
 function present(counter: Counter, number: string, warned: boolean): Counter {
   const { result, entry } = counter;
   if (result) {
-    // A reader that fires twice must not hide a receipt, nor the next guest one that asks for something.
-    const why = result.cards.includes(number) ? 'sameCard' : isUnfinished(result) && 'unfinished';
-    if (why && !warned) return { ...counter, notice: { kind: 'held', number, why } };
+    // A card left under a reader must not hide its receipt, nor the next guest's a warning.
+    const isSame = result.cards.includes(number);
+    if (isSame || (isUnfinished(result) && !warned))
+      return {
+        ...counter,
+        notice: { kind: 'held', number, why: isSame ? 'sameCard' : 'unfinished' },
+      };
     return present(nextGuest(counter), number, warned);
   }
   if (isLeavingStack(counter)) return counter;

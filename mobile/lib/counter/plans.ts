@@ -216,6 +216,7 @@ export function planBatch(
   draft: AmountDraft,
 ): Plan {
   return withLoad(program, draft, (amountEach) => {
+    if (cardNumbers.length === 0) return refused(t('bulk.empty'));
     if (!preview) return { tone: 'neutral', note: t('bulk.checking') };
     if (preview.cardCount === 0) return refused(t('bulk.noneSellable'));
     const figures = {

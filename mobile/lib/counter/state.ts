@@ -25,7 +25,7 @@ export type CounterNotice =
   | { kind: 'misread'; refuse: CardInputRefusal }
   | { kind: 'badPhone' }
   | { kind: 'refused'; message: string }
-  /** A receipt stayed up in spite of this card. Presented again, it opens. */
+  /** A receipt stayed up in spite of this card. */
   | { kind: 'held'; number: string; why: 'sameCard' | 'unfinished' };
 
 /** Everything about the guest in hand. */

@@ -1,9 +1,10 @@
 import { keyStream } from './keyStream';
+import { admitTap } from './tapGuard';
 
 const TERMINATORS: Record<string, 'enter' | 'tab' | undefined> = { Enter: 'enter', Tab: 'tab' };
 
 /** How a `CommitButton` says that it takes Ctrl+Enter, and no key that a reader can send. */
-const COMMITS = '[aria-keyshortcuts]';
+const COMMITS = '[data-commits]';
 const CONTROLS = 'button, [role=tab], [role=radio]';
 
 function inTextField(event: Event): boolean {
@@ -22,17 +23,19 @@ function characterOf(event: KeyboardEvent, inBurst: boolean): string | null {
   return event.key === ' ' && !inBurst ? null : event.key;
 }
 
-/** Presses the button with the focus, or else the first in front, as a tap would. */
+/** Presses the button with the focus, or else the main one in front, as a tap would. */
 function commit(): void {
   const front = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document;
-  const button = document.activeElement?.closest(COMMITS) ?? front.querySelector(COMMITS);
+  const button =
+    document.activeElement?.closest(COMMITS) ?? front.querySelector('[data-commits=main]');
   if (button instanceof HTMLElement) button.click();
 }
 
 /** Returns whether the key was taken, and so must not reach the browser. */
 function route(event: KeyboardEvent): boolean {
   if (event.key === 'Enter' && (event.ctrlKey || event.metaKey)) {
-    keyStream.afterKeys(commit);
+    // Pressed twice or held down, it is one tap, as a finger's would be.
+    if (!event.repeat && admitTap({ x: 0, y: 0, at: event.timeStamp })) keyStream.afterKeys(commit);
     return true;
   }
   if (inTextField(event)) return false;

@@ -80,7 +80,9 @@ export function createKeyStream(): KeyStream & { setPrefixes: (own: readonly str
     claims.findLast((claim) => claim.current.covers) ?? claims.at(-1);
   const target = (): KeyTarget => front()?.current ?? {};
   const read = ({ text }: Burst): CardInputReading => readCardInput(text, prefixes);
-  const isMidScan = (): boolean => bursts.isInBurst() || pieces.some((piece) => !piece.typed);
+  const isHolding = (): boolean => pieces.some((piece) => !piece.typed);
+  const takesKeys = (): boolean => Boolean(target().onScan ?? target().field);
+  const isMidScan = (): boolean => bursts.isInBurst() || (isHolding() && takesKeys());
 
   /** A way back for the field in front, which lapses if that field goes away. */
   function saveField(): () => void {
@@ -209,7 +211,7 @@ export function createKeyStream(): KeyStream & { setPrefixes: (own: readonly str
   function afterKeys(action: () => void): void {
     if (isMidScan()) return void waitingTaps.push(action);
     // A tap adopts what was typed before it, so no later scan takes that back.
-    pieces = [];
+    if (!isHolding()) pieces = [];
     action();
   }
 
@@ -243,7 +245,7 @@ export function createKeyStream(): KeyStream & { setPrefixes: (own: readonly str
       target().field?.erase();
     },
     enterAlone() {
-      const endsScan = isMidScan() || lastCard !== null;
+      const endsScan = isHolding() || lastCard !== null;
       endRun();
       if (!endsScan) enter();
     },
