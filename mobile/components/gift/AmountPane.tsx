@@ -33,7 +33,7 @@ export function AmountPane({ heading, label, draft, presets, extras, plan }: Pro
       {heading}
       <AmountReadout large label={label} text={draft.text} faulty={plan.tone === 'danger'} />
       <View className={`grow ${tight ? 'flex-row-reverse gap-2' : 'gap-3'}`}>
-        <View className={tight ? 'w-1/4 min-w-24 justify-end gap-1' : 'flex-row gap-2'}>
+        <View className={tight ? 'w-1/4 min-w-24 gap-1' : 'flex-row gap-2'}>
           {presets?.map(({ cents, label: face, disabled }) => (
             <Chip
               key={face}
