@@ -278,3 +278,22 @@ test('records as version 1.0.0 stored them still show', async ({ counter, mercha
   await counter.voidIt('Payment declined', 'Void batch');
   await expect(counter.slip).toContainText(`Not voided (1)•••• ${ending(merchant.card(1))}`);
 });
+
+test("a batch's void is not confirmed on figures that can no longer be read", async ({
+  counter,
+  merchant,
+  page,
+}) => {
+  await counter.start('manager1');
+  await ok((await counter.sameTill()).batch([merchant.card(0), merchant.card(1)], 2000));
+  await counter.tap('History');
+  await counter.press(counter.rows);
+  await counter.tap('Void batch');
+  await counter.tap('Payment declined');
+  await expect(counter.button('Confirm void')).toBeEnabled();
+  await page.route(/\/batches\//, (route) => route.fulfill({ status: 502 }));
+  await expect(counter.button('Confirm void')).toBeDisabled();
+  await expect(page.getByRole('dialog')).toContainText('Stale');
+  await counter.tap('Cancel');
+  await counter.sees('Stale');
+});

@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PrintButton } from '@/components/receipt/PrintButton';
 import { SlipView } from '@/components/receipt/SlipView';
-import { NotLoaded } from '@/components/shell/Loaded';
+import { NotLoaded, StaleMark } from '@/components/shell/Loaded';
 import { Pane, Panel, Scroller, Segments } from '@/components/ui';
+import { useOnline } from '@/lib/api/connection';
 import { useMoney } from '@/lib/display';
 import { batchSlip, batchVoidSlip, showPlacedCard } from '@/lib/print/batchSlips';
 import { useBatch, useBatchVoid } from '@/lib/reads/records';
@@ -47,6 +48,8 @@ function BatchCards({ batch, onSale }: { batch: BatchReply; onSale: OpenSale }):
 export function BatchDetail({ id, onSale }: { id: string; onSale: OpenSale }): ReactElement {
   const { t } = useTranslation();
   const till = useTill();
+  // Offline, the banner says that everything is stale.
+  const online = useOnline();
   const read = useBatch(id);
   const [view, setView] = useState<(typeof VIEWS)[number]>('receipt');
   const batch = read.data;
@@ -60,6 +63,7 @@ export function BatchDetail({ id, onSale }: { id: string; onSale: OpenSale }): R
   const slip = batchSlip(till, batch);
   return (
     <Panel className="flex-1">
+      {online && <StaleMark read={read} />}
       {batch.sales && (
         <Segments
           label={t('history.batchViews')}

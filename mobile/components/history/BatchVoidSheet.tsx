@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NotLoaded } from '@/components/shell/Loaded';
+import { NotLoaded, StaleMark } from '@/components/shell/Loaded';
 import { Notice } from '@/components/ui';
 import { useMoney } from '@/lib/display';
 import { useBatchToVoid } from '@/lib/reads/records';
@@ -30,7 +30,13 @@ export function BatchVoidSheet({
     total: money(total),
   });
   return (
-    <VoidSheet {...asking} disabled={cardCount === 0} title={title} summary={summary}>
+    <VoidSheet
+      {...asking}
+      disabled={cardCount === 0 || read.staleSince !== null}
+      title={title}
+      summary={summary}
+    >
+      <StaleMark read={read} />
       {staying > 0 && <Notice tone="caution" text={t('void.batchLeaves', { count: staying })} />}
     </VoidSheet>
   );

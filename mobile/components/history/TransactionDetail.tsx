@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PrintButton } from '@/components/receipt/PrintButton';
 import { SlipView } from '@/components/receipt/SlipView';
-import { NotLoaded } from '@/components/shell/Loaded';
+import { NotLoaded, StaleMark } from '@/components/shell/Loaded';
 import { ActionButton, Pane } from '@/components/ui';
+import { useOnline } from '@/lib/api/connection';
 import { transactionSlip } from '@/lib/print/receiptSlips';
 import { useTransaction } from '@/lib/reads/records';
 import { useTill } from '@/lib/session/till';
@@ -22,6 +23,8 @@ interface Props {
 export function TransactionDetail({ id, known, onBatch }: Props): ReactElement {
   const { t } = useTranslation();
   const till = useTill();
+  // Offline, the banner says that everything is stale.
+  const online = useOnline();
   const read = useTransaction(id);
   const transaction = read.data ?? known;
   if (!transaction) {
@@ -54,6 +57,7 @@ export function TransactionDetail({ id, known, onBatch }: Props): ReactElement {
   );
   return (
     <Pane footer={footer}>
+      {online && <StaleMark read={read} />}
       <SlipView slip={slip} />
     </Pane>
   );

@@ -15,6 +15,7 @@ interface Props {
 }
 
 const dotted = (parts: (string | false | null | undefined)[]): string => present(parts).join(' · ');
+const unbroken = (text: string): string => text.replaceAll(' ', '\u00a0');
 
 export const TransactionRow = memo(function TransactionRow({
   row,
@@ -43,7 +44,7 @@ export const TransactionRow = memo(function TransactionRow({
       title={title}
       details={present([
         items.map(({ name, qty }) => `${qty}\u00a0×\u00a0${name}`).join(' · '),
-        dotted([ofOneCard ? row.storeName : cards, row.userName, time(row.createdAt)]),
+        dotted([ofOneCard ? row.storeName : cards, row.userName, unbroken(time(row.createdAt))]),
       ])}
       figure={
         movesPoints(row)
