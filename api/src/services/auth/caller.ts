@@ -71,7 +71,7 @@ export type IdentifyCaller = (token: string) => Promise<Caller>;
 /** Requests share a read, but only one that starts after they arrive: a sign-out is never missed. */
 export function createCallerLookup({ database, clock }: Context): IdentifyCaller {
   const findSession = inGroups<TokenKey, Session | null>({
-    lanes: 2,
+    lanes: 1,
     take: (line) => line,
     async run(group) {
       const keys = JSON.stringify(group.map(({ item }) => item));
