@@ -1,6 +1,13 @@
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { balanceChangeOf, CARD_OPERATIONS, cardObstacle, isOperationType } from '../src';
-import { judgeOperation, judgeReversal, OPERATIONS, subjectsOf, totalShift } from '../src';
+import {
+  judgeOperation,
+  judgeReversal,
+  movesPoints,
+  OPERATIONS,
+  subjectsOf,
+  totalShift,
+} from '../src';
 import { shiftTotalsSchema, transactionRequest, voidObstacle } from '../src';
 
 const terms = {
@@ -161,7 +168,7 @@ describe('a void', () => {
     [{ original: { type: 'void' } }, 'void_not_allowed: A void cannot be voided.'],
     [
       { original: { type: 'fromTheFuture' } },
-      'void_not_allowed: This transaction cannot be voided.',
+      'void_not_allowed: This transaction cannot be voided here.',
     ],
     [
       { original: { storeId: 'other' } },
@@ -258,6 +265,7 @@ test.each([
       liabilityChange: change,
       void: { count: 0 },
     });
+    expect([booked, undone].map(movesPoints)).toEqual([change === 0, change === 0]);
     const tally = { count: 2, amount: 100 };
     expect(totalShift([booked, undone])).toEqual({
       ...totalShift([]),
@@ -267,8 +275,11 @@ test.each([
   },
 );
 
-test('a type from a later release moves nothing here, and totals from an earlier one still read', () => {
+test('a type from a later release moves what it says, and totals from an earlier one still read', () => {
   expect(['sell', 'fromTheFuture', 'toString'].map(isOperationType)).toEqual([true, false, false]);
-  expect(balanceChangeOf({ type: 'fromTheFuture', voidsType: null, amount: 5 })).toBe(0);
+  const unknown = { type: 'fromTheFuture', voidsType: null, amount: 5 };
+  expect([unknown, { ...unknown, balanceDelta: -5 }].map(balanceChangeOf)).toEqual([0, -5]);
+  const told = [{ pointsDelta: 0 }, { pointsDelta: 5 }, { pointsDelta: 5, balanceDelta: 5 }];
+  expect(told.map((moves) => movesPoints({ ...unknown, ...moves }))).toEqual([false, true, false]);
   expect(shiftTotalsSchema.parse({ ...totalShift([]), visit: undefined })).toEqual(totalShift([]));
 });

@@ -1,8 +1,14 @@
-import { balanceChangeOf, maskCard, type Activity, type HistoryRow } from '@giftcards/rules';
+import {
+  balanceChangeOf,
+  maskCard,
+  movesPoints,
+  type Activity,
+  type HistoryRow,
+} from '@giftcards/rules';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMoney, useStoreTime } from '@/lib/display';
-import { movesPoints, showPointsChange, transactionTitle } from '@/lib/print/receiptSlips';
+import { showPointsChange, transactionTitle } from '@/lib/print/receiptSlips';
 import { present } from '@/lib/print/slip';
 import { RecordRow } from './RecordRow';
 

@@ -3,7 +3,7 @@ import {
   voidDeadline,
   voidObstacle,
   type BatchReply,
-  type Refusal,
+  type ShownRefusal,
   type Role,
   type Transaction,
   type VoidTarget,
@@ -92,7 +92,7 @@ export function VoidButton({
   serverRefusal,
 }: {
   transaction: Transaction;
-  serverRefusal?: Refusal | null;
+  serverRefusal?: ShownRefusal | null;
 }): ReactElement {
   const { t } = useTranslation();
   const money = useMoney();

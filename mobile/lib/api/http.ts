@@ -1,4 +1,4 @@
-import { refusalSchema, type Refusal } from '@giftcards/rules';
+import { refusalSchema, type ShownRefusal } from '@giftcards/rules';
 import type { ZodType } from 'zod';
 
 export const REQUEST_TIMEOUT_MS = 5000;
@@ -11,7 +11,7 @@ export interface Call<Value> {
 }
 
 export type Failure =
-  | { kind: 'refused'; status: number; refusal: Refusal; retryAfterSeconds: number | null }
+  | { kind: 'refused'; status: number; refusal: ShownRefusal; retryAfterSeconds: number | null }
   /** No reply, a 5xx, or one that is not the API's. The server may or may not have acted. */
   | { kind: 'unknown'; status?: number; retryAfterSeconds?: number | null };
 

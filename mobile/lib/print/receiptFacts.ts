@@ -1,9 +1,10 @@
+import { balanceChangeOf, isOperationType, movesPoints, OPERATIONS } from '@giftcards/rules';
 import { showMoney, type Transaction } from '@giftcards/rules';
 import type { Booking } from '../api/calls';
 import { i18n } from '../i18n';
 import type { Till } from '../session/till';
 import { batchSlip, batchVoidSlip, stillSold } from './batchSlips';
-import { movesPoints, otherRegister, showPointsChange, transactionSlip } from './receiptSlips';
+import { otherRegister, showPointsChange, transactionSlip } from './receiptSlips';
 import type { Slip } from './slip';
 
 const { t } = i18n;
@@ -18,14 +19,18 @@ export interface ReceiptFacts {
   failures: number;
 }
 
-const REGISTER_STEPS = {
-  sell: ['sale', 'refund'],
-  load: ['sale', 'refund'],
-  redeem: ['tender', 'untender'],
-  visit: ['none', 'none'],
-  rewardRedeem: ['reward', 'none'],
-  void: ['none', 'none'],
-} as const;
+type RegisterStep = 'sale' | 'refund' | 'tender' | 'untender' | 'reward' | 'none' | 'unknown';
+
+function registerStep(transaction: Transaction): RegisterStep {
+  const { voidsType, rewardName } = transaction;
+  const type = voidsType ?? transaction.type;
+  if (!isOperationType(type)) return 'unknown';
+  const net = OPERATIONS[type].register?.net;
+  const addsValue = balanceChangeOf(transaction) > 0;
+  if (net === 'netSales') return addsValue ? 'sale' : 'refund';
+  if (net === 'netRedeems') return addsValue ? 'untender' : 'tender';
+  return rewardName !== null && !voidsType ? 'reward' : 'none';
+}
 
 /** A void is corrected on the register that took the original, while its shift is open. */
 function onRegister(
@@ -44,9 +49,8 @@ export function receiptFacts(
   const money = (cents: number): string => showMoney(cents, till.program.currency);
   if (booking.kind === 'transaction') {
     const { transaction } = booking;
-    const { type, voidsType, rewardName } = transaction;
-    const step = REGISTER_STEPS[voidsType ?? type][voidsType ? 1 : 0];
-    const register = t(`receipt.register.${step}`, { reward: rewardName });
+    const step = registerStep(transaction);
+    const register = t(`receipt.register.${step}`, { reward: transaction.rewardName });
     return {
       slip: transactionSlip(till, transaction),
       figure: movesPoints(transaction)

@@ -1,8 +1,9 @@
-import { maskCard, showMoney, showPoints, type Transaction } from '@giftcards/rules';
+import { maskCard, movesPoints, showMoney, showPoints, type Transaction } from '@giftcards/rules';
 import { showTime, storeOf, type TimeStyle } from '../display';
 import { i18n } from '../i18n';
 import type { Till } from '../session/till';
 import { present, type Slip, type SlipLine, type SlipSection } from './slip';
+import { typeLabel, voidLabel } from './typeLabels';
 
 const { t } = i18n;
 
@@ -11,17 +12,12 @@ export function letterhead(till: Till, storeId: string): Pick<Slip, 'heading' | 
 }
 
 export function transactionTitle({ type, voidsType }: Transaction): string {
-  return voidsType ? t(`types.voidOf.${voidsType}`) : t(`types.${type}`);
+  return voidsType ? voidLabel(voidsType) : typeLabel(type);
 }
 
 /** What a redemption left to be paid another way. */
 export function remainderOf({ amountDue, amount, voidedBy }: Transaction): number {
   return amountDue === null || voidedBy !== null ? 0 : Math.max(0, amountDue - amount);
-}
-
-export function movesPoints({ type, voidsType }: Transaction): boolean {
-  const operation = voidsType ?? type;
-  return operation === 'visit' || operation === 'rewardRedeem';
 }
 
 export function showPointsChange(points: number): string {

@@ -1,7 +1,8 @@
 import {
+  isOperationType,
   reconcileShift,
   showMoney,
-  type CardOperation,
+  tallySchema,
   type PosFigures,
   type Shift,
   type ShiftTotals,
@@ -12,9 +13,17 @@ import { i18n } from '../i18n';
 import type { Till } from '../session/till';
 import { letterhead } from './receiptSlips';
 import { present, type Slip, type SlipLine, type SlipSection } from './slip';
+import { typeLabel, voidLabel } from './typeLabels';
 
 const { t } = i18n;
-const OPERATIONS: CardOperation[] = ['sell', 'load', 'redeem', 'visit', 'rewardRedeem'];
+
+/** The tallies among these figures, by type: the table's, and any that a newer server has used. */
+function talliesIn(figures: object): [type: string, Tally][] {
+  return Object.entries(figures).flatMap(([type, figure]) => {
+    const { data: tally } = tallySchema.safeParse(figure);
+    return tally && (isOperationType(type) || tally.count > 0) ? [[type, tally]] : [];
+  });
+}
 
 /** The two parts are flagged on their own, since −$20 and +$20 add up to nothing. */
 function reconciliation(shift: Shift, figures: PosFigures, currency: string): SlipSection | false {
@@ -45,11 +54,11 @@ export function reportSlip(till: Till, shift: Shift, figures: PosFigures | null)
   const money = (cents: number): string => showMoney(cents, currency);
   const byWhom = (time: string, name: string | null): string =>
     `${showTime(time, 'full', storeOf(till, shift.storeId)?.timezone)}\n${name}`;
-  const tallyLine = (type: CardOperation, { count, amount }: Tally, voided = false): SlipLine => ({
-    label: `${t(`types.${voided ? 'voided' : 'plural'}.${type}`)} (${count})`,
+  const tallyLine = (type: string, { count, amount }: Tally, voided = false): SlipLine => ({
+    label: `${(voided ? voidLabel : typeLabel)(type, { plural: true })} (${count})`,
     value: type === 'rewardRedeem' ? '–' : money(voided ? -amount : amount),
   });
-  const undone = OPERATIONS.filter((type) => totals.void[type].count > 0);
+  const undone = talliesIn(totals.void).filter(([, { count }]) => count > 0);
 
   const report: Slip = {
     ...letterhead(till, shift.storeId),
@@ -65,10 +74,10 @@ export function reportSlip(till: Till, shift: Shift, figures: PosFigures | null)
           },
         ]),
       },
-      { lines: OPERATIONS.map((type) => tallyLine(type, totals[type])) },
+      { lines: talliesIn(totals).map(([type, tally]) => tallyLine(type, tally)) },
       {
         title: `${t('types.plural.void')} (${totals.void.count})`,
-        lines: undone.map((type) => tallyLine(type, totals.void[type], true)),
+        lines: undone.map(([type, tally]) => tallyLine(type, tally, true)),
       },
       {
         lines: [

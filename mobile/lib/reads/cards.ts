@@ -5,7 +5,7 @@ import type {
   GuestAccount,
   Transaction,
 } from '@giftcards/rules';
-import { OPERATIONS } from '@giftcards/rules';
+import { movesPoints, voidingOf } from '@giftcards/rules';
 import { hashKey, keepPreviousData } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { calls, type Booking } from '../api/calls';
@@ -69,14 +69,13 @@ function afterTransaction(card: MaskedCard, made: Transaction): MaskedCard {
     ...marked(rows.filter((row) => row.id !== made.id)),
   ];
   const loyalty = card.recentLoyalty ?? card.recentVisits;
-  const movesPoints = OPERATIONS[made.voidsType ?? made.type].points !== 0;
   return {
     ...card,
-    state: made.voidsType === 'sell' ? 'inactive' : 'active',
+    state: voidingOf(made.voidsType ?? '') === 'deactivate' ? 'inactive' : 'active',
     balance: made.balanceAfter,
     points: made.pointsAfter,
     recent: withMade(card.recent),
-    recentLoyalty: movesPoints ? withMade(loyalty) : loyalty,
+    recentLoyalty: movesPoints(made) ? withMade(loyalty) : loyalty,
   };
 }
 

@@ -1,4 +1,4 @@
-import type { Refusal } from '@giftcards/rules';
+import type { ShownRefusal } from '@giftcards/rules';
 import { hashKey, useInfiniteQuery, useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { useOnline } from '../api/connection';
@@ -14,7 +14,7 @@ export interface Read<Data> {
   data: Data | undefined;
   /** When `data` was read, if that is too long ago or the server is out of reach. */
   staleSince: number | null;
-  refusal: Refusal | null;
+  refusal: ShownRefusal | null;
   /** The tablet is offline, or this route is failing. */
   unreachable: boolean;
   retry: () => void;

@@ -1,4 +1,4 @@
-import { isKeptStatus, type Refusal } from '@giftcards/rules';
+import { isKeptStatus, type ShownRefusal } from '@giftcards/rules';
 import { backoff } from '../api/backoff';
 import { bookingSchema, calls, type Booking, type Change } from '../api/calls';
 import { interpret, type Answer, type Send } from '../api/http';
@@ -9,7 +9,7 @@ export type WritePhase = 'idle' | 'sending' | 'checking' | 'settling';
 
 type Result =
   | { kind: 'booked'; booking: Booking }
-  | { kind: 'refused'; refusal: Refusal }
+  | { kind: 'refused'; refusal: ShownRefusal }
   /** The server has promised that the request will never land. */
   | { kind: 'cancelled' };
 

@@ -66,14 +66,27 @@ export function judgeReversal(original: Original, card: CardStanding): Verdict<C
   return reverse(original, voidingOf(original.type), card);
 }
 
-/** The signed change that a transaction made to its card's balance; 0 for an unknown type. */
+/** The signed change to the balance. Tallies, and transactions from version 1.0.0, do not state it. */
 export function balanceChangeOf(transaction: {
   type: string;
   voidsType: string | null;
   amount: number;
+  balanceDelta?: number;
 }): number {
-  const { voidsType, amount } = transaction;
+  const { voidsType, amount, balanceDelta } = transaction;
   const type = voidsType ?? transaction.type;
   const direction = isOperationType(type) ? OPERATIONS[type].balance : 0;
-  return (voidsType ? -direction : direction) * amount + 0;
+  return balanceDelta ?? (voidsType ? -direction : direction) * amount + 0;
+}
+
+/** Whether a transaction is told in points, and not in money. */
+export function movesPoints(transaction: {
+  type: string;
+  voidsType: string | null;
+  pointsDelta: number;
+  balanceDelta?: number;
+}): boolean {
+  const type = transaction.voidsType ?? transaction.type;
+  if (!isOperationType(type)) return transaction.pointsDelta !== 0 && !transaction.balanceDelta;
+  return OPERATIONS[type].points !== 0;
 }

@@ -32,11 +32,8 @@ export function voiderObstacle(
   voider: Voider,
 ): Refusal | null {
   const notAllowed = (message: string): Refusal => ({ code: 'void_not_allowed', message });
-  if (voiding === 'never') {
-    return notAllowed(
-      `${original.type === 'void' ? 'A void' : 'This transaction'} cannot be voided.`,
-    );
-  }
+  if (original.type === 'void') return notAllowed('A void cannot be voided.');
+  if (voiding === 'never') return notAllowed('This transaction cannot be voided here.');
   if (original.storeId !== voider.storeId) {
     return notAllowed('This transaction can be voided only at the store that made it.');
   }

@@ -1,15 +1,19 @@
 import { z } from 'zod';
 import { byCardOperation, CARD_OPERATIONS, OPERATION_TYPES } from '../operations/table';
-import { REFUSAL_STATUS, type RefusalCode } from '../refusals';
+import { REFUSAL_STATUS } from '../refusals';
 import { cardKindSchema, cardStateSchema, roleSchema } from './fields';
 
 const id = z.string();
 const time = z.iso.datetime();
 const cents = z.int();
 
-const cardOperationSchema = z.enum(CARD_OPERATIONS);
+/** A reply from a newer server can hold a value that this release does not list. */
+function openEnum(known: string[]): z.ZodType<string> {
+  return z.enum(known).or(z.string());
+}
+
 export const transactionTypeSchema = z.enum(OPERATION_TYPES);
-const refusalCodeSchema = z.enum(Object.keys(REFUSAL_STATUS) as RefusalCode[]);
+const refusalCodeSchema = openEnum(Object.keys(REFUSAL_STATUS));
 
 export const refusalSchema = z.object({ code: refusalCodeSchema, message: z.string() });
 
@@ -83,16 +87,17 @@ export const transactionSchema = z.object({
   userId: id,
   userName: z.string(),
   deviceId: z.string(),
-  type: transactionTypeSchema,
+  type: openEnum(OPERATION_TYPES),
   cardLast4: z.string(),
   amount: cents,
   amountDue: cents.nullable().describe('The whole bill, when a redeem named it.'),
+  balanceDelta: added(cents, 'The signed change to the balance.'),
   pointsDelta: z.int(),
   balanceAfter: cents,
   pointsAfter: z.int(),
   batchId: id.nullable(),
   voidsTxnId: id.nullable(),
-  voidsType: cardOperationSchema.nullable(),
+  voidsType: openEnum(CARD_OPERATIONS).nullable(),
   fromEarlierShift: z.boolean().describe('A void whose original is on a closed shift.'),
   voidsReference: added(z.string().nullable(), 'The reference of what a void undoes.'),
   otherShift,
@@ -128,13 +133,14 @@ export const guestAccountSchema = z.object({
   cards: z.array(cardSchema),
 });
 
-const tallySchema = z.object({ count: z.int(), amount: cents });
+export const tallySchema = z.object({ count: z.int(), amount: cents });
 // A result that was stored before a type existed has no tally for it.
 const tallies = byCardOperation(() => tallySchema.default({ count: 0, amount: 0 }));
 
-export const shiftTotalsSchema = z.object({
+// Loose, so that a newer server's types keep their lines.
+export const shiftTotalsSchema = z.looseObject({
   ...tallies,
-  void: z.object({ count: z.int(), ...tallies }),
+  void: z.looseObject({ count: z.int(), ...tallies }),
   netSales: cents,
   netRedeems: cents,
   liabilityChange: cents,
@@ -198,6 +204,7 @@ export const batchVoidSchema = batchPreviewSchema.extend({
 });
 
 export type TransactionType = z.infer<typeof transactionTypeSchema>;
+export type ShownRefusal = z.infer<typeof refusalSchema>;
 export type Merchant = z.infer<typeof merchantSchema>;
 export type Store = z.infer<typeof storeSchema>;
 export type StaffUser = z.infer<typeof staffUserSchema>;

@@ -36,6 +36,7 @@ export function toTransaction(entry: ShownEntry): Transaction {
     type: entry.type,
     cardLast4: entry.card_number.slice(-4),
     amount: entry.amount,
+    balanceDelta: entry.balance_delta,
     pointsDelta: entry.points_delta,
     balanceAfter: entry.balance_after,
     pointsAfter: entry.points_after,
