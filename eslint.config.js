@@ -25,6 +25,10 @@ function appLayer(layer, at) {
   return forbidImports([`mobile/lib/${layer}/**`, `mobile/lib/${layer}.ts`], [{ regex, message }]);
 }
 
+/** The folders of api/src/services, each of which imports only those before it. */
+const SERVICES = ['program', 'auth', 'ledger', 'shifts', 'cards'];
+const ABOVE_SERVICES = ['**/routes/*', '**/http/*', '**/commands/*', '**/operator/**'];
+
 export default defineConfig(
   globalIgnores([
     '**/dist/',
@@ -61,6 +65,13 @@ export default defineConfig(
   },
   APP_LAYERS.map(appLayer),
   forbidImports(['mobile/components/**'], ['@/app/*']),
-  forbidImports(['api/src/services/**'], ['**/routes/*', '**/commands/*']),
-  forbidImports(['api/src/database/**'], ['**/routes/*', '**/services/*', '**/commands/*']),
+  forbidImports(['api/src/services/*.ts'], [...ABOVE_SERVICES, './*/*']),
+  SERVICES.map((name, at) =>
+    forbidImports(
+      [`api/src/services/${name}/**`],
+      [...ABOVE_SERVICES, ...SERVICES.slice(at + 1).map((above) => `../${above}/*`)],
+    ),
+  ),
+  forbidImports(['e2e/**'], ['**/bench/**']),
+  forbidImports(['api/src/database/**'], [...ABOVE_SERVICES, '**/services/**']),
 );

@@ -6,7 +6,7 @@ import { HOUR, MINUTE, useWorld } from '../support/world';
 
 const world = useWorld();
 
-/** A booking checks the session in its own read, so both kinds of request are tried. */
+/** Both a read and a write are tried. */
 async function expectEnded(till: Tablet, message: string) {
   for (const answer of [await till.get('/stores'), await till.sell(world.card(0), 500)]) {
     expect([answer.status, answer.body]).toEqual([401, { code: 'session_ended', message }]);

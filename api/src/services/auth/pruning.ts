@@ -2,7 +2,7 @@ import type { Context } from '../context';
 
 const DAY_MS = 86_400_000;
 
-/** Forgets old sign-in data. The ledger and first results are kept for good. */
+/** Forgets old sign-in data. The ledger and stored results are kept for good. */
 export async function pruneSignInData({ database, clock }: Context): Promise<void> {
   const daysAgo = (days: number): Date => new Date(clock().getTime() - days * DAY_MS);
   // An expired session stays a week, so that a tablet left on over a weekend is told why.
