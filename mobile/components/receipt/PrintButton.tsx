@@ -31,11 +31,15 @@ export function PrintButton({
     atOnce ? 'printing' : 'idle',
   );
   const isPaired = usePreferences(({ printer }) => printer !== null);
-  const wasPrinted = useWasPrinted(typeof slip === 'function' ? null : slip);
+  const [lastSent, setLastSent] = useState<Slip | null>(null);
+  const wasPrinted = useWasPrinted(typeof slip === 'function' ? lastSent : slip);
 
   function sendSlip(ready: Slip): void {
     printOnRecord(ready, reprint).then(
-      () => setStatus('idle'),
+      () => {
+        setLastSent(ready);
+        setStatus('idle');
+      },
       () => setStatus('failed'),
     );
   }
