@@ -1,13 +1,16 @@
 export * from './cardInput';
 export * from './cardNumber';
 export * from './cardRange';
+export * from './clerkLimits';
 export * from './money';
 export { loadLimitObstacle } from './operations/cardRules';
 export type * from './operations/facts';
 export * from './operations/judge';
 export * from './operations/table';
 export { tidyReason, voidDeadline, type Voider, type VoidTarget } from './operations/voidRules';
+export * from './personTotals';
 export * from './phone';
+export * from './pin';
 export * from './points';
 export * from './privacy';
 export * from './refusals';

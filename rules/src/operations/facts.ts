@@ -16,10 +16,11 @@ export interface ProgramTerms {
   pointsPerDollar: number;
 }
 
-/** Who opened a shift, and when. */
+/** Who opened a shift, when and where. */
 export interface ShiftOpening {
   userName: string;
   openedAt: string;
+  tabletName?: string;
 }
 
 /** What only some entries have. It is stored as given, and shown in the entry's Transaction. */

@@ -1,9 +1,12 @@
 import { z } from 'zod';
 import { MAX_CARD_DIGITS, MIN_CARD_DIGITS } from '../cardNumber';
 import { MAX_AMOUNT } from '../money';
+import { PIN_LENGTH } from '../pin';
 
 export const MAX_CODE_LENGTH = 64;
+export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 128;
+export const MAX_TABLET_NAME_LENGTH = 30;
 export const MAX_REASON_LENGTH = 200;
 const MAX_VISIT_ITEMS = 200;
 export const MAX_ITEM_QUANTITY = 999;
@@ -39,6 +42,13 @@ export const passwordField = z
   .string('must be text')
   .min(1, 'must not be blank')
   .max(MAX_PASSWORD_LENGTH, `must be at most ${MAX_PASSWORD_LENGTH} characters`);
+export const newPasswordField = passwordField.min(
+  MIN_PASSWORD_LENGTH,
+  `must be at least ${MIN_PASSWORD_LENGTH} characters`,
+);
+export const pinField = z
+  .string('must be text')
+  .regex(new RegExp(`^\\d{${PIN_LENGTH}}$`), `must be ${PIN_LENGTH} digits`);
 export const reasonField = textField(MAX_REASON_LENGTH);
 export const amountField = wholeNumber(0, MAX_AMOUNT, ' of cents');
 export const visitItemsField = z
@@ -55,7 +65,12 @@ export function asShown(figure: z.ZodInt): z.ZodOptional<z.ZodNullable<z.ZodInt>
 export const roleSchema = z.enum(['clerk', 'manager']);
 export const cardKindSchema = z.enum(['gift', 'loyalty', 'both']);
 export const cardStateSchema = z.enum(['inactive', 'active', 'frozen']);
+export const entryMethodSchema = z.enum(
+  ['camera', 'reader', 'typed', 'phone'],
+  'must be camera, reader, typed or phone',
+);
 
+export type EntryMethod = z.infer<typeof entryMethodSchema>;
 export type Role = z.infer<typeof roleSchema>;
 export type CardKind = z.infer<typeof cardKindSchema>;
 export type CardState = z.infer<typeof cardStateSchema>;

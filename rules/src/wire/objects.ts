@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { byCardOperation, CARD_OPERATIONS, OPERATION_TYPES } from '../operations/table';
 import { REFUSAL_STATUS } from '../refusals';
-import { cardKindSchema, cardStateSchema, roleSchema } from './fields';
+import { cardKindSchema, cardStateSchema, entryMethodSchema, roleSchema } from './fields';
 
 const id = z.string();
 const time = z.iso.datetime();
@@ -10,6 +10,14 @@ const cents = z.int();
 /** A reply from a newer server can hold a value that this release does not list. */
 function openEnum(known: string[]): z.ZodType<string> {
   return z.enum(known).or(z.string());
+}
+
+/** A field that results and saved reads from version 1.0.0 lack. */
+export function added<Schema extends z.ZodType>(
+  schema: Schema,
+  description: string,
+): z.ZodOptional<Schema> {
+  return schema.optional().describe(description);
 }
 
 export const transactionTypeSchema = z.enum(OPERATION_TYPES);
@@ -61,21 +69,28 @@ export const productSchema = z.object({ id, merchantId: id, sku: z.string(), nam
 
 export const programSchema = merchantSchema.extend({
   cardPrefixes: z.array(z.string()),
+  idleLockMinutes: added(
+    z.int(),
+    'A tablet locks after so long without a touch or scan. 0: never.',
+  ),
+  clerkDailyLimit: added(cents.nullable(), 'What a clerk may put on cards in 24 hours unapproved.'),
+  approvalWithoutCardAbove: added(
+    cents.nullable(),
+    'The most that a clerk may take, unapproved, from a card that was not scanned.',
+  ),
   rewards: z.array(rewardSchema),
   products: z.array(productSchema),
 });
 
-/** A field that results and saved reads from version 1.0.0 lack. */
-export function added<Schema extends z.ZodType>(
-  schema: Schema,
-  description: string,
-): z.ZodOptional<Schema> {
-  return schema.optional().describe(description);
-}
-
 const otherShift = added(
-  z.object({ userName: z.string(), openedAt: time }).nullable(),
-  "For a void booked on another tablet's shift: who opened that shift, and when.",
+  z.object({ userName: z.string(), openedAt: time, tabletName: z.string().optional() }).nullable(),
+  "For a void booked on another tablet's shift: who opened that shift, when, and on which tablet.",
+);
+
+const approvedByName = added(z.string().nullable(), 'The manager who approved it, if one did.');
+const entry = added(
+  openEnum(entryMethodSchema.options).nullable(),
+  'How the card was entered, if the tablet said.',
 );
 
 export const transactionSchema = z.object({
@@ -86,9 +101,11 @@ export const transactionSchema = z.object({
   shiftId: id,
   userId: id,
   userName: z.string(),
+  approvedByName,
   deviceId: z.string(),
   type: openEnum(OPERATION_TYPES),
   cardLast4: z.string(),
+  entry,
   amount: cents,
   amountDue: cents.nullable().describe('The whole bill, when a redeem named it.'),
   balanceDelta: added(cents, 'The signed change to the balance.'),
@@ -104,7 +121,13 @@ export const transactionSchema = z.object({
   voidedBy: id.nullable(),
   voided: added(
     z
-      .object({ reference: z.string(), userName: z.string(), reason: z.string(), createdAt: time })
+      .object({
+        reference: z.string(),
+        userName: z.string(),
+        approvedByName,
+        reason: z.string(),
+        createdAt: time,
+      })
       .nullable(),
     'The void that `voidedBy` names.',
   ),
@@ -146,20 +169,32 @@ export const shiftTotalsSchema = z.looseObject({
   liabilityChange: cents,
 });
 
+export const personTotalsSchema = z.object({
+  userName: z.string(),
+  sales: tallySchema.describe('Sells and loads as booked, before voids.'),
+  redemptions: tallySchema.describe('As booked, before voids.'),
+  voids: z.int().describe('How many voids they booked.'),
+  approvals: z.int().describe("How many of the shift's transactions and batches they approved."),
+});
+
 export const shiftSchema = z.object({
   id,
   storeId: id,
   userId: id,
   userName: z.string().describe('Who opened it.'),
   deviceId: z.string(),
+  tabletId: added(id, 'As `/tablets` lists it.'),
+  tabletName: added(z.string(), 'A closed shift keeps the name that it closed under.'),
   openedAt: time,
   closedAt: time.nullable(),
   closedByName: z.string().nullable(),
+  approvedByName: added(z.string().nullable(), 'The manager who approved its close, if one did.'),
   state: z.enum(['open', 'closed']),
   posGiftSales: cents.nullable(),
   posGiftRedeems: cents.nullable(),
   variance: cents.nullable(),
   totals: shiftTotalsSchema,
+  byUser: added(z.array(personTotalsSchema), 'A line for each person, by name.'),
 });
 
 /** One card's fate in a batch, a preview or a batch's void. */
@@ -182,6 +217,8 @@ export const batchSchema = batchPreviewSchema.extend({
   storeId: id,
   shiftId: id,
   userName: z.string(),
+  approvedByName,
+  entry,
   amountEach: cents,
   state: z.enum(['pending', 'done', 'partial']),
   voidedCount: z.int().describe('How many of the sold cards have been voided since.'),
@@ -199,6 +236,7 @@ export const batchVoidSchema = batchPreviewSchema.extend({
   otherShift,
   storeId: id,
   userName: z.string(),
+  approvedByName,
   reason: z.string(),
   createdAt: time,
 });
@@ -216,6 +254,7 @@ export type Card = z.infer<typeof cardSchema>;
 export type GuestAccount = z.infer<typeof guestAccountSchema>;
 export type Tally = z.infer<typeof tallySchema>;
 export type ShiftTotals = z.infer<typeof shiftTotalsSchema>;
+export type PersonTotals = z.infer<typeof personTotalsSchema>;
 export type Shift = z.infer<typeof shiftSchema>;
 export type CardResult = z.infer<typeof cardResultSchema>;
 export type BatchPreview = z.infer<typeof batchPreviewSchema>;

@@ -20,11 +20,30 @@ export const identityReply = z.object({
   user: staffUserSchema,
   merchant: merchantSchema,
   stores: z.array(storeSchema),
+  hasPin: added(z.boolean(), 'False also while the PIN is turned off.'),
+  tablet: added(z.object({ id: z.string(), name: z.string() }), "The session's tablet."),
 });
 
 export const signInReply = identityReply.extend({ token: z.string() });
 export const storesReply = z.object({ stores: z.array(storeSchema) });
 export const currentShiftReply = z.object({ shift: shiftSchema.nullable() });
+
+export const emptyReply = z.object({});
+
+const approverSchema = z.object({
+  userCode: z.string(),
+  displayName: z.string(),
+  hasPin: z.boolean(),
+});
+export const approversReply = z.object({ approvers: z.array(approverSchema) });
+
+export const tabletSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  lastSeenAt: z.iso.datetime().describe('To within a minute.'),
+  signedIn: z.array(z.object({ userName: z.string(), locked: z.boolean() })),
+});
+export const tabletsReply = z.object({ tablets: z.array(tabletSchema) });
 
 export const shiftPageReply = z.object({
   shifts: z.array(shiftSchema),
@@ -49,7 +68,9 @@ export const accountsReply = z.object({ accounts: z.array(guestAccountSchema) })
 export const transactionReply = transactionSchema.extend({
   voidRefusal: refusalSchema
     .nullable()
-    .describe('What a void by this user on this tablet would be told now; null if it would pass.'),
+    .describe(
+      "What a void on this tablet would be told now, with a manager's rights; null if it would pass. A clerk needs an approval for another shift's transaction.",
+    ),
 });
 
 const historyRowSchema = transactionSchema.extend({
@@ -84,6 +105,10 @@ export const settleReply = z.discriminatedUnion('outcome', [
 
 export type IdentityReply = z.infer<typeof identityReply>;
 export type SignInReply = z.infer<typeof signInReply>;
+export type Approver = z.infer<typeof approverSchema>;
+export type ApproversReply = z.infer<typeof approversReply>;
+export type Tablet = z.infer<typeof tabletSchema>;
+export type TabletsReply = z.infer<typeof tabletsReply>;
 export type ShiftPageReply = z.infer<typeof shiftPageReply>;
 export type Activity = z.infer<typeof activitySchema>;
 export type HistoryRow = z.infer<typeof historyRowSchema>;

@@ -4,11 +4,28 @@ import { MAX_POS_TOTAL } from '../money';
 import { OPERATION_TYPES, OPERATIONS, type OperationRequest } from '../operations/table';
 import { amountField, asShown, cardNumberField, clientRefField, idField } from './fields';
 import { MAX_CODE_LENGTH, passwordField, reasonField, textField, wholeNumber } from './fields';
+import { entryMethodSchema, MAX_TABLET_NAME_LENGTH, newPasswordField, pinField } from './fields';
+import type { EntryMethod } from './fields';
 import { transactionTypeSchema } from './objects';
 
 const shiftFigure = wholeNumber(-MAX_POS_TOTAL, MAX_POS_TOTAL, ' of cents');
 const cursor = textField(200).optional();
-const onShift = { clientRef: clientRefField, shiftId: idField };
+
+const secret = { pin: pinField.optional(), password: passwordField.optional() };
+const ONE_SECRET = { path: ['pin'], error: 'or password must be given, and not both' };
+
+function hasOneSecret({ pin, password }: { pin?: string; password?: string }): boolean {
+  return (pin === undefined) !== (password === undefined);
+}
+
+export const approvalSchema = z
+  .object({ userCode: textField(MAX_CODE_LENGTH), ...secret }, 'must be an object')
+  .refine(hasOneSecret, ONE_SECRET)
+  .describe('A manager of the store, with their PIN or password. It serves this one write.');
+
+const approval = approvalSchema.nullish();
+const entry = entryMethodSchema.nullish().describe('How the card was entered.');
+const onShift = { clientRef: clientRefField, shiftId: idField, approval };
 
 export const signInRequest = z.object({
   merchantCode: textField(MAX_CODE_LENGTH),
@@ -16,6 +33,11 @@ export const signInRequest = z.object({
   password: passwordField,
   deviceId: textField(128),
 });
+
+export const unlockRequest = z.object(secret).refine(hasOneSecret, ONE_SECRET);
+export const pinRequest = z.object({ password: passwordField, pin: pinField });
+export const passwordRequest = z.object({ password: passwordField, newPassword: newPasswordField });
+export const tabletNameRequest = z.object({ name: textField(MAX_TABLET_NAME_LENGTH) });
 
 export const openShiftRequest = z.object({ clientRef: clientRefField, storeId: idField });
 
@@ -25,14 +47,22 @@ export const closeShiftRequest = z.object({
   posGiftRedeems: shiftFigure.nullish(),
   netSales: asShown(shiftFigure),
   netRedeems: asShown(shiftFigure),
+  approval,
 });
 
-export type TransactionRequest = OperationRequest & { clientRef: string; shiftId: string };
+export type TransactionRequest = OperationRequest & {
+  clientRef: string;
+  shiftId: string;
+  approval?: Approval | null;
+  entry?: EntryMethod | null;
+};
 
 const counterTypes = OPERATION_TYPES.filter((type) => OPERATIONS[type].postedBy !== 'operator');
-const counterRequests = counterTypes.map((type): z.ZodObject =>
-  z.object({ ...onShift, type: z.literal(type), ...OPERATIONS[type].fields }),
-);
+const counterRequests = counterTypes.map((type): z.ZodObject => {
+  const { fields } = OPERATIONS[type];
+  const namesCard = 'cardNumber' in fields;
+  return z.object({ ...onShift, type: z.literal(type), ...fields, ...(namesCard && { entry }) });
+});
 
 export const transactionRequest = z.discriminatedUnion(
   'type',
@@ -52,10 +82,11 @@ export const batchPreviewRequest = z.object({
   amountEach: amountField,
 });
 
-export const batchRequest = batchPreviewRequest.extend(onShift);
+export const batchRequest = batchPreviewRequest.extend({ ...onShift, entry });
 export const batchVoidRequest = z.object({ ...onShift, reason: reasonField });
 
-export const shiftPageQuery = z.object({ storeId: idField, cursor });
+export const storeQuery = z.object({ storeId: idField });
+export const shiftPageQuery = storeQuery.extend({ cursor });
 export const accountsQuery = z.object({ phone: textField(40) });
 export const transactionPageQuery = z.object({
   shiftId: idField,
@@ -68,6 +99,10 @@ export const transactionPageQuery = z.object({
 });
 
 export type SignInRequest = z.infer<typeof signInRequest>;
+export type UnlockRequest = z.infer<typeof unlockRequest>;
+export type PinRequest = z.infer<typeof pinRequest>;
+export type PasswordRequest = z.infer<typeof passwordRequest>;
+export type Approval = z.infer<typeof approvalSchema>;
 export type OpenShiftRequest = z.infer<typeof openShiftRequest>;
 export type CloseShiftRequest = z.infer<typeof closeShiftRequest>;
 export type TransactionPageQuery = z.infer<typeof transactionPageQuery>;
