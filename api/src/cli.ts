@@ -2,7 +2,7 @@
 import { Command, CommanderError } from 'commander';
 import { version } from '../../package.json';
 import { applyCommand } from './commands/apply';
-import { backupCommand } from './commands/backup';
+import { backupCommand, moveCommand, restoreCommand } from './commands/backup';
 import { cardsCommand } from './commands/cards';
 import { demoCommand } from './commands/demo';
 import { freezeCommand, unfreezeCommand } from './commands/freeze';
@@ -35,6 +35,8 @@ for (const command of [
   cardsCommand,
   reportCommand,
   backupCommand,
+  restoreCommand,
+  moveCommand,
 ]) {
   program.addCommand(command.copyInheritedSettings(program));
 }

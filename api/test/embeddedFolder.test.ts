@@ -4,8 +4,10 @@ import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { sql } from 'kysely';
 import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { connectPglite } from '../src/database/connection';
+import { readCopy } from '../src/database/embeddedCopy';
 import { holdsDatabase, openEmbeddedFolder } from '../src/database/embeddedFolder';
 import { FolderInUseError } from '../src/database/embeddedLock';
 import { keepEmbeddedTidy } from '../src/database/embeddedUpkeep';
@@ -73,6 +75,64 @@ describe('the embedded database', { timeout: 180_000 }, () => {
 
     const pglite = await open(folder);
     expect((await pglite.query('select 1 as one')).rows).toEqual([{ one: 1 }]);
+  });
+
+  test('is refused, and left as it is, when a vital file is missing', async () => {
+    const folder = join(scratch, 'damaged');
+    await (await openEmbeddedFolder(folder)).close();
+    fs.rmSync(join(folder, 'database', 'PG_VERSION'));
+    const files = () =>
+      fs
+        .readdirSync(folder, { recursive: true, encoding: 'utf8' })
+        .map((name) => [name, fs.statSync(join(folder, name)).mtimeMs]);
+    const before = files();
+    await expect(openEmbeddedFolder(folder)).rejects.toThrow('PG_VERSION is missing');
+    expect(files()).toEqual(before);
+  });
+
+  test('opens from a copy only if it was closed throughout the copying', async () => {
+    const [folder, copy] = [join(scratch, 'copied'), join(scratch, 'copy')];
+    const copyPart = (part = '') =>
+      fs.cpSync(join(folder, part), join(copy, part), { recursive: true });
+    const first = await openEmbeddedFolder(folder);
+    await first.pglite.exec('create table entries as select 1 as n; checkpoint');
+    copyPart();
+    await first.pglite.exec('insert into entries values (2); checkpoint');
+    for (const part of ['global', 'pg_wal', 'pg_xact']) copyPart(join('database', part));
+    await expect(openEmbeddedFolder(copy)).rejects.toThrow('was copied while it was open');
+
+    await first.close();
+    for (const part of ['global', 'pg_wal', 'seal']) copyPart(join('database', part));
+    await expect(openEmbeddedFolder(copy)).rejects.toThrow('is not a complete copy');
+
+    fs.rmSync(copy, { recursive: true });
+    copyPart();
+    expect((await (await open(copy)).query('select from entries')).rows).toHaveLength(2);
+  });
+
+  test('is read from a copy of one moment while it is written and checkpointed', async () => {
+    const folder = join(scratch, 'read');
+    const pglite = await open(folder);
+    await pglite.exec(`create table sides as select 0 as n from generate_series(1, 20000);
+      create table moves as select 0 as n`);
+    const move = () => pglite.exec('update sides set n = n + 1; update moves set n = n + 1');
+    // Work falls between the copying of each two of the files that it changes.
+    const changing = await pglite.query<{ path: string }>(
+      `select pg_relation_filepath(name) as path from unnest('{sides,moves}'::text[]) name`,
+    );
+    const { copyFile } = fs.promises;
+    let checkpoints = 2;
+    const copying = vi.spyOn(fs.promises, 'copyFile').mockImplementation(async (from, to) => {
+      await copyFile(from, to);
+      if (!changing.rows.some(({ path }) => String(from).endsWith(path))) return;
+      await move();
+      if (checkpoints-- > 0) await pglite.exec('checkpoint');
+    });
+    onTestFinished(() => copying.mockRestore());
+
+    const counts = sql`select distinct n from sides union all select n from moves`;
+    const { rows } = await readCopy(folder, (copy) => counts.execute(copy));
+    expect(rows).toEqual([{ n: 4 }, { n: 4 }]);
   });
 
   test('is checkpointed and vacuumed within an hour of serving', async () => {

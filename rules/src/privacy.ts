@@ -18,8 +18,17 @@ export function scrubNumbers(text: string): string {
 const DATE_OR_AMOUNT =
   /(?<![\d./-])(\d{4}-\d\d-\d\d|\d\d?\/\d\d?\/\d{2,4}|\d{1,6}\.\d\d)(?![./-]?\d)/;
 
+// People put anything between a number's groups, so a card's length or a phone's shape decides.
+const WRITTEN_CARD = /\p{Nd}(?:(?:\P{Nd}{0,3}|[^\p{L}\p{Nd}]{4,8})\p{Nd}){14,}/gu;
+const WRITTEN_PHONE = /(?:\d{3}[^\p{L}\d]{1,3}){2}\d{4}(?!\d)/gu;
+
+function scrubWritten(text: string): string {
+  const cut = (run: string): string => `••••${run.replace(/\P{Nd}/gu, '').slice(-4)}`;
+  return scrubNumbers(text.replace(WRITTEN_CARD, cut)).replace(WRITTEN_PHONE, cut);
+}
+
 /** As `scrubNumbers`, for what a person wrote: dates and amounts that stand together are kept. */
 export function scrubProse(text: string): string {
   const parts = text.split(DATE_OR_AMOUNT);
-  return parts.map((part, at) => (at % 2 === 1 ? part : scrubNumbers(part))).join('');
+  return parts.map((part, at) => (at % 2 === 1 ? part : scrubWritten(part))).join('');
 }

@@ -65,6 +65,15 @@ test.each([
   '202.555.0143',
   '２０２５５５0143',
   '6035/7100/0000/0143',
+  '6035,7100,0000,0143',
+  '6035_7100_0000_0143',
+  '6,035,710,000,000,143',
+  '6035 7100 0000; 0143',
+  '6035 --- 7100 --- 0000 --- 0143',
+  '6035x7100x0000x0143',
+  '٦٠٣٥*٧١٠٠*٠٠٠٠*0143',
+  '202,555,0143',
+  '202_555_0143',
 ])('a reason does not keep "%s"', (number) => {
   expect(scrubProse(`Call ${number} today`)).toBe('Call ••••0143 today');
 });
@@ -73,6 +82,8 @@ test.each([
   'Duplicate of 2027-01-06 10:30 sale',
   'Keyed 250.00 (25.00) 2 times',
   'On 1/6/2027 1030 hours',
+  'Tickets 48213, 48214 of table 12',
+  'Keyed 1,250.00, not 1,205.00',
 ])('the reason "%s" is kept as written', (reason) => {
   expect(scrubProse(reason)).toBe(reason);
 });

@@ -1,24 +1,19 @@
 import { Command } from 'commander';
+import { applyChecked } from '../operator/provisioning/applyProgram';
 import { readProgramSource, withProgramSource } from '../operator/provisioning/programFile';
-import { checkProgram } from '../operator/provisioning/programFileChecks';
-import { run } from './settings';
-import { aligned, say } from './terminal';
+import type { Program } from '../operator/provisioning/programFileChecks';
+import { withTasks } from '../operator/relay/reachDatabase';
+import { databaseLocation } from './settings';
+import { aligned, progress, say, sayForSure } from './terminal';
 
-async function apply(fileName: string, _options: object, command: Command): Promise<void> {
-  const source = await readProgramSource(fileName);
-  // Most mistakes show without the database, which need not be opened or created for them.
-  await withProgramSource(source, checkProgram);
-  const { merchantCode, changes, generatedPasswords, staffLeftOut } = await run(
-    command,
-    'applySource',
-    source,
+async function applyAndReport(program: Program, command: Command): Promise<void> {
+  const { code } = program.merchant;
+  const heading = `New passwords for ${code}, shown only now. They work once the users are added:`;
+  const { changes, staffLeftOut } = await withTasks(
+    { location: databaseLocation(command), onProgress: progress },
+    (run) => applyChecked(run, program, (logins) => sayForSure([heading, ...aligned(logins), ''])),
   );
-
-  say(changes.join('\n') || `${merchantCode} already matches the file. Nothing was changed.`);
-  if (generatedPasswords.length > 0) {
-    const logins = generatedPasswords.map(({ userCode, password }) => [userCode, password]);
-    say('', `New passwords for ${merchantCode}, shown only now:`, ...aligned(logins));
-  }
+  say(changes.join('\n') || `${code} already matches the file. Nothing was changed.`);
   if (staffLeftOut.length > 0) {
     say(
       '',
@@ -26,6 +21,11 @@ async function apply(fileName: string, _options: object, command: Command): Prom
       'To stop a user, list them with "disabled": true.',
     );
   }
+}
+
+async function apply(fileName: string, _options: object, command: Command): Promise<void> {
+  const source = await readProgramSource(fileName);
+  await withProgramSource(source, (program) => applyAndReport(program, command));
 }
 
 export const applyCommand = new Command('apply')

@@ -1,6 +1,8 @@
 import { Command } from 'commander';
 import { z } from 'zod';
-import { checkedBy, run } from './settings';
+import { withReader } from '../operator/relay/reachDatabase';
+import { salesReport } from '../operator/reports/salesReport';
+import { checkedBy, existingLedger } from './settings';
 
 const day = checkedBy(z.iso.date('must be a date written as YYYY-MM-DD'));
 
@@ -10,7 +12,10 @@ async function report(
   command: Command,
 ): Promise<void> {
   if (from > to) command.error('error: --from is after --to');
-  process.stdout.write(await run(command, 'salesReport', { merchantCode, from, to }));
+  const csv = await withReader(existingLedger(command), (context) =>
+    salesReport(context, { merchantCode, from, to }),
+  );
+  process.stdout.write(csv);
 }
 
 export const reportCommand = new Command('report')

@@ -17,6 +17,7 @@ const WEB_FOLDER = fileURLToPath(new URL('web', import.meta.url));
 const DRAIN_MS = 25_000;
 
 export interface ServerPlan {
+  /** PostgreSQL must be migrated already, which can take longer than a server's statements may. */
   location: DatabaseLocation;
   host: string;
   port: number;
@@ -27,10 +28,7 @@ export interface ServerPlan {
 }
 
 async function openForServing(location: DatabaseLocation): Promise<OpenDatabase> {
-  const ledger = await openDatabase(location, progress);
-  if ('folder' in location) return ledger;
-  // Migrations may take their time; answers to tablets may not.
-  await ledger.close();
+  if ('folder' in location) return openDatabase(location, progress);
   const database = connectPostgres(location.url, { serving: true });
   return { database, close: () => database.destroy() };
 }

@@ -1,8 +1,10 @@
 import { isIPv6 } from 'node:net';
 import { Command, Option } from 'commander';
+import { retireEarlierCopy } from '../operator/backup/moveLedger';
+import { holdsMerchants, openDatabase } from '../operator/openDatabase';
 import { runServer } from './runServer';
-import { databaseLocation, portOption } from './settings';
-import { say } from './terminal';
+import { databaseLocation, dataFolder, portOption } from './settings';
+import { progress, say } from './terminal';
 
 interface ServeOptions {
   port: number;
@@ -12,20 +14,25 @@ interface ServeOptions {
 
 async function serve(options: ServeOptions, command: Command): Promise<void> {
   const location = databaseLocation(command);
+  if ('url' in location) {
+    const { database, close } = await openDatabase(location, progress);
+    const move = { ...location, folder: dataFolder(command), onProgress: progress };
+    const note = await retireEarlierCopy(move, database).finally(close);
+    if (note) console.error(note);
+  }
   await runServer({
     ...options,
     location,
     announce: async (port, database) => {
-      const merchant = await database
-        .selectFrom('merchants')
-        .select('id')
-        .limit(1)
-        .executeTakeFirst();
+      const merchant = await holdsMerchants(database);
       const host = isIPv6(options.host) ? `[${options.host}]` : options.host;
       say(
         `Serving http://${host}:${port}/app`,
-        'url' in location ? 'The data is on PostgreSQL.' : `The data is in ${location.folder}.`,
-        ...(merchant ? [] : ['There is no merchant yet. Add one with: giftcards apply FILE']),
+        ...(merchant
+          ? []
+          : [
+              'There is no merchant yet. Add one with giftcards apply, or stop the server and restore a backup.',
+            ]),
       );
     },
   });

@@ -2,10 +2,11 @@ import { resolve } from 'node:path';
 import { wholeNumber } from '@giftcards/rules';
 import { InvalidArgumentError, Option, type Command } from 'commander';
 import { z } from 'zod';
-import { runTask, type DatabaseLocation } from '../operator/openDatabase';
+import { nameOf, type DatabaseLocation } from '../operator/openDatabase';
 import { OperatorError } from '../operator/operatorError';
 import { cardNumberText } from '../operator/provisioning/programFileSchema';
-import type { TaskCall, TaskName, TaskOutput } from '../operator/relay/tasks';
+import { withTasks, type Destination } from '../operator/relay/reachDatabase';
+import type { TaskInput, TaskName, TaskOutput } from '../operator/relay/tasks';
 import { progress } from './terminal';
 
 /** Lets commander check an argument against a schema, and report it as a mistake in usage. */
@@ -50,23 +51,31 @@ export function dataFolder(command: Command): string {
   return resolve(command.optsWithGlobals<{ data: string }>().data);
 }
 
-export function databaseLocation(command: Command): DatabaseLocation {
-  const url = process.env.DATABASE_URL;
-  if (!url) return { folder: dataFolder(command) };
-  if (!/^postgres(ql)?:\/\//.test(url)) {
-    throw new OperatorError('DATABASE_URL must start with postgres:// or postgresql://.');
-  }
-  if (command.getOptionValueSourceWithGlobals('data') === 'cli') {
-    console.error('DATABASE_URL is set, so --data is not used.');
-  }
-  return { url };
+export function databaseUrl(): string | null {
+  const url = process.env.DATABASE_URL || null;
+  if (url === null || /^postgres(ql)?:\/\//.test(url)) return url;
+  throw new OperatorError('DATABASE_URL must start with postgres:// or postgresql://.');
 }
 
-/** Runs a task against the database that the command line and the environment name. */
+/** The database that the command line and the environment name. It tells the operator which. */
+export function databaseLocation(command: Command): DatabaseLocation {
+  const url = databaseUrl();
+  const location = url ? { url } : { folder: dataFolder(command) };
+  const overruled = url && command.getOptionValueSourceWithGlobals('data') === 'cli';
+  console.error(
+    `Using ${nameOf(location)}${overruled ? ', as DATABASE_URL overrules --data' : ''}.`,
+  );
+  return location;
+}
+
+export function existingLedger(command: Command): Destination {
+  return { location: databaseLocation(command), onProgress: progress, mustExist: true };
+}
+
 export function run<Name extends TaskName>(
   command: Command,
   name: Name,
-  input: TaskCall<Name>['input'],
+  input: TaskInput<Name>,
 ): Promise<TaskOutput<Name>> {
-  return runTask(databaseLocation(command), { name, input }, progress);
+  return withTasks(existingLedger(command), (runTask) => runTask(name, input));
 }

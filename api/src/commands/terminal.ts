@@ -7,6 +7,13 @@ export function say(...lines: string[]): void {
   console.log(lines.join('\n'));
 }
 
+/** For what must not be lost: fails unless the lines were written. */
+export function sayForSure(lines: string[]): Promise<void> {
+  return new Promise((resolve, reject) =>
+    process.stdout.write(`${lines.join('\n')}\n`, (error) => (error ? reject(error) : resolve())),
+  );
+}
+
 /** Unheard, a failed write would crash the command or, through `console.log`, pass for success. */
 export function onLostOutput(report: (error: Error) => void): void {
   process.stdout.on('error', (error: NodeJS.ErrnoException) => {

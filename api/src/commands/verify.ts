@@ -1,22 +1,27 @@
 import { Command } from 'commander';
-import { counted } from '../operator/provisioning/applyEntries';
 import { OperatorError } from '../operator/operatorError';
-import { run } from './settings';
+import { counted } from '../operator/provisioning/applyEntries';
+import { withReader } from '../operator/relay/reachDatabase';
+import { verifyLedger, type Verification } from '../operator/reports/verifyLedger';
+import { existingLedger } from './settings';
 import { say } from './terminal';
 
-async function verify(options: { fullNumbers?: true }, command: Command): Promise<void> {
-  const { checked, differences, differenceCount } = await run(command, 'verifyLedger', options);
-  const scope = `${counted(checked.cards, 'card')}, ${counted(checked.transactions, 'transaction')} and ${counted(checked.shifts, 'shift')}`;
-  if (differenceCount === 0) return say(`Checked ${scope}. Everything agrees with the ledger.`);
-  say(...differences);
+export function summaryOf({ checked, differences, differenceCount }: Verification): string {
+  const scope = `Checked ${counted(checked.cards, 'card')}, ${counted(checked.transactions, 'transaction')} and ${counted(checked.shifts, 'shift')}.`;
+  if (differenceCount === 0) return `${scope} Everything agrees with the ledger.`;
   const shown =
     differenceCount > differences.length ? `; the first ${differences.length} are listed` : '';
-  throw new OperatorError(
-    `Checked ${scope}. Found ${counted(differenceCount, 'difference')}${shown}.`,
-  );
+  return `${scope} Found ${counted(differenceCount, 'difference')}${shown}.`;
+}
+
+async function verify(options: { fullNumbers?: true }, command: Command): Promise<void> {
+  const found = await withReader(existingLedger(command), (read) => verifyLedger(read, options));
+  if (found.differenceCount === 0) return say(summaryOf(found));
+  say(...found.differences);
+  throw new OperatorError(summaryOf(found));
 }
 
 export const verifyCommand = new Command('verify')
-  .description('recompute every balance, points figure and shift total; exit 1 if any differs')
+  .description('check that the ledger is complete and that every figure agrees; exit 1 if not')
   .option('--full-numbers', 'name cards in full, not by their last four digits')
   .action(verify);

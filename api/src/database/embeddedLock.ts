@@ -7,7 +7,10 @@ interface LockLibrary {
   tryLock: (descriptor: number) => boolean;
 }
 
-export class FolderInUseError extends Error {
+/** Why a data folder cannot be used, in words for the operator. */
+export class FolderError extends Error {}
+
+export class FolderInUseError extends FolderError {
   constructor(folder: string) {
     super(`Another giftcards process is using the database in ${folder}.`);
   }
@@ -18,11 +21,11 @@ export class FolderInUseError extends Error {
  * the operating system's own (fcntl, flock or LockFileEx), so it ends with the process, however
  * that ends.
  */
-export function lockFolder(folder: string): () => void {
+export function lockFolder(folder: string, lockName = 'lock'): () => void {
   // Loaded here, so that a server on PostgreSQL runs where the library has no build.
   const { tryLock } = createRequire(import.meta.url)('fs-native-extensions') as LockLibrary;
   mkdirSync(folder, { recursive: true, mode: 0o700 });
-  const file = openSync(join(folder, 'lock'), 'a+', 0o600);
+  const file = openSync(join(folder, lockName), 'a+', 0o600);
   if (!tryLock(file)) {
     closeSync(file);
     throw new FolderInUseError(folder);

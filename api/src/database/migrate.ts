@@ -11,7 +11,7 @@ function script(text: string): Migration {
 }
 
 /** Run in name order. A released migration is never edited: add the next one. */
-const MIGRATIONS: Record<string, Migration> = {
+export const MIGRATIONS: Record<string, Migration> = {
   '0001-program': script(PROGRAM_SCHEMA),
   '0002-ledger': script(LEDGER_SCHEMA),
   '0003-sign-in': script(SIGN_IN_SCHEMA),
@@ -19,13 +19,22 @@ const MIGRATIONS: Record<string, Migration> = {
   '0005-entries': script(ENTRIES_SCHEMA),
 };
 
-/**
- * Brings the schema up to date in one transaction, under a lock that makes other processes wait.
- * Returns the names of the migrations that this call ran.
- */
-export async function migrate(database: Database): Promise<string[]> {
+export function latestMigration(): string {
+  return Object.keys(MIGRATIONS).at(-1) ?? '';
+}
+
+/** Brings the schema up to date in one transaction, under a lock that makes other processes wait. */
+export async function migrate(database: Database, upTo = latestMigration()): Promise<void> {
   const provider = { getMigrations: async () => MIGRATIONS };
-  const { error, results = [] } = await new Migrator({ db: database, provider }).migrateToLatest();
+  const { error } = await new Migrator({ db: database, provider }).migrateTo(upTo);
   if (error) throw error;
-  return results.map((result) => result.migrationName);
+}
+
+/** The same inside a transaction that has the database to itself, where Kysely's own cannot run. */
+export async function migrateWithin(transaction: Database, from: string): Promise<void> {
+  for (const [name, migration] of Object.entries(MIGRATIONS).filter(([each]) => each > from)) {
+    await migration.up(transaction);
+    const now = new Date().toISOString();
+    await sql`insert into kysely_migration values (${name}, ${now})`.execute(transaction);
+  }
 }

@@ -3,9 +3,11 @@ import type { Database } from '../database/connection';
 import type { Row } from '../database/tables';
 import { OperatorError } from './operatorError';
 
+export type OnProgress = (note: string) => void;
+
 export interface TaskContext {
   database: Database;
-  onProgress: (note: string) => void;
+  onProgress: OnProgress;
 }
 
 export async function merchantByCode(database: Database, code: string): Promise<Row<'merchants'>> {

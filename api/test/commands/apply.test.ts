@@ -83,6 +83,10 @@ describe.each(DATABASES)('giftcards apply, beside a server on %s', (kind) => {
         (draft) => (draft.staff[1]!.stores = ['uptown']),
         'staff[1].stores[0] names an unknown store, "uptown"',
       ],
+      [
+        (draft) => (draft.stores[1]!.timezone = 'US/Pacific-New'),
+        'stores[1].timezone is not a time zone that the database knows',
+      ],
       [(draft) => (draft.merchant.currency = 'CAD'), 'merchant.currency cannot change from USD'],
       [
         (draft) => (draft.cardRanges[0]!.kind = 'gift'),
@@ -118,6 +122,7 @@ describe.each(DATABASES)('giftcards apply, beside a server on %s', (kind) => {
     for (const [edit, message] of cases) {
       const draft = structuredClone(program);
       draft.merchant.name = 'Must not be kept';
+      draft.staff.push({ ...draft.staff[0]!, userCode: 'unborn', password: undefined });
       edit(draft);
       const { status, out, err } = await apply(draft);
       expect({ status, out }).toEqual({ status: 1, out: '' });
@@ -126,6 +131,24 @@ describe.each(DATABASES)('giftcards apply, beside a server on %s', (kind) => {
     }
     expect((await apply(program)).out).toContain('already matches the file');
   }, 180_000);
+
+  test('a card moves to the guest who lists it, however far apart the two are', async () => {
+    const { program, card, tablet } = await newMerchant();
+    const guest = (nth: number, ...cards: number[]) => ({
+      phone: String(3_032_000_000 + nth),
+      cardNumbers: cards.map((each) => card(each)),
+    });
+    program.guests = Array.from({ length: 1500 }, (_, nth) => guest(nth));
+    Object.assign(program.guests, { 0: guest(0, 0, 4), 1: guest(1, 2), 1499: guest(1499, 1) });
+    expect((await apply(program)).out).toBe('Added 1,500 guests\nLinked 4 guest cards\n');
+    Object.assign(program.guests, { 0: guest(0, 1, 2), 1: guest(1), 1499: guest(1499, 0) });
+    expect((await apply(program)).out).toBe('Linked 3 guest cards\nUnlinked 1 guest card\n');
+    const { accounts } = await ok(tablet.get(`/accounts?phone=${guest(0).phone}`));
+    expect(accounts).toMatchObject([{ cards: [{ number: card(1) }, { number: card(2) }] }]);
+
+    program.guests[1499] = guest(1499, 1000);
+    expect((await apply(program)).err).toContain('guests[1499].cardNumbers[0] is in none of');
+  });
 
   test('lets the currency change while no card has been used', async () => {
     const { program, tablet } = await newMerchant();

@@ -34,7 +34,11 @@ export function useCommandLine() {
     const seen = { out: '', err: '' };
     child.stdout.setEncoding('utf8').on('data', (text) => (seen.out += text));
     child.stderr.setEncoding('utf8').on('data', (text) => (seen.err += text));
-    const ended = once(child, 'close').then(([status]) => ({ status, ...seen }));
+    // `using` is the line that names the database, and `err` is the rest.
+    const ended = once(child, 'close').then(([status]) => {
+      const [, using = '', err] = /^(Using .*\n)?([^]*)/.exec(seen.err)!;
+      return { status, out: seen.out, err: err!, using };
+    });
     const stop = (signal: NodeJS.Signals = 'SIGTERM') => (child.kill(signal), ended);
     started.push(() => stop('SIGKILL'));
     return { seen, ended, stop };

@@ -12,6 +12,25 @@ describe.each(DATABASES)(
     const { giftcards, withInput, apply, newMerchant, directly, url } = useServedLedger(kind);
     const signIn = async (login: object) => (await new Tablet(url()).signIn(login)).code;
 
+    test('every command says which database it acts on', async () => {
+      const { program, code, card } = await newMerchant();
+      const named =
+        kind === 'embedded'
+          ? /^Using the data folder \/.+\/giftcards-data\.\n$/
+          : /^Using the PostgreSQL database "postgres" at 127\.0\.0\.1:\d+\.\n$/;
+      const results = await Promise.all([
+        apply(program),
+        giftcards('password', code, 'clerk1'),
+        giftcards('unfreeze', card(0)),
+        giftcards('cards', card(999)),
+        giftcards('report', code, '--from', '2027-03-01', '--to', '2027-03-01'),
+        giftcards('verify'),
+      ]);
+      for (const result of results) {
+        expect(result).toMatchObject({ status: 0, using: expect.stringMatching(named) });
+      }
+    });
+
     test('password ends sessions on their next request, and only the new one signs in', async () => {
       const { code, tablet, login } = await newMerchant();
       const { out } = await giftcards('password', code.toLowerCase(), 'Manager1');

@@ -134,6 +134,20 @@ describe('the embedded database under the command line', { timeout: 120_000 }, (
     expect(existsSync(relayFile)).toBe(false);
   });
 
+  test('an apply that is interrupted has already shown the passwords of the users that it adds', async () => {
+    const { program, login } = uniqueMerchant();
+    delete program.staff[0]!.password;
+    program.cardRanges[0]!.count = 75_000;
+    const server = await startServer(['serve', '--data', 'interrupted']);
+    const applying = launch(['apply', save(program), '--data', 'interrupted']);
+    await vi.waitFor(() => expect(applying.seen.err).toContain('Issuing cards'), PATIENCE);
+    const { out } = await applying.stop('SIGINT');
+    const password = /^ {2}clerk1 +(\S+)$/m.exec(out)![1];
+    expect(out).not.toContain('Added');
+    await ok(new Tablet(server.url).signIn({ ...login('clerk1'), password }));
+    await server.stop();
+  });
+
   test('a server killed in the middle of an apply loses no sale, half-applies nothing and blocks nobody', async () => {
     const { program, card, login } = uniqueMerchant();
     const server = await startServer(['serve']);

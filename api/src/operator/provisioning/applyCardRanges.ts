@@ -3,11 +3,13 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Row } from '../../database/tables';
 import { counted, type Applying } from './applyEntries';
 import { ProgramRefused, refuseIfAny, type Problem } from '../operatorError';
-import { spanFitsPrefixes, spanOf, spansOverlap, type CardSpan } from './programFileChecks';
+import { spanFitsPrefixes, spanOf, spansOverlap } from './programFileChecks';
+import type { CardSpan, ProgramSettings } from './programFileChecks';
 import type { ProgramFile } from './programFileSchema';
 
 const CARDS_PER_STATEMENT = 25_000;
 
+type Merchant = Pick<Applying, 'database' | 'merchantId'>;
 type WantedRange = ProgramFile['cardRanges'][number];
 type StoredRange = Row<'card_ranges'> & CardSpan & { merchantCode: string };
 
@@ -30,7 +32,7 @@ function isSameRange(stored: StoredRange, merchantId: string, wanted: WantedRang
   return stored.merchant_id === merchantId && stored.first === wanted.first;
 }
 
-function clashes(program: ProgramFile, merchantId: string, stored: StoredRange[]): Problem[] {
+function clashes(program: ProgramSettings, merchantId: string, stored: StoredRange[]): Problem[] {
   const problems: Problem[] = [];
   for (const [at, wanted] of program.cardRanges.entries()) {
     const span = spanOf(wanted);
@@ -57,7 +59,7 @@ export function isCardOf({ first, last }: CardSpan): RawBuilder<boolean> {
 }
 
 async function refuseIfUsed(
-  { database, merchantId }: Applying,
+  { database, merchantId }: Merchant,
   { stored, at }: KindChange,
 ): Promise<void> {
   const used = await sql`
@@ -101,12 +103,12 @@ async function issueCards(
   changes.push(`Added ${counted(count - alreadyIssued, 'card')} of kind "${kind}", ${span}`);
 }
 
-/** Issues the new cards. It locks no existing card, and returns what must still be done to those. */
-export async function applyCardRanges(
-  applying: Applying,
-  program: ProgramFile,
-): Promise<KindChange[]> {
-  const { database, merchantId } = applying;
+/** Refuses ranges that the database rules out. Returns the stored range, if any, of each listed. */
+export async function checkCardRanges(
+  merchant: Merchant,
+  program: ProgramSettings,
+): Promise<(StoredRange | undefined)[]> {
+  const { database, merchantId } = merchant;
   const everyRange = await database
     .selectFrom('card_ranges')
     .innerJoin('merchants', 'merchants.id', 'card_ranges.merchant_id')
@@ -115,16 +117,29 @@ export async function applyCardRanges(
     .execute();
   refuseIfAny(clashes(program, merchantId, everyRange));
 
-  const kindChanges: KindChange[] = [];
+  const matches = [];
   for (const [at, wanted] of program.cardRanges.entries()) {
     const stored = everyRange.find((each) => isSameRange(each, merchantId, wanted));
-    if (stored?.kind === wanted.kind && stored.card_count === wanted.count) continue;
     if (stored && stored.kind !== wanted.kind) {
-      const change = { stored, kind: wanted.kind, at };
-      // Checked early too, so that a range in use is not locked only to be refused.
-      await refuseIfUsed(applying, change);
-      kindChanges.push(change);
+      await refuseIfUsed(merchant, { stored, kind: wanted.kind, at });
     }
+    matches.push(stored);
+  }
+  return matches;
+}
+
+/** Issues the new cards. It locks no existing card, and returns what must still be done to those. */
+export async function applyCardRanges(
+  applying: Applying,
+  program: ProgramSettings,
+): Promise<KindChange[]> {
+  const { database, merchantId } = applying;
+  const matches = await checkCardRanges(applying, program);
+  const kindChanges: KindChange[] = [];
+  for (const [at, wanted] of program.cardRanges.entries()) {
+    const stored = matches[at];
+    if (stored?.kind === wanted.kind && stored.card_count === wanted.count) continue;
+    if (stored && stored.kind !== wanted.kind) kindChanges.push({ stored, kind: wanted.kind, at });
     const alreadyIssued = stored?.card_count ?? 0;
     if (alreadyIssued < wanted.count) await issueCards(applying, wanted, alreadyIssued);
 

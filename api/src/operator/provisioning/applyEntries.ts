@@ -12,6 +12,8 @@ export interface Applying {
   onProgress: (note: string) => void;
 }
 
+const BATCH_SIZE = 1000;
+
 type Columns = Record<string, unknown>;
 
 const CODED_TABLES = {
@@ -20,6 +22,11 @@ const CODED_TABLES = {
   rewards: { noun: 'reward', codeColumn: 'code' },
   products: { noun: 'product', codeColumn: 'sku' },
 };
+
+/** Statements of bounded size bound the memory, and let sales in between those outside a transaction. */
+export function* inBatches<Item>(items: Item[]): Generator<Item[]> {
+  for (let at = 0; at < items.length; at += BATCH_SIZE) yield items.slice(at, at + BATCH_SIZE);
+}
 
 export function counted(count: number, noun: string): string {
   return `${groupThousands(String(count))} ${noun}${count === 1 ? '' : 's'}`;
@@ -57,11 +64,12 @@ export async function applyEntries<Table extends keyof typeof CODED_TABLES>(
     .execute();
   const stored = new Map(found.map((row) => [keyOf(row), row]));
 
+  const additions: Columns[] = [];
   for (const entry of entries as Columns[]) {
     const row = stored.get(keyOf(entry));
     if (!row) {
       const added = { ...entry, merchant_id: merchantId, id: crypto.randomUUID() };
-      await rows.insertInto(target).values(added).execute();
+      additions.push(added);
       stored.set(keyOf(entry), added);
       changes.push(`Added ${noun} ${entry[codeColumn]}`);
       continue;
@@ -76,5 +84,6 @@ export async function applyEntries<Table extends keyof typeof CODED_TABLES>(
       .execute();
     changes.push(`Changed ${noun} ${entry[codeColumn]}: ${changed}`);
   }
+  for (const batch of inBatches(additions)) await rows.insertInto(target).values(batch).execute();
   return new Map([...stored].map(([key, row]) => [key, String(row.id)]));
 }

@@ -1,76 +1,75 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
+import type { TaskContext } from '../taskContext';
 import { counted, type Applying } from './applyEntries';
-import { refuseIfAny } from '../operatorError';
-import type { ProgramFile } from './programFileSchema';
 
-/** A card that is to join a guest's account, or to leave one. */
-export interface CardLink {
-  number: string;
-  accountId: string | null;
+/** Some thousands of guests as JSON, in a third of the memory that they take as objects. */
+export type GuestBatch = string;
+
+/** Each listed guest beside their stored account, if they have one. */
+function listedAndStored(merchantId: string, batch: GuestBatch): RawBuilder<unknown> {
+  // `limit` keeps the planner on the index, which it would leave in a table that is still filling.
+  return sql`(
+    select phone, "cardNumbers", id,
+      array(select number from cards where merchant_id = ${merchantId} and account_id = id) as held
+    from json_to_recordset(${batch}::text::json) listed (phone text, "cardNumbers" text[] collate "C")
+    left join lateral (
+      select id from guest_accounts where merchant_id = ${merchantId} and phone = listed.phone limit 1
+    ) account on true
+  ) guest`;
+}
+
+/** Those of the batch who are not stored just as listed, or null. */
+export async function changedGuests(
+  { database }: TaskContext,
+  { merchantId, batch }: { merchantId: string; batch: GuestBatch },
+): Promise<GuestBatch | null> {
+  const { rows } = await sql<{ changed: GuestBatch | null }>`
+    select json_agg(json_build_object('phone', phone, 'cardNumbers', "cardNumbers"))::text as changed
+    from ${listedAndStored(merchantId, batch)}
+    where id is null or not (held @> "cardNumbers" and held <@ "cardNumbers")`.execute(database);
+  return rows[0]?.changed ?? null;
 }
 
 /**
- * Adds the new guests, set-wise, since guests come in thousands. It locks no card, and returns the
- * links that would give each listed guest exactly the listed cards.
+ * Adds the new guests. It locks no card, and leaves in `card_links` the changes that would give
+ * each listed guest exactly the listed cards.
  */
 export async function applyGuests(
-  { database, merchantId, changes }: Applying,
-  guests: ProgramFile['guests'],
-): Promise<CardLink[]> {
-  const phones = guests.map((guest) => guest.phone);
-  const links = guests.flatMap(({ phone, cardNumbers }, at) =>
-    cardNumbers.map((number, nth) => ({ phone, number, path: ['guests', at, 'cardNumbers', nth] })),
-  );
-  const numbers = links.map((link) => link.number);
-
-  const unknown = await sql<{ number: string }>`
-    select listed.number from unnest(${numbers}::text[]) as listed (number)
-    where not exists (
-      select from cards where merchant_id = ${merchantId} and cards.number = listed.number
-    )`.execute(database);
-  const unknownNumbers = new Set(unknown.rows.map((row) => row.number));
-  refuseIfAny(
-    links
-      .filter((link) => unknownNumbers.has(link.number))
-      .map(({ path }) => ({ path, message: "is in none of this merchant's card ranges" })),
-  );
-
-  const added = await sql`
-    insert into guest_accounts (merchant_id, phone)
-    select ${merchantId}, unnest(${phones}::text[]) on conflict do nothing`.execute(database);
-  const addedCount = Number(added.numAffectedRows);
-  if (addedCount > 0) changes.push(`Added ${counted(addedCount, 'guest')}`);
-
-  const moving = await sql<CardLink>`
-    with guest as (
-      select id, phone from guest_accounts
-      where merchant_id = ${merchantId} and phone in (select unnest(${phones}::text[]))
-    ), held as (
-      select number from cards
-      where merchant_id = ${merchantId} and account_id in (select id from guest)
-    ), wanted as (
-      select number, guest.id
-      from unnest(${numbers}::text[], ${links.map((link) => link.phone)}::text[]) link (number, phone)
-      join guest using (phone) full join held using (number)
-    )
-    select number, wanted.id as "accountId" from cards join wanted using (number)
-    where merchant_id = ${merchantId} and account_id is distinct from wanted.id`.execute(database);
-  return moving.rows;
+  { database, merchantId, changes, onProgress }: Applying,
+  batches: GuestBatch[],
+): Promise<void> {
+  await sql`create temporary table card_links (number text collate "C" primary key, account_id uuid)
+    on commit drop`.execute(database);
+  let added = 0;
+  for (const batch of batches) {
+    if (added > 0) onProgress(`Adding guests: ${counted(added, 'guest')}`);
+    const inserted = await sql`
+      insert into guest_accounts (merchant_id, phone)
+      select ${merchantId}, phone from json_to_recordset(${batch}::text::json) listed (phone text)
+      on conflict do nothing`.execute(database);
+    added += Number(inserted.numAffectedRows);
+    // A card that one guest gives up may be listed for another.
+    await sql`
+      insert into card_links
+      select number, (array_agg(account_id order by account_id))[1]
+      from ${listedAndStored(merchantId, batch)}, lateral (
+        (select unnest("cardNumbers"), id except select unnest(held), id) union all
+        (select unnest(held), null::uuid except select unnest("cardNumbers"), null)
+      ) link (number, account_id) group by number
+      on conflict (number) do update
+        set account_id = coalesce(excluded.account_id, card_links.account_id)`.execute(database);
+  }
+  await sql`analyze card_links`.execute(database);
+  if (added > 0) changes.push(`Added ${counted(added, 'guest')}`);
 }
 
-export async function linkCards(
-  { database, merchantId, changes }: Applying,
-  links: CardLink[],
-): Promise<void> {
-  const numbers = links.map((link) => link.number);
-  const accountIds = links.map((link) => link.accountId);
-  await sql`
-    update cards set account_id = link.id
-    from unnest(${numbers}::text[], ${accountIds}::uuid[]) link (number, id)
-    where merchant_id = ${merchantId} and cards.number = link.number`.execute(database);
-
-  const linked = accountIds.filter((id) => id !== null).length;
-  const unlinked = links.length - linked;
-  if (linked > 0) changes.push(`Linked ${counted(linked, 'guest card')}`);
-  if (unlinked > 0) changes.push(`Unlinked ${counted(unlinked, 'guest card')}`);
+export async function linkCards({ database, merchantId, changes }: Applying): Promise<void> {
+  const { rows } = await sql<{ verb: string; count: number }>`
+    with linked as (
+      update cards set account_id = link.account_id from card_links link
+      where merchant_id = ${merchantId} and cards.number = link.number returning link.account_id
+    )
+    select case when account_id is null then 'Unlinked' else 'Linked' end as verb, count(*)
+    from linked group by 1 order by 1`.execute(database);
+  changes.push(...rows.map(({ verb, count }) => `${verb} ${counted(count, 'guest card')}`));
 }

@@ -2,7 +2,6 @@
 import { sql } from 'kysely';
 import { isCardOf, type KindChange } from './applyCardRanges';
 import type { Applying } from './applyEntries';
-import type { CardLink } from './applyGuests';
 
 /** Waits for the merchant's bookings in hand, and holds off any other: each needs an open shift. */
 export async function holdOffBookings({ database, merchantId }: Applying): Promise<void> {
@@ -17,15 +16,15 @@ export async function holdOffBookings({ database, merchantId }: Applying): Promi
 export async function lockChangingCards(
   { database, merchantId }: Applying,
   kindChanges: KindChange[],
-  links: CardLink[],
 ): Promise<void> {
   const changing = [
-    sql`number = any(${links.map((link) => link.number)}::text[])`,
-    ...kindChanges.map((change) => isCardOf(change.stored)),
+    sql`select number from card_links`,
+    ...kindChanges.map(({ stored }) => sql`select number from cards where ${isCardOf(stored)}`),
   ];
   await sql`
     select count(*) from (
-      select from cards where merchant_id = ${merchantId} and (${sql.join(changing, sql` or `)})
+      select from cards
+      where merchant_id = ${merchantId} and number in (${sql.join(changing, sql` union all `)})
       order by number for no key update
     ) locked`.execute(database);
 }

@@ -1,122 +1,80 @@
 import { foldCode } from '@giftcards/rules';
-import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
-import type { Row } from '../../database/tables';
-import { applyCardRanges, changeKind } from './applyCardRanges';
-import { applyEntries, differences, type Applying } from './applyEntries';
-import { applyGuests, linkCards } from './applyGuests';
-import { holdOffBookings, lockChangingCards } from './applyLocks';
-import { applyStaff, planStaff, type StaffOutcome } from './applyStaff';
-import { ProgramRefused } from '../operatorError';
-import { checkProgram } from './programFileChecks';
+import { hashPassword } from '../../services/auth/passwords';
+import { refuseIfAny, type Problem } from '../operatorError';
+import { tasksOn, type RunTask } from '../relay/tasks';
+import { inBatches } from './applyEntries';
+import type { GuestBatch } from './applyGuests';
+import { generatePassword } from './generatedPassword';
+import { checkProgram, spanOf, spansOverlap, type Program } from './programFileChecks';
 import type { ProgramFile } from './programFileSchema';
 
-export interface AppliedProgram extends StaffOutcome {
-  merchantId: string;
-  merchantCode: string;
+export interface AppliedProgram {
   changes: string[];
+  staffLeftOut: string[];
 }
 
-type MerchantColumns = Omit<Row<'merchants'>, 'id' | 'status'> & Partial<Row<'merchants'>>;
+export type Login = [userCode: string, password: string];
 
-function columnsOf(merchant: ProgramFile['merchant']): MerchantColumns {
-  return {
-    code: merchant.code,
-    code_key: foldCode(merchant.code),
-    name: merchant.name,
-    status: merchant.status,
-    currency: merchant.currency,
-    min_load: merchant.minLoad,
-    max_load: merchant.maxLoad,
-    max_balance: merchant.maxBalance,
-    void_window_minutes: merchant.voidWindowMinutes,
-    points_per_dollar: merchant.pointsPerDollar,
-    card_prefixes: merchant.cardPrefixes,
-  };
-}
-
-async function findOrAddMerchant(
-  database: Database,
-  wanted: MerchantColumns,
-  changes: string[],
-): Promise<Row<'merchants'>> {
-  const stored = await database
-    .selectFrom('merchants')
-    .selectAll()
-    .where('code_key', '=', wanted.code_key)
-    .executeTakeFirst();
-  if (stored) return stored;
-  changes.push(`Added merchant ${wanted.code}`);
-  return database.insertInto('merchants').values(wanted).returningAll().executeTakeFirstOrThrow();
-}
-
-async function updateMerchant(
-  { database, changes }: Applying,
-  stored: Row<'merchants'>,
-  wanted: MerchantColumns,
+async function refuseUnknownCards(
+  run: RunTask,
+  merchantId: string,
+  program: Program,
 ): Promise<void> {
-  const changed = differences(stored, wanted);
-  if (!changed) return;
-  await database.updateTable('merchants').set(wanted).where('id', '=', stored.id).execute();
-  changes.push(`Changed merchant ${wanted.code}: ${changed}`);
-}
-
-async function refuseIfCurrencyUsed(database: Database, stored: Row<'merchants'>): Promise<void> {
-  const booked = await database
-    .selectFrom('entries')
-    .select('id')
-    .where('merchant_id', '=', stored.id)
-    .limit(1)
-    .executeTakeFirst();
-  if (!booked) return;
-  const message = `cannot change from ${stored.currency}: cards have held money or points`;
-  throw new ProgramRefused([{ path: ['merchant', 'currency'], message }]);
+  const spans = program.cardRanges.map(spanOf);
+  const message = "is in none of this merchant's card ranges";
+  let at = 0;
+  for (const batch of program.guests) {
+    const outsideTheFile = new Map<string, Problem['path']>();
+    for (const { cardNumbers } of JSON.parse(batch) as ProgramFile['guests']) {
+      for (const [nth, first] of cardNumbers.entries()) {
+        if (spans.some((span) => spansOverlap(span, { first, last: first }))) continue;
+        outsideTheFile.set(first, ['guests', at, 'cardNumbers', nth]);
+      }
+      at++;
+    }
+    for (const numbers of inBatches([...outsideTheFile.keys()])) {
+      const unknown = await run('unknownCards', { merchantId, numbers });
+      refuseIfAny(unknown.map((number) => ({ path: outsideTheFile.get(number) ?? [], message })));
+    }
+  }
 }
 
 /**
- * Creates or updates one merchant from the content of a program file, all or nothing. What the
- * file lists is made to match it; what it leaves out is left alone. Throws `ProgramRefused`.
+ * Creates or updates one merchant. Generated passwords are shown before their users are written, so
+ * that no interruption can leave a user whose password nobody has. Throws `ProgramRefused`.
  */
-export async function applyProgram(
-  outer: Database,
-  draft: unknown,
-  onProgress: Applying['onProgress'] = () => {},
+export async function applyChecked(
+  run: RunTask,
+  program: Program,
+  showPasswords: (logins: Login[]) => Promise<void>,
 ): Promise<AppliedProgram> {
-  const program = checkProgram(draft);
-  return outer.transaction().execute(async (database) => {
-    // One apply at a time, so that two merchants cannot both take a range.
-    await sql`lock table card_ranges in exclusive mode`.execute(database);
-    const changes: string[] = [];
-    const wanted = columnsOf(program.merchant);
-    const stored = await findOrAddMerchant(database, wanted, changes);
-    const applying = { database, merchantId: stored.id, changes, onProgress };
-    const onCards: Applying = { ...applying, changes: [] };
-    const currencyChanges = stored.currency !== wanted.currency;
-    if (currencyChanges) await refuseIfCurrencyUsed(database, stored);
+  const { guests: listed, ...settings } = program;
+  const { merchantId, storedUsers, staffLeftOut } = await run('planProgram', settings);
+  await refuseUnknownCards(run, merchantId, program);
+  const guests: GuestBatch[] = [];
+  for (const batch of listed) {
+    const changed = await run('changedGuests', { merchantId, batch });
+    if (changed) guests.push(changed);
+  }
 
-    // The long work comes first, and locks nothing that a tablet needs.
-    const { firstHashes, ...staff } = await planStaff(applying, program.staff);
-    const kindChanges = await applyCardRanges(onCards, program);
-    const links = await applyGuests(onCards, program.guests);
+  const stored = new Set(storedUsers);
+  const generated: Login[] = [];
+  const staff = await Promise.all(
+    program.staff.map(async ({ password: given, ...user }) => {
+      if (stored.has(foldCode(user.userCode))) return user;
+      const password = given ?? generatePassword();
+      if (given === undefined) generated.push([user.userCode, password]);
+      return { ...user, firstHash: await hashPassword(password) };
+    }),
+  );
+  if (generated.length > 0) await showPasswords(generated);
+  return { changes: await run('writeProgram', { ...program, staff, guests }), staffLeftOut };
+}
 
-    if (currencyChanges) {
-      await holdOffBookings(applying);
-      await refuseIfCurrencyUsed(database, stored);
-    }
-    await lockChangingCards(onCards, kindChanges, links);
-    for (const change of kindChanges) await changeKind(onCards, change);
-    await linkCards(onCards, links);
-
-    await updateMerchant(applying, stored, wanted);
-    const storeIds = await applyEntries(applying, 'stores', program.stores);
-    await applyStaff(applying, program.staff, firstHashes, storeIds);
-    const rewards = program.rewards.map(({ pointCost, ...rest }) => ({
-      ...rest,
-      point_cost: pointCost,
-    }));
-    await applyEntries(applying, 'rewards', rewards);
-    await applyEntries(applying, 'products', program.products);
-    changes.push(...onCards.changes);
-    return { merchantId: stored.id, merchantCode: wanted.code, changes, ...staff };
-  });
+/** The same, for a program made in code that gives every new user a password. */
+export async function applyProgram(database: Database, draft: unknown): Promise<AppliedProgram> {
+  return applyChecked(tasksOn({ database, onProgress: () => {} }), checkProgram(draft), () =>
+    Promise.reject(new Error('A new user has no password.')),
+  );
 }

@@ -1,36 +1,11 @@
 import { foldCode } from '@giftcards/rules';
 import { sql } from 'kysely';
-import { hashPassword } from '../../services/auth/passwords';
-import { applyEntries, type Applying } from './applyEntries';
-import { generatePassword } from './generatedPassword';
 import { refuseIfAny } from '../operatorError';
+import { applyEntries, type Applying } from './applyEntries';
 import type { ProgramFile } from './programFileSchema';
 
-type StaffEntry = ProgramFile['staff'][number];
-
-export interface StaffOutcome {
-  /** Shown once; only their hashes are kept. */
-  generatedPasswords: { userCode: string; password: string }[];
-  /** Users who can still sign in although the file does not list them. */
-  staffLeftOut: string[];
-}
-
-export interface StaffPlan extends StaffOutcome {
-  /** For new users only, by folded code: a stored hash may be replaced while `apply` runs. */
-  firstHashes: Map<string, string>;
-}
-
-function refuseUnknownStores(staff: StaffEntry[], storeIds: Map<string, string>): void {
-  refuseIfAny(
-    staff.flatMap(({ stores }, at) =>
-      stores.flatMap((store, nth) =>
-        storeIds.has(foldCode(store))
-          ? []
-          : [{ path: ['staff', at, 'stores', nth], message: `names an unknown store, "${store}"` }],
-      ),
-    ),
-  );
-}
+/** `firstHash` is for a new user only: a stored hash may be replaced while `apply` runs. */
+export type StaffEntry = ProgramFile['staff'][number] & { firstHash?: string };
 
 /** Makes `storeIds` the user's stores, and says whether they were anything else. */
 async function assignStores(
@@ -53,59 +28,45 @@ async function assignStores(
   return rows.length > 0;
 }
 
-/** Does the slow hashing, and locks nothing. */
-export async function planStaff(
+/** The passwords of new users have been shown by now, and must not be dropped in silence. */
+async function refuseIfAddedMeanwhile(
   { database, merchantId }: Applying,
   staff: StaffEntry[],
-): Promise<StaffPlan> {
-  const stored = await database
+): Promise<void> {
+  const stored = database
     .selectFrom('staff')
-    .select(['code_key', 'user_code', 'disabled'])
-    .where('merchant_id', '=', merchantId)
-    .orderBy('code_key')
-    .execute();
-  const generatedPasswords: StaffOutcome['generatedPasswords'] = [];
-
-  function firstHash({ userCode, password }: StaffEntry): Promise<string> {
-    if (password !== undefined) return hashPassword(password);
-    const generated = generatePassword();
-    generatedPasswords.push({ userCode, password: generated });
-    return hashPassword(generated);
-  }
-
-  const known = new Set(stored.map((user) => user.code_key));
-  const hashing = staff
-    .filter((user) => !known.has(foldCode(user.userCode)))
-    .map(async (user) => [foldCode(user.userCode), await firstHash(user)] as const);
-  const firstHashes = new Map(await Promise.all(hashing));
-
-  const listed = new Set(staff.map((user) => foldCode(user.userCode)));
-  const leftOut = stored.filter((user) => !user.disabled && !listed.has(user.code_key));
-  return { firstHashes, generatedPasswords, staffLeftOut: leftOut.map((user) => user.user_code) };
+    .select('code_key')
+    .where('merchant_id', '=', merchantId);
+  const keys = new Set((await stored.execute()).map((user) => user.code_key));
+  const message = 'has just been added by another apply. Run this one again';
+  refuseIfAny(
+    staff.flatMap(({ userCode, firstHash }, at) =>
+      firstHash && keys.has(foldCode(userCode)) ? [{ path: ['staff', at], message }] : [],
+    ),
+  );
 }
 
 export async function applyStaff(
   applying: Applying,
   staff: StaffEntry[],
-  firstHashes: StaffPlan['firstHashes'],
   storeIds: Map<string, string>,
 ): Promise<void> {
-  refuseUnknownStores(staff, storeIds);
+  await refuseIfAddedMeanwhile(applying, staff);
   const rows = staff.map((user) => ({
     user_code: user.userCode,
     code_key: foldCode(user.userCode),
     display_name: user.displayName,
     role: user.role,
     disabled: user.disabled,
-    password_hash: firstHashes.get(foldCode(user.userCode)),
+    password_hash: user.firstHash,
   }));
   const userIds = await applyEntries(applying, 'staff', rows);
 
-  for (const { userCode, stores } of staff) {
+  for (const { userCode, stores, firstHash } of staff) {
     const key = foldCode(userCode);
     const ids = stores.flatMap((store) => storeIds.get(foldCode(store)) ?? []);
     const moved = await assignStores(applying, userIds.get(key) as string, ids);
-    if (moved && !firstHashes.has(key)) {
+    if (moved && !firstHash) {
       applying.changes.push(`Changed user ${userCode}: stores → ${stores.join(', ') || 'none'}`);
     }
   }

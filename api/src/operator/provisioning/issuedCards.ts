@@ -1,5 +1,6 @@
 import { maskCard } from '@giftcards/rules';
 import { sql } from 'kysely';
+import { changeRow } from '../lockWaits';
 import { OperatorError } from '../operatorError';
 import type { TaskContext } from '../taskContext';
 
@@ -18,15 +19,17 @@ export interface FrozenOutcome {
 
 /** `frozen` is kept apart from the card's state, so unfreezing has nothing to restore. */
 export async function setFrozen(
-  { database }: Pick<TaskContext, 'database'>,
+  { database, onProgress = () => {} }: Pick<TaskContext, 'database'> & Partial<TaskContext>,
   { number, frozen }: { number: string; frozen: boolean },
 ): Promise<FrozenOutcome> {
-  const { numUpdatedRows } = await database
-    .updateTable('cards')
-    .set({ frozen })
-    .where('number', '=', number)
-    .where('frozen', '<>', frozen)
-    .executeTakeFirstOrThrow();
+  const { numUpdatedRows } = await changeRow({ database, onProgress }, 'the card', (transaction) =>
+    transaction
+      .updateTable('cards')
+      .set({ frozen })
+      .where('number', '=', number)
+      .where('frozen', '<>', frozen)
+      .executeTakeFirstOrThrow(),
+  );
   const card = await database
     .selectFrom('cards')
     .innerJoin('merchants', 'merchants.id', 'cards.merchant_id')

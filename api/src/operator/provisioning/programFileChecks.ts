@@ -1,7 +1,12 @@
 import { foldCode, stepCardNumber } from '@giftcards/rules';
 import type { z } from 'zod';
-import { ProgramRefused, refuseIfAny, type Problem } from '../operatorError';
+import { refuseIfAny, type Problem } from '../operatorError';
+import { inBatches } from './applyEntries';
+import type { GuestBatch } from './applyGuests';
 import { programFileSchema, type ProgramFile } from './programFileSchema';
+
+export type ProgramSettings = Omit<ProgramFile, 'guests'>;
+export type Program = ProgramSettings & { guests: GuestBatch[] };
 
 export interface CardSpan {
   first: string;
@@ -23,12 +28,15 @@ export function spanFitsPrefixes({ first, last }: CardSpan, prefixes: string[]):
   return first.length === last.length && prefixes.some(covers);
 }
 
-function shapeProblems(issue: z.core.$ZodIssue): Problem[] {
-  const path = issue.path as Problem['path'];
-  if (issue.code === 'unrecognized_keys') {
-    return issue.keys.map((key) => ({ path: [...path, key], message: issue.message }));
+function* shapeProblems(issues: z.core.$ZodIssue[]): Generator<Problem> {
+  for (const issue of issues) {
+    const path = issue.path as Problem['path'];
+    if (issue.code === 'unrecognized_keys') {
+      for (const key of issue.keys) yield { path: [...path, key], message: issue.message };
+    } else {
+      yield { path, message: issue.input === undefined ? 'is missing' : issue.message };
+    }
   }
-  return [{ path, message: issue.input === undefined ? 'is missing' : issue.message }];
 }
 
 function limitProblems({ minLoad, maxLoad, maxBalance }: ProgramFile['merchant']): Problem[] {
@@ -41,32 +49,25 @@ function limitProblems({ minLoad, maxLoad, maxBalance }: ProgramFile['merchant']
   return [];
 }
 
-function repeats(places: [value: string, path: Problem['path']][]): Problem[] {
-  const firstPlaces = new Map<string, Problem['path']>();
-  return places.flatMap(([value, path]) => {
-    const earlier = firstPlaces.get(foldCode(value));
-    if (earlier) return [{ path, message: `is already in ${earlier[0]}[${earlier[1]}]` }];
-    firstPlaces.set(foldCode(value), path);
-    return [];
-  });
-}
-
-function repeatProblems({ stores, staff, rewards, products, guests }: ProgramFile): Problem[] {
-  return [
-    repeats(stores.map(({ code }, at) => [code, ['stores', at, 'code']])),
-    repeats(staff.map(({ userCode }, at) => [userCode, ['staff', at, 'userCode']])),
-    repeats(rewards.map(({ code }, at) => [code, ['rewards', at, 'code']])),
-    repeats(products.map(({ sku }, at) => [sku, ['products', at, 'sku']])),
-    repeats(guests.map(({ phone }, at) => [phone, ['guests', at, 'phone']])),
-    repeats(
-      guests.flatMap(({ cardNumbers }, at) =>
-        cardNumbers.map((number, nth): [string, Problem['path']] => [
-          number,
-          ['guests', at, 'cardNumbers', nth],
-        ]),
-      ),
-    ),
-  ].flat();
+/** The field holds a code, or a list of them. */
+function* repeats<Field extends string>(
+  part: string,
+  entries: Record<Field, string | string[]>[],
+  field: Field,
+): Generator<Problem> {
+  const firstPlaces = new Map<string, number>();
+  for (const [at, { [field]: held }] of entries.entries()) {
+    for (const [nth, code] of (Array.isArray(held) ? held : [held]).entries()) {
+      const key = foldCode(code);
+      const earlier = firstPlaces.get(key);
+      if (earlier === undefined) {
+        firstPlaces.set(key, at);
+      } else {
+        const path = Array.isArray(held) ? [part, at, field, nth] : [part, at, field];
+        yield { path, message: `is already in ${part}[${earlier}]` };
+      }
+    }
+  }
 }
 
 function rangeProblems({ merchant, cardRanges }: ProgramFile): Problem[] {
@@ -83,14 +84,22 @@ function rangeProblems({ merchant, cardRanges }: ProgramFile): Problem[] {
 }
 
 /** Everything about a program that can be judged without the database. Throws `ProgramRefused`. */
-export function checkProgram(draft: unknown): ProgramFile {
+export function checkProgram(draft: unknown): Program {
   const parsed = programFileSchema.safeParse(draft, { reportInput: true });
-  if (!parsed.success) throw new ProgramRefused(parsed.error.issues.flatMap(shapeProblems));
-  const program = parsed.data;
-  refuseIfAny([
-    ...limitProblems(program.merchant),
-    ...repeatProblems(program),
-    ...rangeProblems(program),
-  ]);
-  return program;
+  refuseIfAny(shapeProblems(parsed.error?.issues ?? []));
+  const program = parsed.data as ProgramFile;
+  refuseIfAny(
+    limitProblems(program.merchant),
+    repeats('stores', program.stores, 'code'),
+    repeats('staff', program.staff, 'userCode'),
+    repeats('rewards', program.rewards, 'code'),
+    repeats('products', program.products, 'sku'),
+    repeats('guests', program.guests, 'phone'),
+    repeats('guests', program.guests, 'cardNumbers'),
+    rangeProblems(program),
+  );
+  return {
+    ...program,
+    guests: Array.from(inBatches(program.guests), (batch) => JSON.stringify(batch)),
+  };
 }

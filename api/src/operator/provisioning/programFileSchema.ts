@@ -1,5 +1,6 @@
 import {
   cardKindSchema,
+  groupThousands,
   MAX_AMOUNT,
   MAX_CARD_DIGITS,
   MAX_CODE_LENGTH,
@@ -15,8 +16,13 @@ import {
   wholeNumber,
 } from '@giftcards/rules';
 import { z } from 'zod';
+import { MAX_PROBLEMS_SHOWN } from '../operatorError';
 
 export const MAX_RANGE_CARDS = 5_000_000;
+const MAX_ENTRIES = 10_000;
+const MAX_PRODUCTS = 100_000;
+const MAX_GUEST_CARDS = 100;
+const MAX_RANGES = 1000;
 const MAX_NAME_LENGTH = 100;
 const MAX_POINT_COST = 1_000_000_000;
 const MINUTES_IN_A_YEAR = 525_600;
@@ -32,11 +38,16 @@ function isTwoDecimalCurrency(currency: string): boolean {
   );
 }
 
+/** A formatter is slow to make and large, and stores share a few zones. */
+const knownZones = new Set(['utc']);
+
 /** Abbreviations such as "EST" are left out: they ignore summer time, or name several zones. */
 function isTimeZone(timeZone: string): boolean {
+  if (knownZones.has(timeZone.toLowerCase())) return true;
   try {
     new Intl.DateTimeFormat('en-US', { timeZone });
-    return timeZone.includes('/') || timeZone === 'UTC';
+    if (timeZone.includes('/')) knownZones.add(timeZone.toLowerCase());
+    return timeZone.includes('/');
   } catch {
     return false;
   }
@@ -57,8 +68,25 @@ function entry<Shape extends z.ZodRawShape>(shape: Shape): z.ZodObject<Shape, z.
   });
 }
 
-function listOf<Item extends z.ZodType>(item: Item): z.ZodArray<Item> {
-  return z.array(item, 'must be a list in [ ]');
+/** Unlike `z.array`, it stops at a screenful of problems: a million would not fit in memory. */
+function listOf<Item extends z.ZodType>(
+  item: Item,
+  most = Infinity,
+): z.ZodType<z.output<Item>[], z.input<Item>[]> {
+  const tooLong = `must have at most ${groupThousands(String(most))} entries in one file`;
+  return z
+    .custom<z.input<Item>[]>(Array.isArray, { error: 'must be a list in [ ]', abort: true })
+    .refine((list) => list.length <= most, { error: tooLong, abort: true })
+    .transform((list, { issues }) =>
+      list.map((value, at) => {
+        if (issues.length > MAX_PROBLEMS_SHOWN) return z.NEVER;
+        const { data, error } = item.safeParse(value, { reportInput: true });
+        for (const issue of error?.issues ?? []) {
+          issues.push({ ...issue, path: [at, ...issue.path] } as z.core.$ZodRawIssue);
+        }
+        return data as z.output<Item>;
+      }),
+    );
 }
 
 const code = textField(MAX_CODE_LENGTH).trim();
@@ -102,8 +130,8 @@ const merchant = entry({
         rate >= 0 && rate <= MAX_POINT_RATE && Number(rate.toFixed(POINT_RATE_DECIMALS)) === rate,
       rateRule,
     ),
-  cardPrefixes: listOf(digits.regex(/^\d{4,15}$/, 'must be 4 to 15 digits')).min(
-    1,
+  cardPrefixes: listOf(digits.regex(/^\d{4,15}$/, 'must be 4 to 15 digits'), MAX_RANGES).refine(
+    (prefixes) => prefixes.length > 0,
     'must hold at least one prefix',
   ),
 });
@@ -117,7 +145,7 @@ const phone = z
 
 export const programFileSchema = entry({
   merchant,
-  stores: listOf(entry({ code, name, timezone, active: flag })).default([]),
+  stores: listOf(entry({ code, name, timezone, active: flag }), MAX_ENTRIES).default([]),
   staff: listOf(
     entry({
       userCode: code,
@@ -127,6 +155,7 @@ export const programFileSchema = entry({
       disabled: flag,
       password: newPassword.optional(),
     }),
+    MAX_ENTRIES,
   ).default([]),
   cardRanges: listOf(
     entry({
@@ -134,12 +163,16 @@ export const programFileSchema = entry({
       count: wholeNumber(1, MAX_RANGE_CARDS),
       kind: oneOf(cardKindSchema),
     }),
+    MAX_RANGES,
   ).default([]),
   rewards: listOf(
     entry({ code, name, pointCost: wholeNumber(1, MAX_POINT_COST), active: flag }),
+    MAX_ENTRIES,
   ).default([]),
-  products: listOf(entry({ sku: code, name, active: flag })).default([]),
-  guests: listOf(entry({ phone, cardNumbers: listOf(cardNumberText) })).default([]),
+  products: listOf(entry({ sku: code, name, active: flag }), MAX_PRODUCTS).default([]),
+  guests: listOf(entry({ phone, cardNumbers: listOf(cardNumberText, MAX_GUEST_CARDS) })).default(
+    [],
+  ),
 });
 
 /** A program file as an operator writes it. */

@@ -1,49 +1,36 @@
 import { randomBytes, timingSafeEqual } from 'node:crypto';
 import { once } from 'node:events';
-import { readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { createServer, request, type IncomingMessage, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { json } from 'node:stream/consumers';
 import { version } from '../../../../package.json';
 import type { Database } from '../../database/connection';
-import { describeFailure, OperatorError } from '../operatorError';
-import type { TaskContext } from '../taskContext';
-import { performTask, type TaskCall, type TaskName, type TaskOutput } from './tasks';
+import { describeFailure, OperatorError, ProgramRefused, type Problem } from '../operatorError';
+import type { OnProgress } from '../taskContext';
+import { forgetRelay, publishRelay, type Relay } from './relayFile';
+import { tasksOn, type TaskInput, type TaskName, type TaskOutput } from './tasks';
 
 // Only one process can open an embedded database, so a running server does the commands' work. It
 // listens on a loopback port, which unlike a socket file works on every system and at any depth of
 // folder, and obeys only the secret that it leaves in the data folder for the folder's owner.
 
-export interface Relay {
-  port: number;
-  secret: string;
-  version: string;
+interface TaskCall<Name extends TaskName = TaskName> {
+  name: Name;
+  input: TaskInput<Name>;
 }
 
-type RelayEvent = { note: string } | { failure: string } | { done: true; output: unknown };
+type RelayEvent =
+  | { note: string }
+  | { failure: string }
+  | { problems: Problem[] }
+  | { done: true; output: unknown };
 
 const CUT_SHORT =
   'The server stopped before it answered. The command was done wholly or not at all; run it again.';
 
-function relayFile(folder: string): string {
-  return join(folder, 'server.json');
-}
-
-/** Call on taking the folder: a file that is there was left by a server that crashed. */
-export function forgetRelay(folder: string): void {
-  rmSync(relayFile(folder), { force: true });
-}
-
-export function findRelay(folder: string): Relay | null {
-  try {
-    return JSON.parse(readFileSync(relayFile(folder), 'utf8'));
-  } catch (error) {
-    if ((error as NodeJS.ErrnoException).code === 'ENOENT') return null;
-    throw error;
-  }
-}
+/** The server had gone before it was asked, so it is safe to try again. */
+export class RelayGone extends OperatorError {}
 
 async function answer(
   database: Database,
@@ -58,10 +45,15 @@ async function answer(
     reply.uncork();
   }
   try {
-    const context = { database, onProgress: (note: string) => send({ note }) };
-    send({ done: true, output: await performTask(context, (await json(call)) as TaskCall) });
+    const { name, input } = (await json(call)) as TaskCall;
+    const output = await tasksOn({ database, onProgress: (note) => send({ note }) })(name, input);
+    send({ done: true, output });
   } catch (error) {
-    send({ failure: describeFailure(error) });
+    send(
+      error instanceof ProgramRefused
+        ? { problems: error.problems }
+        : { failure: describeFailure(error) },
+    );
   }
   reply.end();
 }
@@ -78,10 +70,7 @@ export async function offerRelay(folder: string, database: Database): Promise<()
     }
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
-  const relay: Relay = { port: (server.address() as AddressInfo).port, secret, version };
-  const draft = `${relayFile(folder)}.new`;
-  writeFileSync(draft, JSON.stringify(relay), { mode: 0o600 });
-  renameSync(draft, relayFile(folder));
+  publishRelay(folder, { port: (server.address() as AddressInfo).port, secret, version });
 
   return async () => {
     forgetRelay(folder);
@@ -89,12 +78,12 @@ export async function offerRelay(folder: string, database: Database): Promise<()
   };
 }
 
-/** Has the server do the task. Null means that it never began, so it is safe to try again. */
+/** Has the server do the task. */
 export async function relayTask<Name extends TaskName>(
   relay: Relay,
   task: TaskCall<Name>,
-  onProgress: TaskContext['onProgress'],
-): Promise<{ output: TaskOutput<Name> } | null> {
+  onProgress: OnProgress,
+): Promise<TaskOutput<Name>> {
   if (relay.version !== version) {
     throw new OperatorError(
       `The running server is version ${relay.version}, not ${version}. Restart it first.`,
@@ -109,9 +98,10 @@ export async function relayTask<Name extends TaskName>(
     agent: false,
   });
   let last: RelayEvent | undefined;
+  let gone: boolean;
   try {
     const [reply] = (await once(call.end(JSON.stringify(task)), 'response')) as [IncomingMessage];
-    if (reply.statusCode === 401) return null;
+    gone = reply.statusCode === 401;
     // From here on, a broken connection shows as a reply that ends early.
     call.on('error', () => {});
     for await (const line of createInterface({ input: reply })) {
@@ -119,8 +109,10 @@ export async function relayTask<Name extends TaskName>(
       if ('note' in last) onProgress(last.note);
     }
   } catch (error) {
-    if ((error as NodeJS.ErrnoException).code === 'ECONNREFUSED') return null;
+    gone = (error as NodeJS.ErrnoException).code === 'ECONNREFUSED';
   }
-  if (last && 'done' in last) return { output: last.output as TaskOutput<Name> };
+  if (gone) throw new RelayGone('The server that held the data folder is not answering.');
+  if (last && 'done' in last) return last.output as TaskOutput<Name>;
+  if (last && 'problems' in last) throw new ProgramRefused(last.problems);
   throw new OperatorError(last && 'failure' in last ? last.failure : CUT_SHORT);
 }

@@ -1,45 +1,34 @@
-import { applyProgram, type AppliedProgram } from '../provisioning/applyProgram';
 import { cardsFrom, setFrozen } from '../provisioning/issuedCards';
-import { withProgramSource, type ProgramSource } from '../provisioning/programFile';
+import { changedGuests } from '../provisioning/applyGuests';
+import { planProgram, unknownCards } from '../provisioning/planProgram';
 import { replacePassword } from '../provisioning/replacePassword';
-import { salesReport } from '../reports/salesReport';
-import { writeBackup } from '../backup/writeBackup';
+import { writeProgram } from '../provisioning/writeProgram';
 import type { TaskContext } from '../taskContext';
-import { verifyLedger } from '../reports/verifyLedger';
-
-function applySource(
-  { database, onProgress }: TaskContext,
-  source: ProgramSource,
-): Promise<AppliedProgram> {
-  return withProgramSource(source, (draft) => applyProgram(database, draft, onProgress));
-}
 
 /**
- * What the commands do to the database. Input and output are plain JSON, so that a task can run in
+ * What the commands change, or look up quickly. Input and output are plain JSON, so that a task can run in
  * the server that holds an embedded database.
  */
 const TASKS = {
-  applySource,
   cardsFrom,
+  changedGuests,
+  planProgram,
+  unknownCards,
   replacePassword,
-  salesReport,
   setFrozen,
-  verifyLedger,
-  writeBackup,
+  writeProgram,
 };
 
 export type TaskName = keyof typeof TASKS;
 export type TaskOutput<Name extends TaskName> = Awaited<ReturnType<(typeof TASKS)[Name]>>;
 
-export interface TaskCall<Name extends TaskName = TaskName> {
-  name: Name;
-  input: Parameters<(typeof TASKS)[Name]>[1];
-}
+export type TaskInput<Name extends TaskName> = Parameters<(typeof TASKS)[Name]>[1];
 
-export function performTask<Name extends TaskName>(
-  context: TaskContext,
-  { name, input }: TaskCall<Name>,
-): Promise<TaskOutput<Name>> {
-  const task = TASKS[name] as (context: TaskContext, input: unknown) => Promise<TaskOutput<Name>>;
-  return task(context, input);
+export type RunTask = <Name extends TaskName>(
+  name: Name,
+  input: TaskInput<Name>,
+) => Promise<TaskOutput<Name>>;
+
+export function tasksOn(context: TaskContext): RunTask {
+  return (name, input) => TASKS[name](context, input as never) as Promise<never>;
 }

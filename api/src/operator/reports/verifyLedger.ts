@@ -116,37 +116,42 @@ async function countRows(snapshot: Database): Promise<Verification['checked']> {
 }
 
 /** Recomputes every card, receipt figure and shift from the ledger's amounts alone. */
-export function verifyLedger(
-  { database, onProgress }: TaskContext,
+export async function checkLedger(
+  { database: snapshot, onProgress }: TaskContext,
   { fullNumbers = false }: { fullNumbers?: boolean } = {},
 ): Promise<Verification> {
-  return inSnapshot(database, async (snapshot) => {
-    const result: Verification = {
-      checked: await countRows(snapshot),
-      differenceCount: 0,
-      differences: [],
-    };
+  const result: Verification = {
+    checked: await countRows(snapshot),
+    differenceCount: 0,
+    differences: [],
+  };
 
-    async function check<Row>(
-      what: string,
-      query: RawBuilder<Row>,
-      differencesIn: (row: Row) => Difference[],
-    ): Promise<void> {
-      onProgress(`Checking ${what}`);
-      for await (const page of pagesOf(snapshot, query)) {
-        for (const { merchant, card, figure, stored, ledger } of page.flatMap(differencesIn)) {
-          if (++result.differenceCount > MAX_DIFFERENCES_NAMED) continue;
-          const name = card ? `card ${fullNumbers ? card : maskCard(card.slice(-4))}: ` : '';
-          result.differences.push(
-            `${merchant} ${name}${figure} is ${stored}; the ledger says ${ledger}`,
-          );
-        }
+  async function check<Row>(
+    what: string,
+    query: RawBuilder<Row>,
+    differencesIn: (row: Row) => Difference[],
+  ): Promise<void> {
+    onProgress(`Checking ${what}`);
+    for await (const page of pagesOf(snapshot, query)) {
+      for (const { merchant, card, figure, stored, ledger } of page.flatMap(differencesIn)) {
+        if (++result.differenceCount > MAX_DIFFERENCES_NAMED) continue;
+        const name = card ? `card ${fullNumbers ? card : maskCard(card.slice(-4))}: ` : '';
+        result.differences.push(
+          `${merchant} ${name}${figure} is ${stored}; the ledger says ${ledger}`,
+        );
       }
     }
+  }
 
-    await check('cards', CARDS, (row) => [row]);
-    await check('transactions', RECEIPTS, (row) => [row]);
-    await check('shifts', SHIFTS, shiftDifferences);
-    return result;
-  });
+  await check('cards', CARDS, (row) => [row]);
+  await check('transactions', RECEIPTS, (row) => [row]);
+  await check('shifts', SHIFTS, shiftDifferences);
+  return result;
+}
+
+export function verifyLedger(
+  context: TaskContext,
+  options?: { fullNumbers?: boolean },
+): Promise<Verification> {
+  return inSnapshot(context.database, (database) => checkLedger({ ...context, database }, options));
 }

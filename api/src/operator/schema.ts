@@ -5,8 +5,8 @@ import {
   PostgresIntrospector,
   PostgresQueryCompiler,
 } from 'kysely';
-import { migrate } from '../../database/migrate';
-import type { Tables } from '../../database/tables';
+import { migrate } from '../database/migrate';
+import type { Tables } from '../database/tables';
 
 /** The migrator's own reads, lock and notes of what it ran. */
 const BOOKKEEPING = /^select |^insert into "kysely_|pg_advisory_/;
@@ -31,4 +31,10 @@ export async function schemaScript(): Promise<string> {
     .filter((text) => !BOOKKEEPING.test(text))
     .map((text) => `${text.replace(/;\s*$/, '')};\n`)
     .join('');
+}
+
+/** The name of every table, type and function that any migration makes. */
+export async function schemaNames(): Promise<string[]> {
+  const naming = /(?:create (?:table|type|function)(?: if not exists)?|rename to) "?(\w+)/g;
+  return [...(await schemaScript()).matchAll(naming)].map(([, name = '']) => name);
 }

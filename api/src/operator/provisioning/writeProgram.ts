@@ -1,0 +1,117 @@
+import { foldCode } from '@giftcards/rules';
+import { sql } from 'kysely';
+import type { Database } from '../../database/connection';
+import type { Row } from '../../database/tables';
+import { applyCardRanges, changeKind } from './applyCardRanges';
+import { applyEntries, differences, type Applying } from './applyEntries';
+import { applyGuests, linkCards } from './applyGuests';
+import { holdOffBookings, lockChangingCards } from './applyLocks';
+import { applyStaff, type StaffEntry } from './applyStaff';
+import { waitingFor } from '../lockWaits';
+import { ProgramRefused } from '../operatorError';
+import type { TaskContext } from '../taskContext';
+import type { Program } from './programFileChecks';
+import type { ProgramFile } from './programFileSchema';
+
+type MerchantColumns = Omit<Row<'merchants'>, 'id' | 'status'> & Partial<Row<'merchants'>>;
+
+function columnsOf(merchant: ProgramFile['merchant']): MerchantColumns {
+  return {
+    code: merchant.code,
+    code_key: foldCode(merchant.code),
+    name: merchant.name,
+    status: merchant.status,
+    currency: merchant.currency,
+    min_load: merchant.minLoad,
+    max_load: merchant.maxLoad,
+    max_balance: merchant.maxBalance,
+    void_window_minutes: merchant.voidWindowMinutes,
+    points_per_dollar: merchant.pointsPerDollar,
+    card_prefixes: merchant.cardPrefixes,
+  };
+}
+
+async function findOrAddMerchant(
+  database: Database,
+  wanted: MerchantColumns,
+  changes: string[],
+): Promise<Row<'merchants'>> {
+  const stored = await database
+    .selectFrom('merchants')
+    .selectAll()
+    .where('code_key', '=', wanted.code_key)
+    .executeTakeFirst();
+  if (stored) return stored;
+  changes.push(`Added merchant ${wanted.code}`);
+  return database.insertInto('merchants').values(wanted).returningAll().executeTakeFirstOrThrow();
+}
+
+async function updateMerchant(
+  { database, changes }: Applying,
+  stored: Row<'merchants'>,
+  wanted: MerchantColumns,
+): Promise<void> {
+  const changed = differences(stored, wanted);
+  if (!changed) return;
+  await database.updateTable('merchants').set(wanted).where('id', '=', stored.id).execute();
+  changes.push(`Changed merchant ${wanted.code}: ${changed}`);
+}
+
+export async function refuseIfCurrencyUsed(
+  database: Database,
+  stored: Row<'merchants'>,
+): Promise<void> {
+  const booked = await database
+    .selectFrom('entries')
+    .select('id')
+    .where('merchant_id', '=', stored.id)
+    .limit(1)
+    .executeTakeFirst();
+  if (!booked) return;
+  const message = `cannot change from ${stored.currency}: cards have held money or points`;
+  throw new ProgramRefused([{ path: ['merchant', 'currency'], message }]);
+}
+
+/**
+ * Writes a planned program, all or nothing, and returns a sentence for each change. What it lists is
+ * made to match; what it leaves out is left alone. It checks again only what can have changed.
+ */
+export function writeProgram(
+  { database: outer, onProgress }: TaskContext,
+  program: Omit<Program, 'staff'> & { staff: StaffEntry[] },
+): Promise<string[]> {
+  return outer.transaction().execute(async (database) => {
+    // One apply at a time, so that two merchants cannot both take a range.
+    const turn = sql`lock table card_ranges in exclusive mode`.execute(database);
+    await waitingFor(onProgress, 'another apply to finish', turn);
+    const changes: string[] = [];
+    const wanted = columnsOf(program.merchant);
+    const stored = await findOrAddMerchant(database, wanted, changes);
+    const applying = { database, merchantId: stored.id, changes, onProgress };
+    const onCards: Applying = { ...applying, changes: [] };
+    const currencyChanges = stored.currency !== wanted.currency;
+
+    // The long work comes first, and locks nothing that a tablet needs.
+    const kindChanges = await applyCardRanges(onCards, program);
+    await applyGuests(onCards, program.guests);
+
+    if (currencyChanges) {
+      await waitingFor(onProgress, 'the sales in hand', holdOffBookings(applying));
+      await refuseIfCurrencyUsed(database, stored);
+    }
+    await waitingFor(onProgress, 'the cards to change', lockChangingCards(onCards, kindChanges));
+    for (const change of kindChanges) await changeKind(onCards, change);
+    await linkCards(onCards);
+
+    await updateMerchant(applying, stored, wanted);
+    const storeIds = await applyEntries(applying, 'stores', program.stores);
+    await applyStaff(applying, program.staff, storeIds);
+    const rewards = program.rewards.map(({ pointCost, ...rest }) => ({
+      ...rest,
+      point_cost: pointCost,
+    }));
+    await applyEntries(applying, 'rewards', rewards);
+    await applyEntries(applying, 'products', program.products);
+    return [...changes, ...onCards.changes];
+  });
+}
