@@ -5,17 +5,28 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { sql } from 'kysely';
-import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { connectPglite } from '../src/database/connection';
 import { readCopy } from '../src/database/embeddedCopy';
 import { holdsDatabase, openEmbeddedFolder } from '../src/database/embeddedFolder';
 import { FolderInUseError } from '../src/database/embeddedLock';
 import { keepEmbeddedTidy } from '../src/database/embeddedUpkeep';
+import { openDatabase } from '../src/operator/openDatabase';
+import { startStandIn } from './standIn';
+import { ok, tabletOnShift } from './support/tablet';
 
 const WRITER = fileURLToPath(new URL('fixtures/embeddedWriter.ts', import.meta.url));
 const PATIENCE = { timeout: 90_000, interval: 5 };
 const scratch = fs.mkdtempSync(join(tmpdir(), 'giftcards-embedded-'));
 afterAll(() => fs.rmSync(scratch, { recursive: true, force: true }));
+
+beforeAll(async () => (await openEmbeddedFolder(join(scratch, 'empty'))).close(), 180_000);
+
+/** A copy is made in a fraction of the time that creating a database takes. */
+function newFolder(name: string) {
+  fs.cpSync(join(scratch, 'empty'), join(scratch, name), { recursive: true });
+  return join(scratch, name);
+}
 
 function startWriter(...args: string[]) {
   const child = spawn(process.execPath, ['--import', 'tsx', WRITER, ...args]);
@@ -34,7 +45,7 @@ async function open(folder: string) {
 
 describe('the embedded database', { timeout: 180_000 }, () => {
   test('syncs its log to disk before it acknowledges each commit', async () => {
-    const folder = join(scratch, 'synced');
+    const folder = newFolder('synced');
     const pglite = await open(folder);
     await pglite.exec('create table entries (n int)');
     const log = join(folder, 'database', 'pg_wal');
@@ -51,7 +62,7 @@ describe('the embedded database', { timeout: 180_000 }, () => {
   });
 
   test('refuses a second process, and after a crash opens with every acknowledged commit', async () => {
-    const folder = join(scratch, 'crashed');
+    const folder = newFolder('crashed');
     const writer = startWriter(folder);
     await vi.waitFor(() => expect(writer.out).toContain('\n50\n'), PATIENCE);
     await expect(openEmbeddedFolder(folder)).rejects.toThrow(FolderInUseError);
@@ -78,8 +89,7 @@ describe('the embedded database', { timeout: 180_000 }, () => {
   });
 
   test('is refused, and left as it is, when a vital file is missing', async () => {
-    const folder = join(scratch, 'damaged');
-    await (await openEmbeddedFolder(folder)).close();
+    const folder = newFolder('damaged');
     fs.rmSync(join(folder, 'database', 'PG_VERSION'));
     const files = () =>
       fs
@@ -91,7 +101,7 @@ describe('the embedded database', { timeout: 180_000 }, () => {
   });
 
   test('opens from a copy only if it was closed throughout the copying', async () => {
-    const [folder, copy] = [join(scratch, 'copied'), join(scratch, 'copy')];
+    const [folder, copy] = [newFolder('copied'), join(scratch, 'copy')];
     const copyPart = (part = '') =>
       fs.cpSync(join(folder, part), join(copy, part), { recursive: true });
     const first = await openEmbeddedFolder(folder);
@@ -111,7 +121,7 @@ describe('the embedded database', { timeout: 180_000 }, () => {
   });
 
   test('is read from a copy of one moment while it is written and checkpointed', async () => {
-    const folder = join(scratch, 'read');
+    const folder = newFolder('read');
     const pglite = await open(folder);
     await pglite.exec(`create table sides as select 0 as n from generate_series(1, 20000);
       create table moves as select 0 as n`);
@@ -135,8 +145,25 @@ describe('the embedded database', { timeout: 180_000 }, () => {
     expect(rows).toEqual([{ n: 4 }, { n: 4 }]);
   });
 
+  test('fails /health and sales while its disk is full, and trades again when there is room', async () => {
+    const { database, close } = await openDatabase({ folder: newFolder('full') }, () => {});
+    onTestFinished(close);
+    const server = await startStandIn({ database, program: null });
+    const { login, card } = await server.addMerchant();
+    const till = await tabletOnShift(server.url, login('clerk1'));
+    const sale = { clientRef: crypto.randomUUID() };
+
+    const full = vi.spyOn(fs, 'statfsSync').mockReturnValue({ bavail: 0, bsize: 4096 } as never);
+    expect((await till.get('/health')).status).toBe(503);
+    expect((await till.sell(card(0), 2500, sale)).status).toBe(503);
+    full.mockRestore();
+    await ok(till.get('/health'));
+    expect((await ok(till.sell(card(0), 2500, sale))).balanceAfter).toBe(2500);
+    await server.close();
+  });
+
   test('is checkpointed and vacuumed within an hour of serving', async () => {
-    const pglite = await open(join(scratch, 'tidied'));
+    const pglite = await open(newFolder('tidied'));
     await pglite.exec(
       'create table entries as select generate_series(1, 9999); delete from entries',
     );
@@ -157,7 +184,7 @@ describe('the embedded database', { timeout: 180_000 }, () => {
   });
 
   test('acknowledges nothing and stops when the disk cannot sync', async () => {
-    const writer = startWriter(join(scratch, 'failing'), 'failing-disk');
+    const writer = startWriter(newFolder('failing'), 'failing-disk');
     expect(await writer.ended).toEqual([1, null]);
     expect(writer.out).toBe('');
     expect(writer.err).toContain('The embedded database stopped');

@@ -6,7 +6,7 @@ import { moveLedger } from '../operator/backup/moveLedger';
 import { nameOf } from '../operator/openDatabase';
 import { OperatorError } from '../operator/operatorError';
 import { withDatabaseAlone, withReader } from '../operator/relay/reachDatabase';
-import type { Verification } from '../operator/reports/verifyLedger';
+import type { Verification } from '../operator/verify/verifyLedger';
 import { databaseLocation, databaseUrl, dataFolder, existingLedger } from './settings';
 import { progress, say } from './terminal';
 import { summaryOf } from './verify';

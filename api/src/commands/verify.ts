@@ -2,7 +2,7 @@ import { Command } from 'commander';
 import { OperatorError } from '../operator/operatorError';
 import { counted } from '../operator/provisioning/applyEntries';
 import { withReader } from '../operator/relay/reachDatabase';
-import { verifyLedger, type Verification } from '../operator/reports/verifyLedger';
+import { verifyLedger, type Verification } from '../operator/verify/verifyLedger';
 import { existingLedger } from './settings';
 import { say } from './terminal';
 

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { PostgresPool, PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import { DatabaseUnavailable } from './errors';
@@ -14,6 +15,8 @@ export interface PostgresOptions {
 
 const MAX_CONNECTIONS = 16;
 const CONNECT_TIMEOUT_MS = 3000;
+const TOO_MANY_CONNECTIONS = '53300';
+const GROW_AGAIN_MS = 30_000;
 const SERVING_SETTINGS: pg.PoolConfig = {
   statement_timeout: 3500,
   // For a database that has gone silent, and so cannot enforce the limit above.
@@ -61,11 +64,21 @@ export function postgresPool(url: string, { serving }: PostgresOptions): Postgre
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
 
-  return {
-    connect: () =>
-      pool.connect().then(lend, (error: unknown) => {
-        throw new DatabaseUnavailable(error);
-      }),
-    end: () => pool.end(),
-  };
+  const growAgain = setTimeout(() => (pool.options.max = MAX_CONNECTIONS), GROW_AGAIN_MS).unref();
+
+  /** When PostgreSQL has no more to give, the pool makes do with what it has, and callers queue. */
+  async function connect(): Promise<PostgresPoolClient> {
+    for (const deadline = Date.now() + CONNECT_TIMEOUT_MS; ; await sleep(25)) {
+      try {
+        return lend(await pool.connect());
+      } catch (error) {
+        const isFull = (error as pg.DatabaseError).code === TOO_MANY_CONNECTIONS;
+        if (!isFull || Date.now() > deadline) throw new DatabaseUnavailable(error);
+        pool.options.max = Math.max(1, pool.totalCount);
+        growAgain.refresh();
+      }
+    }
+  }
+
+  return { connect, end: () => pool.end() };
 }

@@ -60,8 +60,8 @@ export function guardedEndpoint<Params, Query, Body, Reply>(
     if (input.ok) return handle(context, caller, input.value);
     const refuse = (): Promise<never> => Promise.reject(new Refused(input.refusal));
     const clientRef = outline.once && clientRefIn(raw.body);
-    const { merchantId } = caller;
-    return clientRef ? answerOnce(context, { merchantId, clientRef }, refuse) : refuse();
+    const { merchantId, userId } = caller;
+    return clientRef ? answerOnce(context, { merchantId, userId, clientRef }, refuse) : refuse();
   };
   return { ...outline, respond };
 }

@@ -52,6 +52,7 @@ export const transactionRoutes = [
       params: z.object({ clientRef: clientRefField }),
       reply: settleReply,
     },
-    (context, { merchantId }, { params }) => settleRequest(context, { merchantId, ...params }),
+    (context, { merchantId, userId }, { params }) =>
+      settleRequest(context, { merchantId, userId, ...params }),
   ),
 ];

@@ -176,7 +176,8 @@ describe.each(DATABASES)(
         update cards set points = 0 where number = '${card(0, 'loyalty')}';
         update cards set state = 'active' where number = '${card(7)}';
         alter table entries disable trigger append_only;
-        update entries set amount = 600 where id = '${load.id}'`,
+        update entries set amount = 600 where id = '${load.id}';
+        alter table entries enable trigger append_only`,
           )
           .execute(database),
       );
@@ -189,12 +190,13 @@ describe.each(DATABASES)(
           `${masked(card(0, 'loyalty'))} points is 0; the ledger says 63`,
           `${masked(card(7))} state is active; the ledger says inactive`,
           `${masked(card(2))} balance in cents is 1500; the ledger says 1600`,
-          `${masked(card(2))} balance in cents after transaction ${load.id} is 1500; the ledger says 1600`,
+          `${masked(card(2))} transaction ${load.id}: the balance after it is 1500; the ledger says 1600`,
+          `${masked(card(2))} transaction ${load.id}: the change in cents is 500; its amount says 600`,
           `${code} shift ${tablet.shiftId}: load amount is 500; the ledger says 600`,
           `${code} shift ${tablet.shiftId}: variance is -500; the ledger says -600`,
         ].sort(),
       );
-      expect(err).toContain('Found 7 differences');
+      expect(err).toContain('Found 8 differences');
       expect((await giftcards('verify', '--full-numbers')).out).toContain(`card ${card(7)}: state`);
     });
   },

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Transaction, TransactionRequest } from '@giftcards/rules';
 import { sql } from 'kysely';
 import { afterEach, expect, test } from 'vitest';
-import { verifyLedger } from '../../src/operator/reports/verifyLedger';
+import { verifyLedger } from '../../src/operator/verify/verifyLedger';
 import { postTransaction } from '../../src/services/ledger/transactions';
 import type { Refused } from '../../src/services/refused';
 import { ledgerOn } from '../support/ledger';

@@ -2,7 +2,7 @@
 import { readFileSync } from 'node:fs';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { verifyLedger } from '../../src/operator/reports/verifyLedger';
+import { verifyLedger } from '../../src/operator/verify/verifyLedger';
 import { startStandIn, type StandIn } from '../standIn';
 import { endpointOf, ok, Tablet } from '../support/tablet';
 import { freshDatabase } from '../support/world';

@@ -92,8 +92,8 @@ describe('giftcards move', { timeout: 180_000 }, () => {
         create constraint trigger hold after insert on test.commits initially deferred
           for each row execute function test.hold();
         create function test.note() returns event_trigger language plpgsql as
-          $$ begin insert into test.commits default values; end $$;
-        create event trigger note on ddl_command_end when tag in ('ALTER SEQUENCE')
+          $$ begin insert into test.commits select where current_query() ~ '^alter.*enable trigger'; end $$;
+        create event trigger note on ddl_command_end when tag in ('ALTER TABLE')
           execute function test.note();
         select pg_advisory_lock(7)`);
       const mover =

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, beforeEach, afterEach, expect, inject, test } from 'vitest';
 import { connectPostgres, type Database } from '../../src/database/connection';
 import { applyProgram } from '../../src/operator/provisioning/applyProgram';
-import { verifyLedger } from '../../src/operator/reports/verifyLedger';
+import { verifyLedger } from '../../src/operator/verify/verifyLedger';
 import { uniqueMerchant } from '../support/merchants';
 import { startServerProcess, type ServerProcess } from '../support/serverProcess';
 import { ok, Tablet, tabletOnShift } from '../support/tablet';

@@ -3,7 +3,7 @@ import type { Database } from '../../database/connection';
 import { migrate, migrateWithin } from '../../database/migrate';
 import { holdsMerchants } from '../openDatabase';
 import { OperatorError } from '../operatorError';
-import { checkLedger, type Verification } from '../reports/verifyLedger';
+import { checkLedger, type Verification } from '../verify/verifyLedger';
 import { schemaNames } from '../schema';
 import type { TaskContext } from '../taskContext';
 import type { LedgerRows } from './backupFile';

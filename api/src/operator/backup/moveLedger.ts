@@ -7,7 +7,7 @@ import { latestMigration, migrate } from '../../database/migrate';
 import { holdsMerchants, nameOf } from '../openDatabase';
 import { describeFailure, OperatorError } from '../operatorError';
 import { inTurn, withDatabaseAlone } from '../relay/reachDatabase';
-import { verifyLedger, type Verification } from '../reports/verifyLedger';
+import { verifyLedger, type Verification } from '../verify/verifyLedger';
 import { inSnapshot } from '../snapshot';
 import type { OnProgress } from '../taskContext';
 import { fillDatabase } from './fillDatabase';
@@ -36,7 +36,7 @@ export async function moveLedger(
   judge: (verification: Verification) => void,
 ): Promise<string> {
   const movingTo = nameOf({ url });
-  const from = { location: { folder }, onProgress, mustExist: true, movingTo };
+  const from = { location: { folder }, onProgress, mustExist: true, onlyReads: true, movingTo };
   await withDatabaseAlone(from, (source) =>
     withDatabaseAlone({ location: { url }, onProgress, unmigrated: true }, async (target) => {
       if (movedTo(folder) && (await areOneLedger(source.database, target.database))) {

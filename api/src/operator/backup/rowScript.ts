@@ -7,6 +7,8 @@ import type { TaskContext } from '../taskContext';
 interface Table {
   name: string;
   columns: string[];
+  /** The columns that a sequence numbers. */
+  counters: string[];
   dropKeys: string;
   addKeys: string;
 }
@@ -17,13 +19,13 @@ interface Table {
  */
 export async function* rowScript({ database, onProgress }: TaskContext): AsyncGenerator<string> {
   const { rows: tables } = await sql<Table>`
-    select relname as name, coalesce(drops, '') as "dropKeys", coalesce(adds, '') as "addKeys",
-      array(
-        select attname::text from pg_attribute
-        where attrelid = t.oid and attnum > 0 and not attisdropped and attgenerated = ''
-        order by attnum
-      ) as columns
+    select relname as name, columns, coalesce(counters, '{}') as counters,
+      coalesce(drops, '') as "dropKeys", coalesce(adds, '') as "addKeys"
     from pg_class t, lateral (
+      select array_agg(attname::text order by attnum), array_agg(attname::text)
+        filter (where pg_get_serial_sequence(t.oid::regclass::text, attname) is not null)
+      from pg_attribute where attrelid = t.oid and attnum > 0 and not attisdropped and attgenerated = ''
+    ) own (columns, counters), lateral (
       select string_agg(format(', drop constraint %I', conname), ''),
         string_agg(format(', add constraint %I %s', conname, pg_get_constraintdef(oid)), '')
       from pg_constraint where conrelid = t.oid and contype = 'f'
@@ -48,16 +50,11 @@ export async function* rowScript({ database, onProgress }: TaskContext): AsyncGe
       onProgress(`Copying the ledger: ${counted((copied += page.length), 'row')}`);
     }
   }
-  for (const { name, addKeys } of tables) {
+  for (const { name, addKeys, counters } of tables) {
     yield `alter table "${name}" enable trigger user${addKeys};\n`;
+    for (const column of counters) {
+      yield `select setval(pg_get_serial_sequence('${name}', '${column}'), max("${column}")) from "${name}";\n`;
+    }
   }
-
-  const { rows: sequences } = await sql<{ restart: string }>`
-    select format(E'alter sequence %I restart with %s;\n', sequencename, last_value + 1) as restart
-    from pg_sequences join pg_depend on classid = 'pg_class'::regclass
-      and objid = to_regclass(format('%I.%I', schemaname, sequencename))
-    where last_value is not null
-      and refobjid = any(${tables.map(({ name }) => name)}::text[]::regclass[])`.execute(database);
-  yield* sequences.map((sequence) => sequence.restart);
   yield `analyze ${everyTable};\n`;
 }

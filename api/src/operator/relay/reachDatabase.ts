@@ -71,7 +71,7 @@ export function withReader<Result>(
   read: (context: TaskContext) => Promise<Result>,
 ): Promise<Result> {
   const { onProgress } = destination;
-  return reach(destination, read, (_, folder) => {
+  return reach({ ...destination, onlyReads: true }, read, (_, folder) => {
     onProgress('Copying the data, so that sales need not wait');
     return readCopy(folder, async (database: Database) => {
       await prepareDatabase(database, destination);

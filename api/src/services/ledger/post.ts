@@ -121,7 +121,7 @@ export function createPost(context: Context): Post {
     const clientRef = operation.clientRef.toLowerCase();
     const deadline = performance.now() + PATIENCE_MS;
     const posting = { actor, operation: { ...operation, clientRef }, deadline };
-    const key = { merchantId: actor.merchantId, clientRef };
+    const key = { merchantId: actor.merchantId, userId: actor.userId, clientRef };
     return answerOnce(context, key, () => land(posting) as Promise<Result>);
   };
 }

@@ -4,10 +4,12 @@ import { violates } from '../../database/errors';
 import { statement } from '../../database/statement';
 import type { Context } from '../context';
 import { toTransaction, type Entry } from './entries';
+import { mayStoreRefusal, TOO_MANY_REFUSALS } from './refusalLimit';
 import { Refused } from '../refused';
 
 export interface RequestKey {
   merchantId: string;
+  userId: string | null;
   clientRef: string;
 }
 
@@ -47,10 +49,12 @@ async function storeRefusal(
   context: Context,
   key: RequestKey,
   { status, refusal }: Refused,
-): Promise<StoredResult | null> {
+): Promise<StoredResult> {
   const row = { ...key, status, body: JSON.stringify(refusal), now: context.clock() };
-  const inserted = await insertIfFirst(context.database, row);
-  return inserted.length > 0 ? { status, body: refusal } : findStored(context, key);
+  const inserted = mayStoreRefusal(key.userId) ? await insertIfFirst(context.database, row) : [];
+  const stands = inserted.length > 0 ? { status, body: refusal } : await findStored(context, key);
+  if (!stands) throw TOO_MANY_REFUSALS;
+  return stands;
 }
 
 /** Thrown by a write that finds its `clientRef` taken. */
@@ -102,7 +106,6 @@ export function writeOnce<Result>(
 /** Returns the stored result, or stores a cancellation in its place so no late copy can land. */
 export async function settleRequest(context: Context, key: RequestKey): Promise<SettleReply> {
   const stored = await storeRefusal(context, key, CANCELLED);
-  if (!stored) throw new Error('A stored result was deleted');
   const cancelled = (stored.body as Partial<Refusal>).code === CANCELLED.refusal.code;
   return cancelled ? { outcome: 'cancelled' } : { outcome: 'done', ...stored };
 }

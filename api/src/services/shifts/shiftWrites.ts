@@ -30,8 +30,8 @@ export function openShift(
   caller: Caller,
   { clientRef, storeId }: OpenShiftRequest,
 ): Promise<Shift> {
-  const { merchantId } = caller;
-  return writeOnce(context, { merchantId, clientRef }, async (transaction) => {
+  const { merchantId, userId } = caller;
+  return writeOnce(context, { merchantId, userId, clientRef }, async (transaction) => {
     const store = await requireOwnStore(transaction, caller, storeId);
     if (!store.active) throw new Refused(storeIsInactive(store.name));
     const opened = await transaction
@@ -59,38 +59,42 @@ export function closeShift(
   id: string,
   request: CloseShiftRequest,
 ): Promise<Shift> {
-  const { merchantId } = caller;
-  return writeOnce(context, { merchantId, clientRef: request.clientRef }, async (transaction) => {
-    await transaction
-      .selectFrom('shifts')
-      .select('id')
-      .where('merchant_id', '=', merchantId)
-      .where('id', '=', asId(id))
-      .forNoKeyUpdate()
-      .execute();
-    // Read after the lock, so that it sees every write that the lock waited for.
-    const shift = await findShift(transaction, caller, id);
-    if (shift.state === 'closed') {
-      throw new Refused({ code: 'shift_closed', message: 'This shift is already closed.' });
-    }
-    const tallies = shift.tallies ?? [];
-    const figures = orRefuse(judgeClose(totalShift(tallies), request));
-    const closed = await transaction
-      .updateTable('shifts')
-      .set({
-        state: 'closed',
-        closed_at: context.clock(),
-        closed_by: caller.userId,
-        closed_by_name: caller.userName,
-        pos_gift_sales: figures.posGiftSales,
-        pos_gift_redeems: figures.posGiftRedeems,
-        variance: figures.variance,
-        tallies: JSON.stringify(tallies),
-      })
-      .where('merchant_id', '=', merchantId)
-      .where('id', '=', id)
-      .returningAll()
-      .executeTakeFirstOrThrow();
-    return toShift(closed);
-  });
+  const { merchantId, userId } = caller;
+  return writeOnce(
+    context,
+    { merchantId, userId, clientRef: request.clientRef },
+    async (transaction) => {
+      await transaction
+        .selectFrom('shifts')
+        .select('id')
+        .where('merchant_id', '=', merchantId)
+        .where('id', '=', asId(id))
+        .forNoKeyUpdate()
+        .execute();
+      // Read after the lock, so that it sees every write that the lock waited for.
+      const shift = await findShift(transaction, caller, id);
+      if (shift.state === 'closed') {
+        throw new Refused({ code: 'shift_closed', message: 'This shift is already closed.' });
+      }
+      const tallies = shift.tallies ?? [];
+      const figures = orRefuse(judgeClose(totalShift(tallies), request));
+      const closed = await transaction
+        .updateTable('shifts')
+        .set({
+          state: 'closed',
+          closed_at: context.clock(),
+          closed_by: caller.userId,
+          closed_by_name: caller.userName,
+          pos_gift_sales: figures.posGiftSales,
+          pos_gift_redeems: figures.posGiftRedeems,
+          variance: figures.variance,
+          tallies: JSON.stringify(tallies),
+        })
+        .where('merchant_id', '=', merchantId)
+        .where('id', '=', id)
+        .returningAll()
+        .executeTakeFirstOrThrow();
+      return toShift(closed);
+    },
+  );
 }
