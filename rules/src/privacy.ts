@@ -24,7 +24,9 @@ const WRITTEN_PHONE = /(?:\d{3}[^\p{L}\d]{1,3}){2}\d{4}(?!\d)/gu;
 
 function scrubWritten(text: string): string {
   const cut = (run: string): string => `••••${run.replace(/\P{Nd}/gu, '').slice(-4)}`;
-  return scrubNumbers(text.replace(WRITTEN_CARD, cut)).replace(WRITTEN_PHONE, cut);
+  // An unbroken number goes first, so that a track's expiry is not taken for its last digits.
+  const withoutCards = text.replace(/\d{15,}/g, cut).replace(WRITTEN_CARD, cut);
+  return scrubNumbers(withoutCards).replace(WRITTEN_PHONE, cut);
 }
 
 /** As `scrubNumbers`, for what a person wrote: dates and amounts that stand together are kept. */

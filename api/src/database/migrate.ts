@@ -23,11 +23,15 @@ export function latestMigration(): string {
   return Object.keys(MIGRATIONS).at(-1) ?? '';
 }
 
-/** Brings the schema up to date in one transaction, under a lock that makes other processes wait. */
-export async function migrate(database: Database, upTo = latestMigration()): Promise<void> {
+/**
+ * Brings the schema up to date in one transaction, under a lock that makes other processes wait.
+ * Returns the names of the migrations that this call ran.
+ */
+export async function migrate(database: Database, upTo = latestMigration()): Promise<string[]> {
   const provider = { getMigrations: async () => MIGRATIONS };
-  const { error } = await new Migrator({ db: database, provider }).migrateTo(upTo);
+  const { error, results = [] } = await new Migrator({ db: database, provider }).migrateTo(upTo);
   if (error) throw error;
+  return results.map((result) => result.migrationName);
 }
 
 /** The same inside a transaction that has the database to itself, where Kysely's own cannot run. */

@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import { refuseIfAny, type Problem } from '../operatorError';
 import { inBatches } from './applyEntries';
 import type { GuestBatch } from './applyGuests';
-import { programFileSchema, type ProgramFile } from './programFileSchema';
+import { guestSchema, programFileSchema, type ProgramFile } from './programFileSchema';
 
 export type ProgramSettings = Omit<ProgramFile, 'guests'>;
 export type Program = ProgramSettings & { guests: GuestBatch[] };
@@ -28,9 +28,12 @@ export function spanFitsPrefixes({ first, last }: CardSpan, prefixes: string[]):
   return first.length === last.length && prefixes.some(covers);
 }
 
-function* shapeProblems(issues: z.core.$ZodIssue[]): Generator<Problem> {
+function* shapeProblems(
+  issues: z.core.$ZodIssue[],
+  within: Readonly<Problem['path']> = [],
+): Generator<Problem> {
   for (const issue of issues) {
-    const path = issue.path as Problem['path'];
+    const path = [...within, ...issue.path] as Problem['path'];
     if (issue.code === 'unrecognized_keys') {
       for (const key of issue.keys) yield { path: [...path, key], message: issue.message };
     } else {
@@ -49,24 +52,41 @@ function limitProblems({ minLoad, maxLoad, maxBalance }: ProgramFile['merchant']
   return [];
 }
 
-/** The field holds a code, or a list of them. */
-function* repeats<Field extends string>(
-  part: string,
-  entries: Record<Field, string | string[]>[],
-  field: Field,
-): Generator<Problem> {
+/** Gives a problem for a code that it has been given before. */
+function repeatFinder(): (code: string, path: [string, number, ...Problem['path']]) => Problem[] {
   const firstPlaces = new Map<string, number>();
-  for (const [at, { [field]: held }] of entries.entries()) {
-    for (const [nth, code] of (Array.isArray(held) ? held : [held]).entries()) {
-      const key = foldCode(code);
-      const earlier = firstPlaces.get(key);
-      if (earlier === undefined) {
-        firstPlaces.set(key, at);
-      } else {
-        const path = Array.isArray(held) ? [part, at, field, nth] : [part, at, field];
-        yield { path, message: `is already in ${part}[${earlier}]` };
-      }
+  return (code, path) => {
+    const earlier = firstPlaces.get(code);
+    if (earlier === undefined) firstPlaces.set(code, path[1]);
+    return earlier === undefined ? [] : [{ path, message: `is already in ${path[0]}[${earlier}]` }];
+  };
+}
+
+function repeats<Field extends string>(
+  part: string,
+  entries: Record<Field, string>[],
+  field: Field,
+): Problem[] {
+  const repeat = repeatFinder();
+  return entries.flatMap((entry, at) => repeat(foldCode(entry[field]), [part, at, field]));
+}
+
+/** Adds the guests to `batches` as it goes, so that they are never all held twice. */
+function* guestProblems(guests: unknown[], batches: GuestBatch[]): Generator<Problem> {
+  const repeat = repeatFinder();
+  let at = 0;
+  for (const batch of inBatches(guests)) {
+    const checked = [];
+    for (const guest of batch) {
+      const { data, error } = guestSchema.safeParse(guest, { reportInput: true });
+      const place = ['guests', at++] as const;
+      yield* shapeProblems(error?.issues ?? [], place);
+      if (!data) continue;
+      yield* repeat(data.phone, [...place, 'phone']);
+      yield* data.cardNumbers.flatMap((card, nth) => repeat(card, [...place, 'cardNumbers', nth]));
+      checked.push(data);
     }
+    batches.push(JSON.stringify(checked));
   }
 }
 
@@ -88,18 +108,15 @@ export function checkProgram(draft: unknown): Program {
   const parsed = programFileSchema.safeParse(draft, { reportInput: true });
   refuseIfAny(shapeProblems(parsed.error?.issues ?? []));
   const program = parsed.data as ProgramFile;
+  const guests: GuestBatch[] = [];
   refuseIfAny(
     limitProblems(program.merchant),
     repeats('stores', program.stores, 'code'),
     repeats('staff', program.staff, 'userCode'),
     repeats('rewards', program.rewards, 'code'),
     repeats('products', program.products, 'sku'),
-    repeats('guests', program.guests, 'phone'),
-    repeats('guests', program.guests, 'cardNumbers'),
     rangeProblems(program),
+    guestProblems(program.guests, guests),
   );
-  return {
-    ...program,
-    guests: Array.from(inBatches(program.guests), (batch) => JSON.stringify(batch)),
-  };
+  return { ...program, guests };
 }

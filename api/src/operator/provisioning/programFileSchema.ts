@@ -143,6 +143,9 @@ const phone = z
   .transform(readPhone)
   .pipe(z.string('must be ten North American digits'));
 
+/** Checked apart from the rest, a batch at a time: guests are what makes a file large. */
+export const guestSchema = entry({ phone, cardNumbers: listOf(cardNumberText, MAX_GUEST_CARDS) });
+
 export const programFileSchema = entry({
   merchant,
   stores: listOf(entry({ code, name, timezone, active: flag }), MAX_ENTRIES).default([]),
@@ -170,9 +173,7 @@ export const programFileSchema = entry({
     MAX_ENTRIES,
   ).default([]),
   products: listOf(entry({ sku: code, name, active: flag }), MAX_PRODUCTS).default([]),
-  guests: listOf(entry({ phone, cardNumbers: listOf(cardNumberText, MAX_GUEST_CARDS) })).default(
-    [],
-  ),
+  guests: listOf(z.custom<z.input<typeof guestSchema>>()).default([]),
 });
 
 /** A program file as an operator writes it. */
