@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { expect, inject, onTestFinished, test, vi } from 'vitest';
 import { connectPostgres } from '../../src/database/connection';
 import { migrate } from '../../src/database/migrate';
-import { verifyLedger } from '../../src/operator/reports/verifyLedger';
+import { verifyLedger } from '../../src/operator/verify/verifyLedger';
 import { createDatabaseOn } from '../temporaryPostgres';
 
 const BACKUP = new URL('../fixtures/release-1.0.0/backup.sql', import.meta.url);
