@@ -1,5 +1,5 @@
 import { showMoney, type Store } from '@giftcards/rules';
-import { useChosenStore, useTill, type Till } from './session/till';
+import { useChosenStore, useWorkplace, type Workplace } from './session/workplace';
 
 const STYLES = {
   time: { hour: 'numeric', minute: '2-digit' },
@@ -20,21 +20,21 @@ export function showTime(time: string | number, style: TimeStyle, timeZone?: str
   return format.format(new Date(time));
 }
 
-export function storeOf(till: Till, storeId: string): Store | undefined {
-  return till.identity.stores.find((store) => store.id === storeId);
+export function storeOf(workplace: Workplace, storeId: string): Store | undefined {
+  return workplace.identity.stores.find((store) => store.id === storeId);
 }
 
 /** Times at `storeId`, or else at the tablet's store. */
 export function useStoreTime(
   storeId?: string,
 ): (time: string | number, style?: TimeStyle) => string {
-  const till = useTill();
+  const workplace = useWorkplace();
   const chosen = useChosenStore();
-  const store = (storeId ? storeOf(till, storeId) : null) ?? chosen;
+  const store = (storeId ? storeOf(workplace, storeId) : null) ?? chosen;
   return (time, style = 'moment') => showTime(time, style, store?.timezone);
 }
 
 export function useMoney(): (cents: number, options?: { plus: boolean }) => string {
-  const { currency } = useTill().program;
+  const { currency } = useWorkplace().program;
   return (cents, options) => showMoney(cents, currency, options);
 }

@@ -2,7 +2,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Sheet } from '@/components/ui';
-import { useTill } from '@/lib/session/till';
+import { useWorkplace } from '@/lib/session/workplace';
 import { SignInForm } from './SignInForm';
 
 interface Props {
@@ -14,7 +14,7 @@ interface Props {
 /** Signs someone in over the current screen, so that they land on the action in hand. */
 export function HandOverButton({ renewing = false, label }: Props): ReactElement {
   const { t } = useTranslation();
-  const { merchant, user } = useTill().identity;
+  const { merchant, user } = useWorkplace().identity;
   const [asking, setAsking] = useState(false);
   const close = (): void => setAsking(false);
   const purpose = renewing ? 'renew' : 'handOver';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Notice, Panel } from '@/components/ui';
-import { useSession } from '@/lib/session/till';
+import { useSession } from '@/lib/session/workplace';
 import { palette, useFormFactor } from '@/lib/theme';
 import { useKeepEndInView } from '@/lib/theme/useKeepEndInView';
 import { useHasUnsettled } from '@/lib/writes/useHasUnsettled';

@@ -15,7 +15,7 @@ import { goToDesk, send, useCounter } from '@/lib/counter/store';
 import { useAskBeforeClosing } from '@/lib/platform/useAskBeforeClosing';
 import { useBatchPreview } from '@/lib/reads/cards';
 import { useGoHome } from '@/lib/session/navigation';
-import { useOpenShift, useTill } from '@/lib/session/till';
+import { useOpenShift, useWorkplace } from '@/lib/session/workplace';
 import { useChange } from '@/lib/writes/useChange';
 import { BulkList } from './BulkList';
 import { StackNotes } from './StackNotes';
@@ -48,7 +48,7 @@ function DiscardSheet({ count, onClose }: { count: number; onClose: () => void }
 
 export function BulkSellScreen(): ReactElement {
   const { t } = useTranslation();
-  const { program } = useTill();
+  const { program } = useWorkplace();
   const shiftId = useOpenShift().id;
   const goHome = useGoHome();
   const { blocked } = useChange();

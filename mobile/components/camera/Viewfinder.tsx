@@ -5,7 +5,7 @@ import { useFacing } from '@/lib/camera/facing';
 import type { CameraFault } from '@/lib/camera/feed';
 import { useCameraAccess } from '@/lib/camera/useCameraAccess';
 import { useIsForeground } from '@/lib/camera/useIsForeground';
-import { CameraHindrance } from './CameraHindrance';
+import { CameraProblem } from './CameraProblem';
 import { LiveView } from './LiveView';
 
 interface Props {
@@ -16,17 +16,17 @@ interface Props {
   continuous?: boolean;
 }
 
-function CameraOrHindrance({ onTypeInstead, continuous = false, ...rest }: Props): ReactElement {
+function CameraOrProblem({ onTypeInstead, continuous = false, ...rest }: Props): ReactElement {
   const { status, obstacle } = useCameraAccess();
   const { facing } = useFacing();
   const [fault, setFault] = useState<CameraFault | null>(null);
 
   if (status === 'unknown') return <View className="flex-1 bg-ink" />;
-  const hindrance = obstacle ?? (status === 'granted' ? fault : status);
-  if (hindrance) {
+  const problem = obstacle ?? (status === 'granted' ? fault : status);
+  if (problem) {
     return (
-      <CameraHindrance
-        hindrance={hindrance}
+      <CameraProblem
+        problem={problem}
         onRetry={() => setFault(null)}
         onTypeInstead={onTypeInstead}
       />
@@ -44,7 +44,7 @@ export function Viewfinder(props: Props): ReactElement {
   const isForeground = useIsForeground();
   return (
     <View className="flex-1 overflow-hidden rounded-2xl bg-canvas">
-      {isFocused && isForeground && <CameraOrHindrance {...props} />}
+      {isFocused && isForeground && <CameraOrProblem {...props} />}
     </View>
   );
 }

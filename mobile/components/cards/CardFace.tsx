@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { AppText, Tag } from '@/components/ui';
 import { useMoney } from '@/lib/display';
 import type { MaskedCard } from '@/lib/reads/cards';
-import { useTill } from '@/lib/session/till';
+import { useWorkplace } from '@/lib/session/workplace';
 import { palette, useFormFactor, type Tone } from '@/lib/theme';
 
 const STATE_TONES: Record<CardState, Tone> = {
@@ -69,7 +69,7 @@ export function CardFace({
 }): ReactElement {
   const { t } = useTranslation();
   const money = useMoney();
-  const { name } = useTill().program;
+  const { name } = useWorkplace().program;
   const { phone } = useFormFactor();
   const spacing = useSpacing();
   const ground = card.state === 'active' ? 'bg-accent' : 'bg-ink-soft';

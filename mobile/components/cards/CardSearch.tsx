@@ -7,7 +7,7 @@ import { Remark } from '@/components/counter/Remark';
 import { ActionButton, Pane, Segments } from '@/components/ui';
 import type { EntryTab } from '@/lib/counter/cardEntry';
 import { send, useCounter } from '@/lib/counter/store';
-import { useTill } from '@/lib/session/till';
+import { useWorkplace } from '@/lib/session/workplace';
 import { usePreferences } from '@/lib/storage/preferences';
 import { useFormFactor } from '@/lib/theme';
 import { DigitsFooter, DigitsPad } from './DigitsEntry';
@@ -31,7 +31,7 @@ interface Props {
 export function CardSearch({ nextCard }: Props): ReactElement {
   const { t } = useTranslation();
   const { tight, wide } = useFormFactor();
-  const { cardPrefixes } = useTill().program;
+  const { cardPrefixes } = useWorkplace().program;
   const cameraFirst = usePreferences((preferences) => preferences.cameraFirst);
   const tab = useCounter(({ entry }) => entry.tab) ?? (cameraFirst ? 'camera' : 'number');
   const phone = useCounter(({ entry }) => entry.phone);

@@ -8,7 +8,7 @@ import { isWholePhone, showCardDraft, showPhoneDraft } from '@/lib/counter/cardE
 import { COUNTER_KEYS, send, useCounter } from '@/lib/counter/store';
 import { couldBeOurs } from '@/lib/reader/codes';
 import { keyStream } from '@/lib/reader/keyStream';
-import { useTill } from '@/lib/session/till';
+import { useWorkplace } from '@/lib/session/workplace';
 
 type Sought = 'number' | 'phone';
 
@@ -21,7 +21,7 @@ const onDigit = (digit: string): void => send({ type: 'digit', digit });
 const clear = (): void => send({ type: 'digits', digits: '' });
 
 function useIsForeign(of: Sought): boolean {
-  const { cardPrefixes } = useTill().program;
+  const { cardPrefixes } = useWorkplace().program;
   return useCounter(
     ({ entry }) =>
       of === 'number' && entry.digits !== '' && !couldBeOurs(entry.digits, cardPrefixes),
@@ -31,7 +31,7 @@ function useIsForeign(of: Sought): boolean {
 /** A card number or a phone number, as far as it has been keyed in. */
 export function DigitsPad({ of, label }: { of: Sought; label?: string }): ReactElement {
   const { t } = useTranslation();
-  const { cardPrefixes } = useTill().program;
+  const { cardPrefixes } = useWorkplace().program;
   const digits = useCounter(({ entry }) => entry.digits);
   const isRefused = useCounter(({ notice }) => notice !== null);
   const isForeign = useIsForeign(of);
@@ -59,7 +59,7 @@ export function DigitsPad({ of, label }: { of: Sought; label?: string }): ReactE
 /** With `adds`, the card joins a list, whose own button is the screen's main one. */
 export function DigitsFooter({ of, adds }: { of: Sought; adds: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { name } = useTill().program;
+  const { name } = useWorkplace().program;
   const isWhole = useCounter(({ entry: { digits } }) =>
     of === 'number' ? digits.length >= MIN_CARD_DIGITS : isWholePhone(digits),
   );

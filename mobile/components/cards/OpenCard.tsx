@@ -11,7 +11,7 @@ import { usualAction } from '@/lib/counter/actions';
 import { fixedAction } from '@/lib/counter/state';
 import { send, useCounter } from '@/lib/counter/store';
 import { useCard } from '@/lib/reads/cards';
-import { useOpenShift, useTill } from '@/lib/session/till';
+import { useOpenShift, useWorkplace } from '@/lib/session/workplace';
 import { CardActions } from './CardActions';
 import { BlankFace, CardFace } from './CardFace';
 import { RecentActivity } from './RecentActivity';
@@ -19,7 +19,7 @@ import { RecentActivity } from './RecentActivity';
 export function OpenCard({ number }: { number: string }): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
-  const { program } = useTill();
+  const { program } = useWorkplace();
   const shiftId = useOpenShift().id;
   const read = useCard(number);
   const card = read.data;

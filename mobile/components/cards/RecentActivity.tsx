@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { TransactionRow } from '@/components/history/TransactionRow';
 import { AppText, Panel } from '@/components/ui';
 import { storeOf } from '@/lib/display';
-import { useTill } from '@/lib/session/till';
+import { useWorkplace } from '@/lib/session/workplace';
 
 function openTransaction({ id }: Transaction): void {
   router.push({ pathname: '/transaction', params: { id } });
@@ -19,7 +19,7 @@ export function RecentActivity({
   transactions: Activity[];
 }): ReactElement {
   const { t } = useTranslation();
-  const till = useTill();
+  const workplace = useWorkplace();
   return (
     <Panel flush className="grow">
       <AppText role="heading" aria-level={2} strong className="px-5 py-3">
@@ -36,7 +36,7 @@ export function RecentActivity({
           ofOneCard
           row={transaction}
           // The server opens a transaction only to its own store's staff.
-          onOpen={storeOf(till, transaction.storeId) && openTransaction}
+          onOpen={storeOf(workplace, transaction.storeId) && openTransaction}
         />
       ))}
     </Panel>

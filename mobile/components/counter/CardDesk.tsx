@@ -12,7 +12,7 @@ import { amountOf, fixedAction, hasEntered, type DeskAction } from '@/lib/counte
 import { send, useCounter } from '@/lib/counter/store';
 import { useMoney } from '@/lib/display';
 import { useGoHome } from '@/lib/session/navigation';
-import { useTill } from '@/lib/session/till';
+import { useWorkplace } from '@/lib/session/workplace';
 import { BillBar } from './BillBar';
 
 function Waiting({ action }: { action: DeskAction }): ReactElement {
@@ -33,7 +33,7 @@ function Waiting({ action }: { action: DeskAction }): ReactElement {
 /** The search for a card beside what is waiting for it; then the card beside what can be done with it. */
 export function CardDesk({ desk }: { desk: DeskAction | 'home' }): ReactElement {
   const { t } = useTranslation();
-  const { program } = useTill();
+  const { program } = useWorkplace();
   const goHome = useGoHome();
   const card = useCounter((counter) => counter.card);
   const awaited = useCounter((counter) =>

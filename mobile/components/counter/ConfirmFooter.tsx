@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { CommitButton } from '@/components/ui';
 import type { Plan } from '@/lib/counter/plans';
 import { send } from '@/lib/counter/store';
-import { useChosenStore } from '@/lib/session/till';
+import { useChosenStore } from '@/lib/session/workplace';
 import { useChange } from '@/lib/writes/useChange';
 import { Remark } from './Remark';
 

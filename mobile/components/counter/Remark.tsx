@@ -4,7 +4,7 @@ import { Notice, Wobble, type NoticeProps } from '@/components/ui';
 import type { CounterNotice } from '@/lib/counter/state';
 import { useCounter } from '@/lib/counter/store';
 import { i18n } from '@/lib/i18n';
-import { useTill } from '@/lib/session/till';
+import { useWorkplace } from '@/lib/session/workplace';
 
 const { t } = i18n;
 
@@ -33,7 +33,7 @@ function wordsFor(notice: CounterNotice, name: string, isSeeking: boolean): Noti
  * height, so that no key moves under a finger.
  */
 export function Remark({ usual }: { usual?: NoticeProps }): ReactElement | null {
-  const { name } = useTill().program;
+  const { name } = useWorkplace().program;
   const notice = useCounter((counter) => counter.notice);
   const isSeeking = useCounter(({ card, result, stack }) => !card && !result && !stack.pricing);
   const words = notice ? wordsFor(notice, name, isSeeking) : usual;

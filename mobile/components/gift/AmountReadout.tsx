@@ -1,7 +1,7 @@
 import { currencySign, groupThousands } from '@giftcards/rules';
 import type { ReactElement } from 'react';
 import { Readout } from '@/components/ui';
-import { useTill } from '@/lib/session/till';
+import { useWorkplace } from '@/lib/session/workplace';
 
 interface Props {
   label: string;
@@ -16,7 +16,7 @@ interface Props {
 
 /** Shows "25" as $25 with a faint .00, so that nobody takes it for 25 cents. */
 export function AmountReadout({ text, blank, ...rest }: Props): ReactElement {
-  const sign = currencySign(useTill().program.currency);
+  const sign = currencySign(useWorkplace().program.currency);
   const [, minus, whole = '', cents = ''] = /^(-?)\$?(\d*)(.*)$/.exec(text) ?? [];
   const lead = (minus ? '−' : '') + sign;
   if (whole + cents === '')

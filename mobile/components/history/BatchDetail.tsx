@@ -11,7 +11,7 @@ import { useOnline } from '@/lib/api/connection';
 import { useMoney } from '@/lib/display';
 import { batchSlip, batchVoidSlip, showPlacedCard } from '@/lib/print/batchSlips';
 import { useBatch, useBatchVoid } from '@/lib/reads/records';
-import { useTill } from '@/lib/session/till';
+import { useWorkplace } from '@/lib/session/workplace';
 import { RecordRow } from './RecordRow';
 import { VoidBatchButton } from './VoidButtons';
 
@@ -47,7 +47,7 @@ function BatchCards({ batch, onSale }: { batch: BatchReply; onSale: OpenSale }):
 
 export function BatchDetail({ id, onSale }: { id: string; onSale: OpenSale }): ReactElement {
   const { t } = useTranslation();
-  const till = useTill();
+  const workplace = useWorkplace();
   // Offline, the banner says that everything is stale.
   const online = useOnline();
   const read = useBatch(id);
@@ -60,7 +60,7 @@ export function BatchDetail({ id, onSale }: { id: string; onSale: OpenSale }): R
       </Pane>
     );
   }
-  const slip = batchSlip(till, batch);
+  const slip = batchSlip(workplace, batch);
   return (
     <Panel className="flex-1">
       {online && <StaleMark read={read} />}
@@ -86,9 +86,9 @@ export function BatchDetail({ id, onSale }: { id: string; onSale: OpenSale }): R
 }
 
 export function BatchVoidDetail({ id }: { id: string }): ReactElement {
-  const till = useTill();
+  const workplace = useWorkplace();
   const read = useBatchVoid(id);
-  const slip = read.data && batchVoidSlip(till, read.data);
+  const slip = read.data && batchVoidSlip(workplace, read.data);
   return (
     <Pane footer={slip && <PrintButton reprint slip={slip} />}>
       {slip ? <SlipView slip={slip} /> : <NotLoaded read={read} />}

@@ -10,7 +10,7 @@ import { ActionButton, Pane } from '@/components/ui';
 import { useOnline } from '@/lib/api/connection';
 import { transactionSlip } from '@/lib/print/receiptSlips';
 import { useTransaction } from '@/lib/reads/records';
-import { useTill } from '@/lib/session/till';
+import { useWorkplace } from '@/lib/session/workplace';
 import { VoidButton } from './VoidButtons';
 
 interface Props {
@@ -22,7 +22,7 @@ interface Props {
 
 export function TransactionDetail({ id, known, onBatch }: Props): ReactElement {
   const { t } = useTranslation();
-  const till = useTill();
+  const workplace = useWorkplace();
   // Offline, the banner says that everything is stale.
   const online = useOnline();
   const read = useTransaction(id);
@@ -34,7 +34,7 @@ export function TransactionDetail({ id, known, onBatch }: Props): ReactElement {
       </Pane>
     );
   }
-  const slip = transactionSlip(till, transaction);
+  const slip = transactionSlip(workplace, transaction);
   const { batchId } = transaction;
   const footer = (
     <>

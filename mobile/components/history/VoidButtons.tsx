@@ -13,11 +13,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HandOverButton } from '@/components/auth/HandOverButton';
 import { ActionButton, Notice } from '@/components/ui';
-import { changes, type Booking, type Change } from '@/lib/api/calls';
+import { changes, type WriteResult, type Change } from '@/lib/api/calls';
 import { useServerNow } from '@/lib/api/serverClock';
 import { useMoney, useStoreTime } from '@/lib/display';
 import { transactionTitle } from '@/lib/print/receiptSlips';
-import { useTill } from '@/lib/session/till';
+import { useWorkplace } from '@/lib/session/workplace';
 import { useChange } from '@/lib/writes/useChange';
 import { BatchVoidSheet } from './BatchVoidSheet';
 import { VoidSheet, type VoidAsking } from './VoidSheet';
@@ -30,13 +30,13 @@ interface Props {
   otherObstacle: string | null;
   /** What a clerk is offered in place of the button. */
   managersOnly?: string;
-  toChange: (shiftId: string, reason: string) => Change<Booking>;
+  toChange: (shiftId: string, reason: string) => Change<WriteResult>;
 }
 
 /** Void, or the reason why not, with a hand-over where a manager could. */
 function VoidControl(props: Props): ReactElement {
   const { t } = useTranslation();
-  const { identity, shift, program } = useTill();
+  const { identity, shift, program } = useWorkplace();
   const time = useStoreTime();
   const change = useChange();
   const now = new Date(useServerNow(5000));

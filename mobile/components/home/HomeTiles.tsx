@@ -11,7 +11,7 @@ import { OPERATION_ICONS } from '@/components/cards/operationIcons';
 import { AppText, IconDisc, Scroller, Touchable } from '@/components/ui';
 import { useStoreTime } from '@/lib/display';
 import { DESK_ROUTES } from '@/lib/counter/store';
-import { useOpenShift } from '@/lib/session/till';
+import { useOpenShift } from '@/lib/session/workplace';
 import { PANEL_SHADOW, useFormFactor } from '@/lib/theme';
 
 const TILES = [

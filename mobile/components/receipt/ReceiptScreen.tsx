@@ -16,7 +16,7 @@ import { billOfResult, deskOf, type Result } from '@/lib/counter/state';
 import { goToDesk, send, useCounter } from '@/lib/counter/store';
 import { receiptFacts } from '@/lib/print/receiptFacts';
 import { useGoHome } from '@/lib/session/navigation';
-import { useAccess, useTill } from '@/lib/session/till';
+import { useAccess, useWorkplace } from '@/lib/session/workplace';
 import { useFormFactor } from '@/lib/theme';
 import { PrintButton } from './PrintButton';
 import { SlipView } from './SlipView';
@@ -30,10 +30,10 @@ export function ReceiptScreen({ result }: { result: Result }): ReactElement {
   const goHome = useEffectEvent(useGoHome());
   useEffect(() => goHome(), []);
 
-  const { booking, earlier } = result;
-  const { slip, figure, register, failures } = receiptFacts(useTill(), booking);
-  const transaction = booking.kind === 'transaction' ? booking.transaction : null;
-  const undone = booking.kind === 'batchVoid' || transaction?.type === 'void';
+  const { written, earlier } = result;
+  const { slip, figure, register, failures } = receiptFacts(useWorkplace(), written);
+  const transaction = written.kind === 'transaction' ? written.transaction : null;
+  const undone = written.kind === 'batchVoid' || transaction?.type === 'void';
   const warning: NoticeProps | undefined = earlier
     ? { tone: 'caution', text: t('receipt.earlier'), advice: t('receipt.earlierAdvice') }
     : failures > 0
@@ -66,8 +66,8 @@ export function ReceiptScreen({ result }: { result: Result }): ReactElement {
     transaction && !undone ? (
       <VoidButton transaction={transaction} />
     ) : (
-      booking.kind === 'batch' &&
-      booking.batch.cardCount > 0 && <VoidBatchButton batch={booking.batch} />
+      written.kind === 'batch' &&
+      written.batch.cardCount > 0 && <VoidBatchButton batch={written.batch} />
     );
 
   return (

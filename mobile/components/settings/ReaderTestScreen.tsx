@@ -8,14 +8,14 @@ import { AppText, FactLine, Notice, Pane, Placeholder } from '@/components/ui';
 import type { Scan } from '@/lib/reader/keyStream';
 import { maskScan } from '@/lib/reader/maskScan';
 import { useKeyTarget } from '@/lib/reader/useKeyTarget';
-import { useTill } from '@/lib/session/till';
+import { useWorkplace } from '@/lib/session/workplace';
 
 /** A scan whose text is masked, with the length that it had. */
 type Trial = Scan & { length: number };
 
 export function ReaderTestScreen(): ReactElement {
   const { t } = useTranslation();
-  const { name } = useTill().program;
+  const { name } = useWorkplace().program;
   const [trial, setTrial] = useState<Trial | null>(null);
   useKeyTarget({
     onScan: (scan) => setTrial({ ...scan, text: maskScan(scan.text), length: scan.text.length }),

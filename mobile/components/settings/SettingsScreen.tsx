@@ -12,7 +12,7 @@ import { ActionButton, AppText, FactLine, Panel, Panes, Scroller, Sheet } from '
 import { canPairPrinter, pairPrinter } from '@/lib/print/printer';
 import { letterhead } from '@/lib/print/receiptSlips';
 import { signOut } from '@/lib/session/session';
-import { useChosenStore, useTill } from '@/lib/session/till';
+import { useChosenStore, useWorkplace } from '@/lib/session/workplace';
 import { deviceId } from '@/lib/storage/device';
 import { usePreferences } from '@/lib/storage/preferences';
 
@@ -31,7 +31,7 @@ function PrinterTopic(): ReactElement {
   const { t } = useTranslation();
   const printer = usePreferences((preferences) => preferences.printer);
   const testSlip = {
-    ...letterhead(useTill(), useChosenStore()?.id ?? ''),
+    ...letterhead(useWorkplace(), useChosenStore()?.id ?? ''),
     title: t('settings.testPrint'),
     marks: [],
     sections: [{ lines: [{ label: t('settings.testLine'), value: '0123456789' }] }],
@@ -76,7 +76,7 @@ function ScanningTopic(): ReactElement {
 
 function TabletTopic(): ReactElement {
   const { t } = useTranslation();
-  const { identity, shift, shiftElsewhere } = useTill();
+  const { identity, shift, shiftElsewhere } = useWorkplace();
   const store = useChosenStore();
   const [asking, setAsking] = useState(false);
   const shiftOpen = shift !== null || shiftElsewhere !== null;

@@ -12,7 +12,7 @@ import { KeyCatcher } from '@/lib/reader/KeyCatcher';
 import { readClient } from '@/lib/reads/readClient';
 import { restoreCache } from '@/lib/reads/savedReads';
 import { restoreSession } from '@/lib/session/session';
-import { useSession } from '@/lib/session/till';
+import { useSession } from '@/lib/session/workplace';
 import { TYPEFACES } from '@/lib/theme/typefaces';
 import { useUpkeep } from '@/lib/upkeep/useUpkeep';
 import { GatedRoutes } from './GatedRoutes';

@@ -11,8 +11,8 @@ import { useOnline } from '@/lib/api/connection';
 import { useStanding } from '@/lib/api/freshness';
 import { useServerNow } from '@/lib/api/serverClock';
 import { useStoreTime } from '@/lib/display';
-import { useChosenStore, useTill } from '@/lib/session/till';
-import { TILL_READ } from '@/lib/session/tillSync';
+import { useChosenStore, useWorkplace } from '@/lib/session/workplace';
+import { WORKPLACE_READ } from '@/lib/session/workplaceSync';
 import { dismissNews } from '@/lib/writes/counterWriter';
 import { isInDoubt, useWrites } from '@/lib/writes/writeState';
 
@@ -21,9 +21,9 @@ const WARN_MINUTES = 10;
 /** What holds whichever screen is showing. */
 export function Banners(): ReactElement {
   const { t } = useTranslation();
-  const { identity, shift, checkedAt } = useTill();
+  const { identity, shift, checkedAt } = useWorkplace();
   const online = useOnline();
-  const { fresh, failure } = useStanding(TILL_READ);
+  const { fresh, failure } = useStanding(WORKPLACE_READ);
   const store = useChosenStore();
   const time = useStoreTime();
   const inDoubt = useWrites((writes) => writes.inBackground && isInDoubt(writes));

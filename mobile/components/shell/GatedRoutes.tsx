@@ -6,7 +6,7 @@ import { useLayoutEffect, type ReactElement } from 'react';
 import { ReceiptScreen } from '@/components/receipt/ReceiptScreen';
 import { nameOf } from '@/lib/counter/state';
 import { deskAt, send, useCounter } from '@/lib/counter/store';
-import { useAccess, type Access } from '@/lib/session/till';
+import { useAccess, type Access } from '@/lib/session/workplace';
 
 /**
  * The folders of `app/`, with what each needs. Someone who is turned away lands on the first

@@ -9,7 +9,7 @@ import { AppText, RoundButton, Touchable } from '@/components/ui';
 import { useStoreTime } from '@/lib/display';
 import { useGoBack } from '@/lib/session/navigation';
 import { signOut } from '@/lib/session/session';
-import { useChosenStore, useTill } from '@/lib/session/till';
+import { useChosenStore, useWorkplace } from '@/lib/session/workplace';
 import { palette, useFormFactor } from '@/lib/theme';
 import { useHardwareBack } from '@/lib/platform/useHardwareBack';
 
@@ -40,7 +40,7 @@ function SwitchUser({ compact }: { compact: boolean }): ReactElement {
 export function TitleBar({ title, landing = false, onBack }: TitleBarProps): ReactElement {
   const { t } = useTranslation();
   const { phone, wide, tight } = useFormFactor();
-  const { identity, shift } = useTill();
+  const { identity, shift } = useWorkplace();
   const store = useChosenStore();
   const time = useStoreTime();
   const goBack = useGoBack();

@@ -18,18 +18,18 @@ import { reportSlip } from '@/lib/print/reportSlip';
 import type { Slip } from '@/lib/print/slip';
 import { readShiftAfresh, useShiftById } from '@/lib/reads/shifts';
 import { useGoHome, useShiftInView } from '@/lib/session/navigation';
-import { useTill } from '@/lib/session/till';
+import { useWorkplace } from '@/lib/session/workplace';
 import { useChange } from '@/lib/writes/useChange';
 import { Reconciliation } from './Reconciliation';
 import { VarianceNotice } from './VarianceNotice';
 
 function Report({ shift }: { shift: Shift }): ReactElement {
   const { t } = useTranslation();
-  const till = useTill();
+  const workplace = useWorkplace();
   const goHome = useGoHome();
   const change = useChange();
-  const isManager = till.identity.role === 'manager';
-  const posTotals = usePosTotals(`${till.identity.user.id} ${shift.id}`);
+  const isManager = workplace.identity.role === 'manager';
+  const posTotals = usePosTotals(`${workplace.identity.user.id} ${shift.id}`);
   const closed = shift.state === 'closed';
   const [closedBefore] = useState(closed);
   const [ownClose, setOwnClose] = useState<{ print: boolean } | null>(null);
@@ -38,7 +38,7 @@ function Report({ shift }: { shift: Shift }): ReactElement {
   async function slipToPrint(): Promise<Slip> {
     const fresh = closed ? shift : await readShiftAfresh(shift.id);
     const typed = isManager ? figuresOf(posTotals.drafts) : null;
-    const slip = reportSlip(till, fresh ?? shift, fresh?.state === 'closed' ? fresh : typed);
+    const slip = reportSlip(workplace, fresh ?? shift, fresh?.state === 'closed' ? fresh : typed);
     return fresh ? slip : { ...slip, marks: [t('report.markStale'), ...slip.marks] };
   }
 
@@ -106,7 +106,7 @@ function Report({ shift }: { shift: Shift }): ReactElement {
       main="second"
       first={
         <Pane key={shift.state} footer={buttons}>
-          <SlipView slip={reportSlip(till, shift, closed ? shift : null)} />
+          <SlipView slip={reportSlip(workplace, shift, closed ? shift : null)} />
         </Pane>
       }
       second={action}

@@ -11,12 +11,12 @@ import { ActionButton, FactLine, Notice, Pane, Placeholder } from '@/components/
 import { changes } from '@/lib/api/calls';
 import { useMoney, useStoreTime } from '@/lib/display';
 import { useShiftById } from '@/lib/reads/shifts';
-import { useChosenStore, useSession, useTill } from '@/lib/session/till';
+import { useChosenStore, useSession, useWorkplace } from '@/lib/session/workplace';
 import { useChange } from '@/lib/writes/useChange';
 
 function StoreShiftsButton(): ReactElement | null {
   const { t } = useTranslation();
-  if (useTill().identity.role !== 'manager') return null;
+  if (useWorkplace().identity.role !== 'manager') return null;
   return (
     <ActionButton
       look="outlined"
@@ -82,7 +82,7 @@ function OpenShift({ shift }: { shift: Shift }): ReactElement {
   const { t } = useTranslation();
   const money = useMoney();
   const time = useStoreTime();
-  const isManager = useTill().identity.role === 'manager';
+  const isManager = useWorkplace().identity.role === 'manager';
   const footer = (
     <>
       <ActionButton large label={t('shift.continue')} onPress={() => router.dismissTo('/')} />
@@ -129,7 +129,7 @@ function OpenShift({ shift }: { shift: Shift }): ReactElement {
 
 export function ShiftScreen(): ReactElement {
   const { t } = useTranslation();
-  const { shift } = useTill();
+  const { shift } = useWorkplace();
   const store = useChosenStore();
   return (
     <Page title={t('shift.title')} landing={!shift}>

@@ -5,12 +5,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '@/components/shell/Page';
 import { ActionButton, ListRow, Notice, Pane, Placeholder, Tag } from '@/components/ui';
-import { useChosenStore, useTill } from '@/lib/session/till';
+import { useChosenStore, useWorkplace } from '@/lib/session/workplace';
 import { usePreferences } from '@/lib/storage/preferences';
 
 export function StoreSelectScreen(): ReactElement {
   const { t } = useTranslation();
-  const { identity, shift, shiftElsewhere } = useTill();
+  const { identity, shift, shiftElsewhere } = useWorkplace();
   const { stores } = identity;
   const chosen = useChosenStore();
   const isManager = identity.role === 'manager';

@@ -11,12 +11,12 @@ import { serverNow } from '@/lib/api/serverClock';
 import { useStoreTime } from '@/lib/display';
 import { describeDifference } from '@/lib/print/reportSlip';
 import { useShiftList } from '@/lib/reads/shifts';
-import { useChosenStore, useTill } from '@/lib/session/till';
+import { useChosenStore, useWorkplace } from '@/lib/session/workplace';
 import { deviceId } from '@/lib/storage/device';
 
 function ShiftTag({ shift }: { shift: Shift }): ReactElement {
   const { t } = useTranslation();
-  const { currency } = useTill().program;
+  const { currency } = useWorkplace().program;
   if (isOverlongShift(shift, serverNow()))
     return <Tag tone="caution" label={t('shifts.overdue')} />;
   if (shift.state === 'open') return <Tag tone="good" label={t('shifts.open')} />;
@@ -61,7 +61,7 @@ function ShiftList({ storeId }: { storeId: string }): ReactElement {
 
 export function StoreShiftsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { stores } = useTill().identity;
+  const { stores } = useWorkplace().identity;
   const chosen = useChosenStore() ?? stores[0];
   const { storeId = chosen?.id } = useLocalSearchParams<{ storeId?: string }>();
   return (

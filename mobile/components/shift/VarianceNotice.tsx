@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui';
 import { describeDifference } from '@/lib/print/reportSlip';
-import { useTill } from '@/lib/session/till';
+import { useWorkplace } from '@/lib/session/workplace';
 
 /** The variance with its two parts, or which figure is still needed. */
 export function VarianceNotice({
@@ -15,7 +15,7 @@ export function VarianceNotice({
   figures: PosFigures;
 }): ReactElement {
   const { t } = useTranslation();
-  const { currency } = useTill().program;
+  const { currency } = useWorkplace().program;
   const verdict = reconcileShift(totals, figures);
   if (!verdict.ok) return <Notice steady tone="neutral" text={verdict.refusal.message} />;
   const difference = describeDifference(totals, figures, currency);

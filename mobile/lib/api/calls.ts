@@ -54,7 +54,7 @@ export const calls = {
 };
 
 /** What a change came to. Its shape tells its kind, as the tablet keeps nothing of the request. */
-export const bookingSchema = z.union([
+export const writeResultSchema = z.union([
   wire.transactionSchema.transform((transaction) => ({
     kind: 'transaction' as const,
     transaction,
@@ -64,15 +64,15 @@ export const bookingSchema = z.union([
   wire.shiftSchema.transform((shift) => ({ kind: 'shift' as const, shift })),
 ]);
 
-export type Booking = z.infer<typeof bookingSchema>;
+export type WriteResult = z.infer<typeof writeResultSchema>;
 
 export const changes = {
   openShift: (body: Unreferenced<wire.OpenShiftRequest>) =>
-    post('/shifts/open', body, bookingSchema),
+    post('/shifts/open', body, writeResultSchema),
   closeShift: (id: string, body: Unreferenced<wire.CloseShiftRequest>) =>
-    post(`/shifts/${part(id)}/close`, body, bookingSchema),
-  transact: (body: TransactionDraft) => post('/transactions', body, bookingSchema),
-  sellBatch: (body: Unreferenced<wire.BatchRequest>) => post('/batches', body, bookingSchema),
+    post(`/shifts/${part(id)}/close`, body, writeResultSchema),
+  transact: (body: TransactionDraft) => post('/transactions', body, writeResultSchema),
+  sellBatch: (body: Unreferenced<wire.BatchRequest>) => post('/batches', body, writeResultSchema),
   voidBatch: (id: string, body: Unreferenced<wire.BatchVoidRequest>) =>
-    post(`/batches/${part(id)}/void`, body, bookingSchema),
+    post(`/batches/${part(id)}/void`, body, writeResultSchema),
 };

@@ -40,9 +40,9 @@ function nextGuest(counter: Counter, desk = counter.desk): Counter {
   return hasStack(counter) ? { ...next, stack: counter.stack, amount: counter.amount } : next;
 }
 
-function isUnfinished({ booking, earlier }: Result): boolean {
-  if (booking.kind === 'transaction') return earlier;
-  const { results } = booking.kind === 'batch' ? booking.batch : booking.batchVoid;
+function isUnfinished({ written, earlier }: Result): boolean {
+  if (written.kind === 'transaction') return earlier;
+  const { results } = written.kind === 'batch' ? written.batch : written.batchVoid;
   return earlier || results.some(({ ok }) => !ok);
 }
 
@@ -97,12 +97,12 @@ function withDigits(counter: Counter, digits: string): Counter {
   return { ...counter, entry };
 }
 
-function booked(counter: Counter, { booking, earlier }: Omit<Result, 'cards'>): Counter {
-  const sold = booking.kind === 'batch';
+function booked(counter: Counter, { written, earlier }: Omit<Result, 'cards'>): Counter {
+  const sold = written.kind === 'batch';
   const inHand = sold ? cardsOf(counter.stack) : counter.card === null ? [] : [counter.card];
   const bill =
-    booking.kind === 'transaction' ? billAfter(counter.bill, booking.transaction) : counter.bill;
-  const result = { booking, earlier, cards: earlier ? [] : inHand };
+    written.kind === 'transaction' ? billAfter(counter.bill, written.transaction) : counter.bill;
+  const result = { written, earlier, cards: earlier ? [] : inHand };
   return { ...nextGuest(sold ? NOBODY : counter, 'home'), bill, result };
 }
 

@@ -9,7 +9,7 @@ import {
   type Program,
   type Reward,
 } from '@giftcards/rules';
-import { changes, type Booking, type Change } from '../api/calls';
+import { changes, type WriteResult, type Change } from '../api/calls';
 import { i18n } from '../i18n';
 import type { Tone } from '../theme/palette';
 import { centsOf, type AmountDraft } from './amount';
@@ -24,7 +24,7 @@ export interface Plan {
   note: string;
   tone: Tone;
   /** The button says `label` and `detail`, and makes exactly `change`. */
-  offer?: { label: string; detail: string; change: Change<Booking> };
+  offer?: { label: string; detail: string; change: Change<WriteResult> };
 }
 
 export interface Preset {

@@ -1,5 +1,5 @@
 import type { CardInputRefusal } from '@giftcards/rules';
-import type { Booking } from '../api/calls';
+import type { WriteResult } from '../api/calls';
 import { chosenAmount, NO_AMOUNT, type AmountDraft } from './amount';
 import { isOnBill, leftOf, unpaid, type Bill } from './bill';
 import { NO_ENTRY, type CardEntry } from './cardEntry';
@@ -13,7 +13,7 @@ export type Desk = DeskAction | 'bulk' | 'home';
 export type Quantities = Record<string, number>;
 
 export interface Result {
-  booking: Exclude<Booking, { kind: 'shift' }>;
+  written: Exclude<WriteResult, { kind: 'shift' }>;
   /** It answers a request that the clerk has since moved on from, maybe before a restart. */
   earlier: boolean;
   /** The cards that it was made on, as far as the tablet still knows them. */
@@ -90,20 +90,20 @@ export function isLeavingStack(counter: Counter): boolean {
 }
 
 /** Tells one result from any other. */
-export function nameOf({ booking }: Result): string {
-  if (booking.kind === 'batchVoid') return booking.batchVoid.createdAt;
-  return (booking.kind === 'batch' ? booking.batch : booking.transaction).id;
+export function nameOf({ written }: Result): string {
+  if (written.kind === 'batchVoid') return written.batchVoid.createdAt;
+  return (written.kind === 'batch' ? written.batch : written.transaction).id;
 }
 
 /** Where another of the same kind is made. */
-export function deskOf({ booking }: Result): Desk {
-  if (booking.kind !== 'transaction') return 'bulk';
-  const type = booking.transaction.voidsType ?? booking.transaction.type;
+export function deskOf({ written }: Result): Desk {
+  if (written.kind !== 'transaction') return 'bulk';
+  const type = written.transaction.voidsType ?? written.transaction.type;
   return type === 'sell' || type === 'load' || type === 'redeem' ? type : 'loyalty';
 }
 
 /** The bill that the receipt on screen is about, if it is about one. */
 export function billOfResult({ result, bill }: Counter): Bill | null {
-  const booking = result?.booking;
-  return booking?.kind === 'transaction' && isOnBill(bill, booking.transaction) ? bill : null;
+  const written = result?.written;
+  return written?.kind === 'transaction' && isOnBill(bill, written.transaction) ? bill : null;
 }

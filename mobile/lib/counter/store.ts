@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { create } from 'zustand';
 import { readCardAfresh } from '../reads/cards';
-import { useSession } from '../session/till';
+import { useSession } from '../session/workplace';
 import { keyTargetsFor } from './keyTargets';
 import { step, type CounterEvent } from './machine';
 import { NOBODY, type Counter, type Desk } from './state';
@@ -23,7 +23,7 @@ export function deskAt(route: string | undefined): Desk | undefined {
 export const useCounter = create<Counter>(() => NOBODY);
 
 export function send(event: CounterEvent): void {
-  const prefixes = useSession.getState().till?.program.cardPrefixes ?? [];
+  const prefixes = useSession.getState().workplace?.program.cardPrefixes ?? [];
   const before = useCounter.getState();
   const after = step(before, event, prefixes);
   if (after.card !== null && (after.card !== before.card || event.type === 'present'))

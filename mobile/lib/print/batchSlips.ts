@@ -1,6 +1,6 @@
 import { maskCard, showMoney, type BatchReply, type BatchVoid } from '@giftcards/rules';
 import { i18n } from '../i18n';
-import type { Till } from '../session/till';
+import type { Workplace } from '../session/workplace';
 import { letterhead, particulars } from './receiptSlips';
 import { present, type Slip, type SlipSection } from './slip';
 
@@ -32,12 +32,12 @@ function endings(title: string, cards: PlacedCard[]): SlipSection | false {
   return cards.length > 0 && { title, lines: [], text };
 }
 
-export function batchSlip(till: Till, batch: BatchReply): Slip {
-  const money = (cents: number): string => showMoney(cents, till.program.currency);
+export function batchSlip(workplace: Workplace, batch: BatchReply): Slip {
+  const money = (cents: number): string => showMoney(cents, workplace.program.currency);
   const cards = batch.results.map((card, index) => ({ ...card, position: index + 1 }));
   const voided = new Set(batch.sales?.filter((sale) => sale.voided).map((sale) => sale.position));
   return {
-    ...letterhead(till, batch.storeId),
+    ...letterhead(workplace, batch.storeId),
     identity: batch.id,
     title: t('types.batch'),
     marks: present([
@@ -60,7 +60,7 @@ export function batchSlip(till: Till, batch: BatchReply): Slip {
         t('slip.notSold'),
         cards.filter((card) => !card.ok),
       ),
-      particulars(till, batch, [{ label: t('slip.reference'), value: batch.reference }]),
+      particulars(workplace, batch, [{ label: t('slip.reference'), value: batch.reference }]),
       endings(
         t('slip.cardsEnding'),
         cards.filter((card) => card.ok && !voided.has(card.position)),
@@ -73,11 +73,11 @@ export function batchSlip(till: Till, batch: BatchReply): Slip {
   };
 }
 
-export function batchVoidSlip(till: Till, batchVoid: BatchVoid): Slip {
+export function batchVoidSlip(workplace: Workplace, batchVoid: BatchVoid): Slip {
   const { cardCount, results } = batchVoid;
   const left = stillSold(batchVoid);
   return {
-    ...letterhead(till, batchVoid.storeId),
+    ...letterhead(workplace, batchVoid.storeId),
     identity: `${batchVoid.batchId} ${batchVoid.createdAt}`,
     title: t('types.batchVoid'),
     marks: present([t('slip.markVoid'), batchVoid.fromEarlierShift && t('slip.markEarlierShift')]),
@@ -90,14 +90,14 @@ export function batchVoidSlip(till: Till, batchVoid: BatchVoid): Slip {
           },
           {
             label: t('slip.amount'),
-            value: showMoney(batchVoid.total, till.program.currency),
+            value: showMoney(batchVoid.total, workplace.program.currency),
             strong: true,
           },
           { label: t('slip.reason'), value: batchVoid.reason },
         ],
       },
       refused(t('slip.notVoided'), left),
-      particulars(till, batchVoid, [{ label: t('slip.undoes'), value: batchVoid.reference }]),
+      particulars(workplace, batchVoid, [{ label: t('slip.undoes'), value: batchVoid.reference }]),
       endings(
         t('slip.cardsEnding'),
         results.filter((card) => card.ok),

@@ -1,15 +1,15 @@
 import { balanceChangeOf, isOperationType, movesPoints, OPERATIONS } from '@giftcards/rules';
 import { showMoney, type Transaction } from '@giftcards/rules';
-import type { Booking } from '../api/calls';
+import type { WriteResult } from '../api/calls';
 import { i18n } from '../i18n';
-import type { Till } from '../session/till';
+import type { Workplace } from '../session/workplace';
 import { batchSlip, batchVoidSlip, stillSold } from './batchSlips';
 import { otherRegister, showPointsChange, transactionSlip } from './receiptSlips';
 import type { Slip } from './slip';
 
 const { t } = i18n;
 
-/** What the Receipt screen says of a booking. */
+/** What the Receipt screen says of a write. */
 export interface ReceiptFacts {
   slip: Slip;
   /** The one large figure, and what to do with it on the register. */
@@ -34,40 +34,40 @@ function registerStep(transaction: Transaction): RegisterStep {
 
 /** A void is corrected on the register that took the original, while its shift is open. */
 function onRegister(
-  till: Till,
+  workplace: Workplace,
   booked: Pick<Transaction, 'storeId' | 'otherShift'>,
   step: string,
 ): string {
-  const shift = otherRegister(till, booked);
+  const shift = otherRegister(workplace, booked);
   return shift === null ? step : t('void.onOtherRegister', { step, shift });
 }
 
 export function receiptFacts(
-  till: Till,
-  booking: Exclude<Booking, { kind: 'shift' }>,
+  workplace: Workplace,
+  written: Exclude<WriteResult, { kind: 'shift' }>,
 ): ReceiptFacts {
-  const money = (cents: number): string => showMoney(cents, till.program.currency);
-  if (booking.kind === 'transaction') {
-    const { transaction } = booking;
+  const money = (cents: number): string => showMoney(cents, workplace.program.currency);
+  if (written.kind === 'transaction') {
+    const { transaction } = written;
     const step = registerStep(transaction);
     const register = t(`receipt.register.${step}`, { reward: transaction.rewardName });
     return {
-      slip: transactionSlip(till, transaction),
+      slip: transactionSlip(workplace, transaction),
       figure: movesPoints(transaction)
         ? showPointsChange(transaction.pointsDelta)
         : money(transaction.amount),
-      register: step === 'none' ? register : onRegister(till, transaction, register),
+      register: step === 'none' ? register : onRegister(workplace, transaction, register),
       failures: 0,
     };
   }
-  const sold = booking.kind === 'batch';
-  const batch = sold ? booking.batch : booking.batchVoid;
+  const sold = written.kind === 'batch';
+  const batch = sold ? written.batch : written.batchVoid;
   const { total, cardCount, results } = batch;
   const step = total === 0 ? 'none' : sold ? 'sale' : 'refund';
   return {
-    slip: sold ? batchSlip(till, booking.batch) : batchVoidSlip(till, booking.batchVoid),
+    slip: sold ? batchSlip(workplace, written.batch) : batchVoidSlip(workplace, written.batchVoid),
     figure: money(total),
-    register: onRegister(till, batch, t(`receipt.register.${step}`)),
-    failures: sold ? results.length - cardCount : stillSold(booking.batchVoid).length,
+    register: onRegister(workplace, batch, t(`receipt.register.${step}`)),
+    failures: sold ? results.length - cardCount : stillSold(written.batchVoid).length,
   };
 }

@@ -1,14 +1,17 @@
 import { maskCard, movesPoints, showMoney, showPoints, type Transaction } from '@giftcards/rules';
 import { showTime, storeOf, type TimeStyle } from '../display';
 import { i18n } from '../i18n';
-import type { Till } from '../session/till';
+import type { Workplace } from '../session/workplace';
 import { present, type Slip, type SlipLine, type SlipSection } from './slip';
 import { typeLabel, voidLabel } from './typeLabels';
 
 const { t } = i18n;
 
-export function letterhead(till: Till, storeId: string): Pick<Slip, 'heading' | 'subheading'> {
-  return { heading: till.program.name, subheading: storeOf(till, storeId)?.name ?? '' };
+export function letterhead(
+  workplace: Workplace,
+  storeId: string,
+): Pick<Slip, 'heading' | 'subheading'> {
+  return { heading: workplace.program.name, subheading: storeOf(workplace, storeId)?.name ?? '' };
 }
 
 export function transactionTitle({ type, voidsType }: Transaction): string {
@@ -24,28 +27,37 @@ export function showPointsChange(points: number): string {
   return (points < 0 ? '−' : '+') + showPoints(Math.abs(points));
 }
 
-function storeTime(till: Till, storeId: string, time: string, style: TimeStyle = 'full'): string {
-  return showTime(time, style, storeOf(till, storeId)?.timezone);
+function storeTime(
+  workplace: Workplace,
+  storeId: string,
+  time: string,
+  style: TimeStyle = 'full',
+): string {
+  return showTime(time, style, storeOf(workplace, storeId)?.timezone);
 }
 
 /** Whose register a void must be corrected on, if it is not the voider's own. */
 export function otherRegister(
-  till: Till,
+  workplace: Workplace,
   { storeId, otherShift }: Pick<Transaction, 'storeId' | 'otherShift'>,
 ): string | null {
   if (!otherShift) return null;
-  const time = storeTime(till, storeId, otherShift.openedAt, 'moment');
+  const time = storeTime(workplace, storeId, otherShift.openedAt, 'moment');
   return t('slip.otherShift', { name: otherShift.userName, time });
 }
 
 type Booked = Pick<Transaction, 'storeId' | 'createdAt' | 'userName' | 'otherShift'>;
 
 /** When, by whom and on which register, and then `references`. */
-export function particulars(till: Till, booked: Booked, references: SlipLine[]): SlipSection {
-  const register = otherRegister(till, booked);
+export function particulars(
+  workplace: Workplace,
+  booked: Booked,
+  references: SlipLine[],
+): SlipSection {
+  const register = otherRegister(workplace, booked);
   return {
     lines: present([
-      { label: t('slip.time'), value: storeTime(till, booked.storeId, booked.createdAt) },
+      { label: t('slip.time'), value: storeTime(workplace, booked.storeId, booked.createdAt) },
       { label: t('slip.clerk'), value: booked.userName },
       register !== null && { label: t('slip.register'), value: register },
       ...references,
@@ -53,8 +65,8 @@ export function particulars(till: Till, booked: Booked, references: SlipLine[]):
   };
 }
 
-export function transactionSlip(till: Till, transaction: Transaction): Slip {
-  const money = (cents: number): string => showMoney(cents, till.program.currency);
+export function transactionSlip(workplace: Workplace, transaction: Transaction): Slip {
+  const money = (cents: number): string => showMoney(cents, workplace.program.currency);
   const { amount, items, reason, rewardName, voided, voidsReference } = transaction;
   const remainder = remainderOf(transaction);
   const outcome = movesPoints(transaction)
@@ -70,7 +82,7 @@ export function transactionSlip(till: Till, transaction: Transaction): Slip {
         remainder > 0 && { label: t('slip.remainder'), value: money(remainder), flagged: true },
       ];
   return {
-    ...letterhead(till, transaction.storeId),
+    ...letterhead(workplace, transaction.storeId),
     identity: transaction.id,
     title: transactionTitle(transaction),
     marks: present([
@@ -92,7 +104,7 @@ export function transactionSlip(till: Till, transaction: Transaction): Slip {
           { label: t('slip.reason'), value: voided.reason },
           {
             label: t('slip.voidTime'),
-            value: storeTime(till, transaction.storeId, voided.createdAt),
+            value: storeTime(workplace, transaction.storeId, voided.createdAt),
           },
           { label: t('slip.voidReference'), value: voided.reference },
         ],
@@ -102,7 +114,7 @@ export function transactionSlip(till: Till, transaction: Transaction): Slip {
         lines: items.map(({ name, qty }) => ({ label: name, value: `× ${qty}` })),
       },
       particulars(
-        till,
+        workplace,
         transaction,
         present([
           { label: t('slip.reference'), value: transaction.reference },

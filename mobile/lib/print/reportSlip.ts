@@ -10,7 +10,7 @@ import {
 } from '@giftcards/rules';
 import { showTime, storeOf } from '../display';
 import { i18n } from '../i18n';
-import type { Till } from '../session/till';
+import type { Workplace } from '../session/workplace';
 import { letterhead } from './receiptSlips';
 import { present, type Slip, type SlipLine, type SlipSection } from './slip';
 import { typeLabel, voidLabel } from './typeLabels';
@@ -48,12 +48,12 @@ function reconciliation(shift: Shift, figures: PosFigures, currency: string): Sl
 }
 
 /** `figures` are the closed shift's own, those being typed, or null to leave reconciliation out. */
-export function reportSlip(till: Till, shift: Shift, figures: PosFigures | null): Slip {
-  const { currency } = till.program;
+export function reportSlip(workplace: Workplace, shift: Shift, figures: PosFigures | null): Slip {
+  const { currency } = workplace.program;
   const { totals } = shift;
   const money = (cents: number): string => showMoney(cents, currency);
   const byWhom = (time: string, name: string | null): string =>
-    `${showTime(time, 'full', storeOf(till, shift.storeId)?.timezone)}\n${name}`;
+    `${showTime(time, 'full', storeOf(workplace, shift.storeId)?.timezone)}\n${name}`;
   const tallyLine = (type: string, { count, amount }: Tally, voided = false): SlipLine => ({
     label: `${(voided ? voidLabel : typeLabel)(type, { plural: true })} (${count})`,
     value: type === 'rewardRedeem' ? '–' : money(voided ? -amount : amount),
@@ -61,7 +61,7 @@ export function reportSlip(till: Till, shift: Shift, figures: PosFigures | null)
   const undone = talliesIn(totals.void).filter(([, { count }]) => count > 0);
 
   const report: Slip = {
-    ...letterhead(till, shift.storeId),
+    ...letterhead(workplace, shift.storeId),
     title: t('report.slipTitle'),
     marks: present([shift.state === 'open' && t('report.markOpen')]),
     sections: present([

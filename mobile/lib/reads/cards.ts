@@ -8,7 +8,7 @@ import type {
 import { movesPoints, voidingOf } from '@giftcards/rules';
 import { hashKey, keepPreviousData } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { calls, type Booking } from '../api/calls';
+import { calls, type WriteResult } from '../api/calls';
 import { distrust } from '../api/freshness';
 import { fingerprint } from '../storage/device';
 import { fetchOrThrow, STORED, UNSTORED, useRead, type Read } from './read';
@@ -79,10 +79,10 @@ function afterTransaction(card: MaskedCard, made: Transaction): MaskedCard {
   };
 }
 
-function endingsOf(booking: Booking): string[] {
-  if (booking.kind === 'shift') return [];
-  if (booking.kind === 'transaction') return [booking.transaction.cardLast4];
-  const { results } = booking.kind === 'batch' ? booking.batch : booking.batchVoid;
+function endingsOf(written: WriteResult): string[] {
+  if (written.kind === 'shift') return [];
+  if (written.kind === 'transaction') return [written.transaction.cardLast4];
+  const { results } = written.kind === 'batch' ? written.batch : written.batchVoid;
   return results.flatMap(({ ok, cardLast4 }) => (ok ? cardLast4 : []));
 }
 
@@ -90,9 +90,9 @@ function endingsOf(booking: Booking): string[] {
  * Keeps saved cards true to this tablet's own change, in case the network goes next. A copy that
  * may be of a changed card, and cannot be told to be, is dropped.
  */
-export function mendSavedCards(booking: Booking, cardNumber: string | null): void {
-  const endings = new Set(endingsOf(booking));
-  const made = booking.kind === 'transaction' ? booking.transaction : null;
+export function mendSavedCards(written: WriteResult, cardNumber: string | null): void {
+  const endings = new Set(endingsOf(written));
+  const made = written.kind === 'transaction' ? written.transaction : null;
   const ownKey = cardNumber && hashKey(cardKey(cardNumber));
   for (const query of readClient.getQueryCache().findAll({ queryKey: ['card'] })) {
     const card = query.state.data as MaskedCard | undefined;

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { dehydrate, hydrate, type DehydratedState, type InfiniteData } from '@tanstack/react-query';
 import { noteServerTime, serverClockLead } from '../api/serverClock';
-import { useSession, type Till } from '../session/till';
+import { useSession, type Workplace } from '../session/workplace';
 import { fingerprint } from '../storage/device';
 import { readClient, rereadAll } from './readClient';
 
@@ -15,7 +15,8 @@ interface Snapshot {
   format: number;
   /** The fingerprint of the token that read all this. */
   owner: string;
-  till: Till;
+  /** Under the name that version 1.0.0 saved it by. */
+  till: Workplace;
   clockLead: number;
   reads: DehydratedState;
 }
@@ -27,8 +28,8 @@ export function firstPages(data: unknown): unknown {
 }
 
 async function saveCache(): Promise<void> {
-  const { token, till } = useSession.getState();
-  if (!token || !till) return AsyncStorage.removeItem(STORAGE_KEY);
+  const { token, workplace } = useSession.getState();
+  if (!token || !workplace) return AsyncStorage.removeItem(STORAGE_KEY);
   const { queries } = dehydrate(readClient, {
     // A read is stored only if it says so, which keeps full card numbers off the disk.
     shouldDehydrateQuery: ({ meta, state }) => meta?.stored === true && state.data !== undefined,
@@ -46,15 +47,15 @@ async function saveCache(): Promise<void> {
   const snapshot: Snapshot = {
     format: FORMAT,
     owner: fingerprint(token),
-    till,
+    till: workplace,
     clockLead: serverClockLead(),
     reads,
   };
   return AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(snapshot));
 }
 
-/** Loads what this session saved before a restart, and returns its till; null if there is none. */
-export async function restoreCache(token: string): Promise<Till | null> {
+/** Loads what this session saved before a restart, and returns its workplace, if any. */
+export async function restoreCache(token: string): Promise<Workplace | null> {
   const snapshot = JSON.parse(
     (await AsyncStorage.getItem(STORAGE_KEY)) ?? 'null',
   ) as Snapshot | null;
@@ -83,7 +84,8 @@ export function keepCacheSaved(onError: (error: unknown) => void): () => void {
         rereadAll();
       }
       // The session and the shift decide which screen a restart opens on.
-      if (now.token === before.token && now.till?.shift?.id === before.till?.shift?.id) saveSoon();
+      if (now.token === before.token && now.workplace?.shift?.id === before.workplace?.shift?.id)
+        saveSoon();
       else saveNow();
     }),
     readClient.getQueryCache().subscribe((event) => event.type === 'updated' && saveSoon()),

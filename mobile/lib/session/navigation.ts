@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useAccess, useTill } from './till';
+import { useAccess, useWorkplace } from './workplace';
 
 /** The furthest that the person at the tablet can go toward Home. */
 export function useLanding(): '/' | '/shift' | '/stores' | '/sign-in' {
@@ -21,6 +21,6 @@ export function useGoBack(): () => void {
 
 /** The shift named in the route, or else the tablet's own. */
 export function useShiftInView(): string | undefined {
-  const [ownId] = useState(useTill().shift?.id);
+  const [ownId] = useState(useWorkplace().shift?.id);
   return useLocalSearchParams<{ shiftId?: string }>().shiftId ?? ownId;
 }

@@ -5,8 +5,8 @@ import type { Answer, Call } from '../api/http';
 import { deviceId, loadDevice } from '../storage/device';
 import { usePreferences } from '../storage/preferences';
 import { vaults } from '../storage/vault';
-import { useSession, type Till } from './till';
-import { fetchTill } from './tillSync';
+import { useSession, type Workplace } from './workplace';
+import { fetchWorkplace } from './workplaceSync';
 
 const TOKEN_ENTRY = 'session.token';
 
@@ -26,7 +26,7 @@ function revoke(token: string | null): void {
 }
 
 export async function forgetSession(endedBecause: string | null): Promise<void> {
-  useSession.setState({ token: null, till: null, closedElsewhereId: null, endedBecause });
+  useSession.setState({ token: null, workplace: null, closedElsewhereId: null, endedBecause });
   await vaults.session.remove(TOKEN_ENTRY);
 }
 
@@ -37,12 +37,14 @@ export async function signOut(): Promise<void> {
 }
 
 /** Signs in, taking over from whoever is signed in already. */
-export async function signIn(credentials: Omit<SignInRequest, 'deviceId'>): Promise<Answer<Till>> {
+export async function signIn(
+  credentials: Omit<SignInRequest, 'deviceId'>,
+): Promise<Answer<Workplace>> {
   const answer = await callServer(calls.signIn({ ...credentials, deviceId: deviceId() }));
   if (answer.kind !== 'ok') return answer;
   const { token, ...identity } = answer.value;
-  const till = await fetchTill((call) => callServer(call, token), identity);
-  if (!till) {
+  const workplace = await fetchWorkplace((call) => callServer(call, token), identity);
+  if (!workplace) {
     revoke(token);
     return { kind: 'unknown' };
   }
@@ -51,16 +53,16 @@ export async function signIn(credentials: Omit<SignInRequest, 'deviceId'>): Prom
   const previous = useSession.getState().token;
   usePreferences.setState({
     merchantCode: identity.merchant.code,
-    ...(till.shift && { storeId: till.shift.storeId }),
+    ...(workplace.shift && { storeId: workplace.shift.storeId }),
   });
-  useSession.setState({ token, till, endedBecause: null });
+  useSession.setState({ token, workplace, endedBecause: null });
   revoke(previous);
-  return { kind: 'ok', value: till };
+  return { kind: 'ok', value: workplace };
 }
 
 /** Picks up where the last run stopped, from storage alone where it can. */
 export async function restoreSession(
-  savedTill: (token: string) => Promise<Till | null>,
+  savedWorkplace: (token: string) => Promise<Workplace | null>,
 ): Promise<void> {
   const [token] = await Promise.all([
     vaults.session.read(TOKEN_ENTRY),
@@ -69,8 +71,8 @@ export async function restoreSession(
   ]);
   useSession.setState({ token });
   // The cache is only a copy: if it cannot be read, the server has the original.
-  const cached = token === null ? null : await savedTill(token).catch(() => null);
-  const till = cached ?? (await fetchTill(sendAsUser));
-  if (!till) await forgetSession(useSession.getState().endedBecause);
-  useSession.setState({ till, restored: true });
+  const cached = token === null ? null : await savedWorkplace(token).catch(() => null);
+  const workplace = cached ?? (await fetchWorkplace(sendAsUser));
+  if (!workplace) await forgetSession(useSession.getState().endedBecause);
+  useSession.setState({ workplace, restored: true });
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { Booking } from '../api/calls';
+import type { WriteResult } from '../api/calls';
 import { loadBill, saveBill } from '../counter/savedBill';
 import { send, useCounter } from '../counter/store';
 import { reportProblem } from '../crash';
@@ -7,19 +7,19 @@ import { noteLateEffect } from '../reader/tapGuard';
 import { mendSavedCards } from '../reads/cards';
 import { rereadAll } from '../reads/readClient';
 import { readShiftAhead, rememberShift } from '../reads/shifts';
-import { useSession } from '../session/till';
-import { noteShift } from '../session/tillSync';
+import { useSession } from '../session/workplace';
+import { noteShift } from '../session/workplaceSync';
 import { acknowledge, startWriter } from '../writes/counterWriter';
 
 /** Long enough for the receipt to be drawn first. */
 const READ_AHEAD_DELAY_MS = 400;
 
-const openShiftId = (): string | undefined => useSession.getState().till?.shift?.id;
+const openShiftId = (): string | undefined => useSession.getState().workplace?.shift?.id;
 
-function onBooked(booking: Booking, earlier: boolean): void {
+function onBooked(written: WriteResult, earlier: boolean): void {
   noteLateEffect();
-  if (booking.kind === 'shift') {
-    const { shift } = booking;
+  if (written.kind === 'shift') {
+    const { shift } = written;
     noteShift(shift);
     rememberShift(shift);
     // A close is made from its report, which stays on screen unless the app has restarted.
@@ -28,10 +28,10 @@ function onBooked(booking: Booking, earlier: boolean): void {
     return acknowledge();
   }
   const { card } = useCounter.getState();
-  send({ type: 'booked', booking, earlier });
+  send({ type: 'booked', written, earlier });
   // By now the receipt has taken the screen, so no read that is dropped here is in use.
   setTimeout(() => {
-    mendSavedCards(booking, earlier ? null : card);
+    mendSavedCards(written, earlier ? null : card);
     rereadAll();
   });
   setTimeout(() => {
@@ -48,8 +48,9 @@ export function runCounter(merchantId: string): () => void {
   function start(): void {
     if (stopped) return;
     stops.push(
-      useSession.subscribe(({ till }, before) => {
-        if (till && till.shift?.id !== before.till?.shift?.id) send({ type: 'shiftChanged' });
+      useSession.subscribe(({ workplace }, before) => {
+        if (workplace && workplace.shift?.id !== before.workplace?.shift?.id)
+          send({ type: 'shiftChanged' });
       }),
       useCounter.subscribe((now, before) => {
         if (now.bill !== before.bill) saveBill(merchantId, openShiftId(), now.bill);

@@ -11,18 +11,18 @@ import { rereadAll } from '../reads/readClient';
 import { keepCacheSaved } from '../reads/savedReads';
 import { readShiftAhead } from '../reads/shifts';
 import { forgetSession, sendAsUser } from '../session/session';
-import { useSession } from '../session/till';
-import { refreshTill, TILL_READ } from '../session/tillSync';
+import { useSession } from '../session/workplace';
+import { refreshWorkplace, WORKPLACE_READ } from '../session/workplaceSync';
 import { runCounter } from './runCounter';
 
 onlineManager.setEventListener(onOnlineChange);
 
 /** Notices expiry, also offline, and what changed elsewhere: a role, a limit, the shift. */
 async function checkIn(): Promise<void> {
-  const { till } = useSession.getState();
-  if (!till) return;
-  if (isOnline()) await refreshTill(sendAsUser);
-  else if (serverNow() >= Date.parse(till.identity.expiresAt))
+  const { workplace } = useSession.getState();
+  if (!workplace) return;
+  if (isOnline()) await refreshWorkplace(sendAsUser);
+  else if (serverNow() >= Date.parse(workplace.identity.expiresAt))
     await forgetSession(i18n.t('session.expired'));
 }
 
@@ -32,7 +32,7 @@ function keepCheckingIn(): () => void {
   async function round(): Promise<void> {
     await checkIn().catch(reportProblem);
     clearTimeout(timer);
-    if (!stopped) timer = setTimeout(() => void round(), nextReadIn(TILL_READ));
+    if (!stopped) timer = setTimeout(() => void round(), nextReadIn(WORKPLACE_READ));
   }
   const waking = AppState.addEventListener('change', (state) => {
     if (state !== 'active') return;
@@ -58,14 +58,14 @@ export function useUpkeep(): void {
     return () => stops.forEach((stop) => stop());
   }, []);
 
-  const userId = useSession(({ till }) => till?.identity.user.id);
-  const merchantId = useSession(({ till }) => till?.identity.merchant.id);
+  const userId = useSession(({ workplace }) => workplace?.identity.user.id);
+  const merchantId = useSession(({ workplace }) => workplace?.identity.merchant.id);
   useEffect(() => {
     identifyForCrashReports(userId && merchantId ? { userId, merchantId } : null);
   }, [userId, merchantId]);
-  const prefixes = useSession(({ till }) => till?.program.cardPrefixes);
+  const prefixes = useSession(({ workplace }) => workplace?.program.cardPrefixes);
   useEffect(() => keyStream.setPrefixes(prefixes ?? []), [prefixes]);
-  const shiftId = useSession(({ till }) => till?.shift?.id);
+  const shiftId = useSession(({ workplace }) => workplace?.shift?.id);
   useEffect(() => {
     if (shiftId) readShiftAhead(shiftId);
   }, [shiftId]);

@@ -1,11 +1,11 @@
-import type { Booking, Change } from '../api/calls';
+import type { WriteResult, Change } from '../api/calls';
 import { isOnline } from '../api/connection';
 import { reportProblem } from '../crash';
 import { i18n } from '../i18n';
 import { rereadAll } from '../reads/readClient';
 import { sendAsUser } from '../session/session';
-import { useSession } from '../session/till';
-import { refreshTill } from '../session/tillSync';
+import { useSession } from '../session/workplace';
+import { refreshWorkplace } from '../session/workplaceSync';
 import { mintUuid } from '../storage/device';
 import { durable } from '../storage/durable';
 import { openJournal } from './journal';
@@ -13,7 +13,7 @@ import { AT_REST, useWrites } from './writeState';
 import { createWriter, type Outcome, type Writer } from './writer';
 
 /** `earlier`: it answers a request that the clerk has since moved on from, maybe before a restart. */
-type OnBooked = (booking: Booking, earlier: boolean) => void;
+type OnBooked = (written: WriteResult, earlier: boolean) => void;
 
 let running: { writer: Writer; onBooked: OnBooked } | null = null;
 
@@ -23,12 +23,12 @@ function present(outcome: Outcome | null, awaited: boolean): string | null {
   const earlier = outcome.earlier || !awaited || useWrites.getState().inBackground;
   useWrites.setState({ inBackground: false });
   if (outcome.kind === 'booked') {
-    running?.onBooked(outcome.booking, earlier);
+    running?.onBooked(outcome.written, earlier);
     return null;
   }
   // A refusal means that something changed elsewhere: a balance, a limit, the shift.
   rereadAll();
-  void refreshTill(sendAsUser);
+  void refreshWorkplace(sendAsUser);
   const reason = outcome.kind === 'refused' ? outcome.refusal.message : null;
   if (earlier) {
     useWrites.setState({ news: [i18n.t('writes.earlierCameToNothing'), reason].join(' ').trim() });
@@ -50,7 +50,7 @@ export function dismissNews(): void {
 
 /** Makes a change, or returns why not. `isAwaited` says whether its screen is still there. */
 export async function makeChange(
-  change: Change<Booking>,
+  change: Change<WriteResult>,
   isAwaited: () => boolean,
 ): Promise<string | null> {
   const own = running;
@@ -65,7 +65,7 @@ export async function makeChange(
     return i18n.t('writes.storageFailed');
   }
   // If the session is over, the next one finds the request in the journal and tells its outcome.
-  return running === own && useSession.getState().till ? present(outcome, isAwaited()) : null;
+  return running === own && useSession.getState().workplace ? present(outcome, isAwaited()) : null;
 }
 
 /** Starts a session's writer, which first settles whatever an earlier one left in doubt. */

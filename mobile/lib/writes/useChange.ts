@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Booking, Change } from '../api/calls';
+import type { WriteResult, Change } from '../api/calls';
 import { useOnline } from '../api/connection';
 import { UNNOTICED_MS } from '../theme/motion';
 import { makeChange } from './counterWriter';
@@ -8,7 +8,7 @@ import { isInDoubt, useWrites } from './writeState';
 
 export interface ChangeControl {
   /** Resolves to why the change was not made, which is then `refusal` too. */
-  submit: (change: Change<Booking>) => Promise<string | null>;
+  submit: (change: Change<WriteResult>) => Promise<string | null>;
   busy: boolean;
   /** Why no change can be made at the moment. */
   blocked: string | null;
@@ -29,7 +29,7 @@ export function useChange(): ChangeControl {
     return () => void (mounted.current = false);
   }, []);
 
-  async function submit(change: Change<Booking>): Promise<string | null> {
+  async function submit(change: Change<WriteResult>): Promise<string | null> {
     const spinner = setTimeout(() => setBusy(true), UNNOTICED_MS);
     setRefusal(null);
     const reason = await makeChange(change, () => mounted.current);

@@ -1,6 +1,6 @@
 import { isKeptStatus, type ShownRefusal } from '@giftcards/rules';
 import { backoff } from '../api/backoff';
-import { bookingSchema, calls, type Booking, type Change } from '../api/calls';
+import { writeResultSchema, calls, type WriteResult, type Change } from '../api/calls';
 import { interpret, type Answer, type Send } from '../api/http';
 import type { Journal } from './journal';
 
@@ -8,7 +8,7 @@ import type { Journal } from './journal';
 export type WritePhase = 'idle' | 'sending' | 'checking' | 'settling';
 
 type Result =
-  | { kind: 'booked'; booking: Booking }
+  | { kind: 'booked'; written: WriteResult }
   | { kind: 'refused'; refusal: ShownRefusal }
   /** The server has promised that the request will never land. */
   | { kind: 'cancelled' };
@@ -32,16 +32,16 @@ export interface WriterParts {
 
 export interface Writer {
   /** Null if another write is in hand, as with a double tap. Throws only before sending. */
-  submit: (change: Change<Booking>) => Promise<Outcome | null>;
+  submit: (change: Change<WriteResult>) => Promise<Outcome | null>;
   /** Settles one request left by an earlier run; null if there is none. */
   recover: () => Promise<Outcome | null>;
   /** Says that the last outcome has been seen. Until then, a restart finds it again. */
   acknowledge: () => Promise<void>;
 }
 
-function resultOf(answer: Answer<Booking>): Result | null {
+function resultOf(answer: Answer<WriteResult>): Result | null {
   if (answer.kind === 'unknown') return null;
-  if (answer.kind === 'ok') return { kind: 'booked', booking: answer.value };
+  if (answer.kind === 'ok') return { kind: 'booked', written: answer.value };
   const { refusal } = answer;
   return refusal.code === 'request_cancelled'
     ? { kind: 'cancelled' }
@@ -65,7 +65,7 @@ export function createWriter(parts: WriterParts): Writer {
       if (answer.kind === 'ok') {
         const settled = answer.value;
         if (settled.outcome === 'cancelled') return { kind: 'cancelled' };
-        const result = resultOf(interpret(settled.status, settled.body, bookingSchema));
+        const result = resultOf(interpret(settled.status, settled.body, writeResultSchema));
         if (result) return result;
       }
       await pause();
@@ -73,7 +73,7 @@ export function createWriter(parts: WriterParts): Writer {
     return null;
   }
 
-  async function deliver(change: Change<Booking>, clientRef: string): Promise<Result | null> {
+  async function deliver(change: Change<WriteResult>, clientRef: string): Promise<Result | null> {
     const call = { ...change, body: { ...change.body, clientRef } };
     const giveUpAt = performance.now() + resendForMs;
     const first = resultOf(await send(call));

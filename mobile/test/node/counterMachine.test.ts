@@ -54,7 +54,7 @@ class Shop extends Desk {
   book(row, earlier) {
     const transaction = { id: `t${this.rows.length}`, amountDue: null, voidsTxnId: null, ...row };
     this.rows.push(transaction);
-    const booked = { type: 'booked', booking: { kind: 'transaction', transaction }, earlier };
+    const booked = { type: 'booked', written: { kind: 'transaction', transaction }, earlier };
     if (earlier) this.restart();
     this.send(booked);
     return transaction;
@@ -64,7 +64,7 @@ class Shop extends Desk {
     const { bill, result } = this.counter;
     this.counter = NOBODY;
     if (bill) this.send({ type: 'billRestored', bill: JSON.parse(JSON.stringify(bill)) });
-    if (result) this.send({ type: 'booked', booking: result.booking, earlier: true });
+    if (result) this.send({ type: 'booked', written: result.written, earlier: true });
   }
 
   confirm(replyIsLost) {
@@ -127,7 +127,7 @@ class Shop extends Desk {
   leave(event) {
     const { result, desk } = this.counter;
     if (event.desk === desk) return;
-    const shown = result?.booking.transaction;
+    const shown = result?.written.transaction;
     const isAboutBill = !shown || this.owed?.ids.includes(shown.voidsTxnId ?? shown.id);
     if (event.type === 'done' && isAboutBill) this.owed = null;
     this.tap(event);

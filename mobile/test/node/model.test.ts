@@ -40,8 +40,8 @@ async function attempt(tablet, change, mishap, allowed) {
   const outcome = await tablet.make(change, mishap);
   expect(outcome.kind).toBe(!MISHAPS[mishap].lands ? 'cancelled' : allowed ? 'booked' : 'refused');
   expect(tablet.disk.size).toBe(0);
-  if (outcome.booking) booked.add(outcome.booking.transaction?.type ?? outcome.booking.kind);
-  return outcome.booking;
+  if (outcome.written) booked.add(outcome.written.transaction?.type ?? outcome.written.kind);
+  return outcome.written;
 }
 
 async function openShift({ model }, tablet, mishap = 'none') {

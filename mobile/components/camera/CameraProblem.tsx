@@ -8,13 +8,13 @@ import { flipCamera } from '@/lib/camera/facing';
 import type { CameraFault } from '@/lib/camera/feed';
 import { recheckCameraAccess, useCameraAccess } from '@/lib/camera/useCameraAccess';
 
-type Hindrance = CameraFault | 'notAsked' | 'denied' | 'blocked';
+type Problem = CameraFault | 'notAsked' | 'denied' | 'blocked';
 type Remedy = 'allow' | 'settings' | 'askAgain' | 'retry' | 'otherCamera';
 
 /** Below this the buttons need the icon's room. */
 const ICON_FROM_HEIGHT = 330;
 
-const REMEDIES: Record<Hindrance | 'blockedInBrowser', Remedy[]> = {
+const REMEDIES: Record<Problem | 'blockedInBrowser', Remedy[]> = {
   notAsked: ['allow'],
   denied: ['allow', 'settings'],
   blocked: ['settings'],
@@ -27,17 +27,17 @@ const REMEDIES: Record<Hindrance | 'blockedInBrowser', Remedy[]> = {
 };
 
 interface Props {
-  hindrance: Hindrance;
+  problem: Problem;
   onRetry: () => void;
   onTypeInstead: () => void;
 }
 
 /** Why the camera is not scanning, what may mend it, and the way on without it. */
-export function CameraHindrance({ hindrance, onRetry, onTypeInstead }: Props): ReactElement {
+export function CameraProblem({ problem, onRetry, onTypeInstead }: Props): ReactElement {
   const { t } = useTranslation();
   const { ask, openSettings } = useCameraAccess();
   const [height, setHeight] = useState(0);
-  const state = hindrance === 'blocked' && !openSettings ? 'blockedInBrowser' : hindrance;
+  const state = problem === 'blocked' && !openSettings ? 'blockedInBrowser' : problem;
   const isInvitation = state === 'notAsked';
 
   const actions: Record<Remedy, () => void> = {

@@ -4,13 +4,13 @@ import { calls } from '../api/calls';
 import { noteFailure, noteRead } from '../api/freshness';
 import type { Send } from '../api/http';
 import { serverNow } from '../api/serverClock';
-import { useSession, type Till } from './till';
+import { useSession, type Workplace } from './workplace';
 
-/** The name under which the till's freshness is kept. */
-export const TILL_READ = 'till';
+/** The name under which the workplace's freshness is kept. */
+export const WORKPLACE_READ = 'workplace';
 
 /** Null unless the server answered everything. Sign-in already knows `identity`. */
-export async function fetchTill(send: Send, known?: IdentityReply): Promise<Till | null> {
+export async function fetchWorkplace(send: Send, known?: IdentityReply): Promise<Workplace | null> {
   const askedAt = performance.now();
   const [identity, program, current] = await Promise.all([
     known ? ({ kind: 'ok', value: known } as const) : send(calls.identity()),
@@ -19,10 +19,10 @@ export async function fetchTill(send: Send, known?: IdentityReply): Promise<Till
   ]);
   const elsewhere = current.kind === 'refused' && current.status === 403;
   if (identity.kind !== 'ok' || program.kind !== 'ok' || (current.kind !== 'ok' && !elsewhere)) {
-    noteFailure(TILL_READ, { kind: 'unknown' });
+    noteFailure(WORKPLACE_READ, { kind: 'unknown' });
     return null;
   }
-  noteRead(TILL_READ, askedAt);
+  noteRead(WORKPLACE_READ, askedAt);
   return {
     identity: identity.value,
     program: program.value,
@@ -35,23 +35,26 @@ export async function fetchTill(send: Send, known?: IdentityReply): Promise<Till
 /** Counts what has been learnt, so that a slow refresh never undoes newer news. */
 let revision = 0;
 
-export async function refreshTill(send: Send): Promise<void> {
+export async function refreshWorkplace(send: Send): Promise<void> {
   const startedAt = ++revision;
   const { token } = useSession.getState();
-  const till = await fetchTill(send);
+  const workplace = await fetchWorkplace(send);
   const state = useSession.getState();
-  if (!till || startedAt !== revision || state.token !== token) return;
-  const vanished = till.shiftElsewhere === null ? state.till?.shift?.id : undefined;
-  const closedElsewhereId = till.shift ? null : (vanished ?? state.closedElsewhereId);
-  useSession.setState({ till: replaceEqualDeep(state.till, till), closedElsewhereId });
+  if (!workplace || startedAt !== revision || state.token !== token) return;
+  const vanished = workplace.shiftElsewhere === null ? state.workplace?.shift?.id : undefined;
+  const closedElsewhereId = workplace.shift ? null : (vanished ?? state.closedElsewhereId);
+  useSession.setState({
+    workplace: replaceEqualDeep(state.workplace, workplace),
+    closedElsewhereId,
+  });
 }
 
 /** Takes in a shift that was just opened or closed from this tablet. */
 export function noteShift(shift: Shift): void {
   revision++;
-  useSession.setState(({ till }) => {
+  useSession.setState(({ workplace }) => {
     const open = shift.state === 'open';
-    if (!till || (!open && till.shift && till.shift.id !== shift.id)) return {};
-    return { till: { ...till, shift: open ? shift : null }, closedElsewhereId: null };
+    if (!workplace || (!open && workplace.shift && workplace.shift.id !== shift.id)) return {};
+    return { workplace: { ...workplace, shift: open ? shift : null }, closedElsewhereId: null };
   });
 }

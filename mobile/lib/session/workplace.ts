@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { usePreferences } from '../storage/preferences';
 
 /** What the server last said of the person, the program and this tablet's shift. */
-export interface Till {
+export interface Workplace {
   identity: IdentityReply;
   program: Program;
   shift: Shift | null;
@@ -16,7 +16,7 @@ export interface Till {
 interface SessionState {
   restored: boolean;
   token: string | null;
-  till: Till | null;
+  workplace: Workplace | null;
   /** Why the last session ended, when nobody here ended it. */
   endedBecause: string | null;
   /** The shift that was open here until someone closed it from another tablet. */
@@ -26,31 +26,31 @@ interface SessionState {
 export const useSession = create<SessionState>(() => ({
   restored: false,
   token: null,
-  till: null,
+  workplace: null,
   endedBecause: null,
   closedElsewhereId: null,
 }));
 
 /** For screens behind the session gate. */
-export function useTill(): Till {
-  const till = useSession((state) => state.till);
-  if (!till) throw new Error('This screen needs a session');
-  return till;
+export function useWorkplace(): Workplace {
+  const workplace = useSession((state) => state.workplace);
+  if (!workplace) throw new Error('This screen needs a session');
+  return workplace;
 }
 
 /** The open shift's store, or else the remembered one if it is this user's. */
 export function useChosenStore(): Store | null {
   const rememberedId = usePreferences((preferences) => preferences.storeId);
-  return useSession(({ till }) => {
-    if (!till || till.shiftElsewhere !== null) return null;
-    const id = till.shift?.storeId ?? rememberedId;
-    return till.identity.stores.find((store) => store.id === id) ?? null;
+  return useSession(({ workplace }) => {
+    if (!workplace || workplace.shiftElsewhere !== null) return null;
+    const id = workplace.shift?.storeId ?? rememberedId;
+    return workplace.identity.stores.find((store) => store.id === id) ?? null;
   });
 }
 
 /** For screens behind the shift gate. */
 export function useOpenShift(): Shift {
-  const { shift } = useTill();
+  const { shift } = useWorkplace();
   if (!shift) throw new Error('This screen needs an open shift');
   return shift;
 }
@@ -59,8 +59,8 @@ export type Access = 'signedOut' | 'signedIn' | 'store' | 'manager' | 'shift';
 
 /** Which groups of routes are open at the moment. */
 export function useAccess(): Record<Access, boolean> {
-  const role = useSession(({ till }) => till?.identity.role);
-  const shiftOpen = useSession(({ till }) => Boolean(till?.shift));
+  const role = useSession(({ workplace }) => workplace?.identity.role);
+  const shiftOpen = useSession(({ workplace }) => Boolean(workplace?.shift));
   const store = useChosenStore() !== null;
   return {
     signedOut: role === undefined,
