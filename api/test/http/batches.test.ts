@@ -108,3 +108,15 @@ test("a batch from a closed shift is voided on the voider's, at its own store, i
   world.server.advanceClock(31 * MINUTE);
   expect(codes(await ok(manager.voidBatch(late)))).toEqual(['void_window_passed']);
 });
+
+test('a batch or its void takes no more cards than were shown, and may take fewer', async () => {
+  const till = await world.onShift('manager1');
+  expect((await till.batch(cards(3), 1000, { cardCount: 2 })).code).toBe('figures_changed');
+  expect((await till.card(card(0))).state).toBe('inactive');
+  await ok(till.sell(card(2), 500));
+  const batch = await ok(till.batch(cards(3), 1000, { cardCount: 3 }));
+  expect(batch.cardCount).toBe(2);
+
+  expect((await till.voidBatch(batch, { cardCount: 1 })).code).toBe('figures_changed');
+  expect((await ok(till.voidBatch(batch, { cardCount: 2 }))).total).toBe(2000);
+});

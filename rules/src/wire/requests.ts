@@ -82,8 +82,12 @@ export const batchPreviewRequest = z.object({
   amountEach: amountField,
 });
 
-export const batchRequest = batchPreviewRequest.extend({ ...onShift, entry });
-export const batchVoidRequest = z.object({ ...onShift, reason: reasonField });
+const cardCount = wholeNumber(0, MAX_BATCH_CARDS)
+  .nullish()
+  .describe('As the user saw it. If more cards would now pass, the answer is `figures_changed`.');
+
+export const batchRequest = batchPreviewRequest.extend({ ...onShift, entry, cardCount });
+export const batchVoidRequest = z.object({ ...onShift, reason: reasonField, cardCount });
 
 export const storeQuery = z.object({ storeId: idField });
 export const shiftPageQuery = storeQuery.extend({ cursor });

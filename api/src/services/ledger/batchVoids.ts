@@ -3,7 +3,7 @@ import type { BatchVoid, BatchVoidRequest } from '@giftcards/rules';
 import type { Caller } from '../auth/caller';
 import { referenceOf } from '../ids';
 import { notFound, Refused } from '../refused';
-import { sortOut } from './batches';
+import { refuseIfGrown, sortOut } from './batches';
 import { findBatch, withPositions } from './batchReads';
 import type { LedgerContext } from './operation';
 
@@ -12,7 +12,7 @@ export async function voidBatch(
   { database, post }: LedgerContext,
   caller: Caller,
   batchId: string,
-  { clientRef, shiftId, reason }: BatchVoidRequest,
+  { clientRef, shiftId, reason, cardCount }: BatchVoidRequest,
 ): Promise<BatchVoid> {
   const batch = await findBatch(database, caller, batchId);
   return post<BatchVoid>(caller, {
@@ -31,6 +31,7 @@ export async function voidBatch(
         verdict: judgeOperation({ type: 'void', voidsTxnId: id, reason }, facts),
       }));
       const { summary, entries } = sortOut(verdicts, batch.amount_each);
+      refuseIfGrown(summary, cardCount);
       const result: BatchVoid = {
         ...summary,
         results: withPositions(summary.results, batch.results),

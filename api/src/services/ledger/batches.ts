@@ -6,7 +6,7 @@ import { judgeShift } from '../actor';
 import type { Caller } from '../auth/caller';
 import type { Context } from '../context';
 import { referenceOf, timeOrderedId } from '../ids';
-import { orRefuse } from '../refused';
+import { orRefuse, Refused } from '../refused';
 import { factsFor, readView } from './facts';
 import type { LedgerContext } from './operation';
 
@@ -28,6 +28,13 @@ export function sortOut(
   const entries = verdicts.flatMap(({ verdict }) => (verdict.ok ? verdict.value : []));
   const cardCount = entries.length;
   return { summary: { cardCount, total: cardCount * amountEach, results }, entries };
+}
+
+/** Fewer cards than were shown make a partial batch, which its receipt explains. More were never agreed to. */
+export function refuseIfGrown({ cardCount }: BatchPreview, shown: number | null | undefined): void {
+  if (cardCount <= (shown ?? cardCount)) return;
+  const message = `This would now take ${cardCount} cards, not ${shown}. Check them and confirm again.`;
+  throw new Refused({ code: 'figures_changed', message });
 }
 
 function subjectsOf({ cardNumbers }: BatchPreviewRequest): Subjects {
@@ -86,6 +93,7 @@ export function sellBatch(
     subjects: subjectsOf(request),
     judge(facts) {
       const { summary, entries } = judgeSales(request, facts);
+      refuseIfGrown(summary, request.cardCount);
       const batch: Row<'batches'> = {
         merchant_id: caller.merchantId,
         id: batchId,
