@@ -1,5 +1,13 @@
 import { describe, expect, test } from 'vitest';
-import { isOverlongShift, judgeChange, judgeOperation, reconcileShift, totalShift } from '../src';
+import { isKeptStatus } from '../src';
+import {
+  isOverlongShift,
+  judgeChange,
+  judgeClose,
+  judgeOperation,
+  reconcileShift,
+  totalShift,
+} from '../src';
 
 const terms = {
   currency: 'USD',
@@ -165,6 +173,24 @@ test('variance keeps its two parts, and a blank counts only against a net of 0',
     { salesVariance: -2000, redeemsVariance: 2000, variance: 0 },
   );
   expect(outcome(reconcileShift(nets, { posGiftSales: null }))).toBe('pos_total_required');
+});
+
+test('a close is asked for the figure that it lacks, and refused if a net that it saw has moved', () => {
+  const nets = { netSales: 100, netRedeems: 50 };
+  const close = (fields) => judgeClose(nets, { posGiftSales: 100, posGiftRedeems: 50, ...fields });
+  expect(close({ posGiftSales: null }).refusal.message).toBe('Enter the POS total for gift sales.');
+  expect(close({ posGiftRedeems: null }).refusal.message).toBe(
+    'Enter the POS total for gift redemptions.',
+  );
+  expect(outcome(close(nets))).toMatchObject({ posGiftSales: 100, variance: 0 });
+  expect(outcome(close({ ...nets, netSales: 0 }))).toBe('figures_changed');
+  expect(outcome(close({ netRedeems: 51 }))).toBe('figures_changed');
+});
+
+test('only a success or a business refusal is a result', () => {
+  expect([200, 400, 401, 403, 404, 409, 413, 429, 503].filter(isKeptStatus)).toEqual([
+    200, 404, 409,
+  ]);
 });
 
 test('only a shift open for over 24 hours is overlong', () => {

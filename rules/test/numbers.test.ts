@@ -2,6 +2,9 @@ import { expect, test } from 'vitest';
 import {
   expandCardRange,
   foldCode,
+  groupCardDigits,
+  maskCard,
+  maskPhone,
   passesLuhn,
   readPhone,
   scrubNumbers,
@@ -18,6 +21,15 @@ test('a range steps the number and recomputes its check digit', () => {
   const long = stepCardNumber('6035711000000000018', 499);
   expect(long).toMatch(/^603571100000000500\d$/);
   expect(passesLuhn(long)).toBe(true);
+});
+
+test('a range can be one card', () => {
+  expect(expandCardRange(FIRST, FIRST)).toEqual({ numbers: [FIRST] });
+});
+
+test('a number is shown in fours, or by its last four', () => {
+  expect(groupCardDigits(FIRST)).toBe('6035 7100 0000 0018');
+  expect([maskCard('0018'), maskPhone('0143')]).toEqual(['•••• 0018', '(•••) •••-0143']);
 });
 
 test('a range is refused when reversed, mixed or over 500', () => {

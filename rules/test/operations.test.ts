@@ -104,6 +104,11 @@ test.each([
     'max_balance_exceeded: A card holds at most $600.00. This one has room for $0.00.',
   ],
   [on('load', 600), { state: 'inactive' }, 'card_not_active: This card has not been sold yet.'],
+  [
+    on('load', 600),
+    { state: 'frozen' },
+    'card_frozen: Card frozen – contact program administrator',
+  ],
   [on('sell', 600), {}, 'card_already_active: This card is already active.'],
   [
     on('redeem', 1),
@@ -119,7 +124,7 @@ test.each([
     {},
     'not_found: This product was not found.',
   ],
-  [reward({ pointCost: 43 }), {}, 'insufficient_points: This card is 3 points short.'],
+  [reward({ pointCost: 41 }), {}, 'insufficient_points: This card is 1 point short.'],
   [reward({}, { pointCost: 30 }), {}, 'figures_changed: This reward now costs 40 points.'],
   [reward({ active: false }), {}, 'reward_unavailable: This reward is no longer offered.'],
   [on('redeem', 1, { cardNumber: '1' }), {}, 'card_not_in_program: Card not in this program'],
