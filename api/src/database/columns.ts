@@ -1,5 +1,5 @@
 // Written by `npm run db:types`, from the migrations.
-import type { CardResult, EntryDetails, TallyRow } from '@giftcards/rules';
+import type { CardResult, EntryDetails, Role, TallyRow } from '@giftcards/rules';
 import type { ColumnType } from 'kysely';
 
 export type BatchState = 'done' | 'partial';
@@ -18,8 +18,6 @@ export type MerchantStatus = 'active' | 'suspended';
 export type OperationType = 'load' | 'redeem' | 'rewardRedeem' | 'sell' | 'visit' | 'void';
 
 export type ShiftState = 'closed' | 'open';
-
-export type StaffRole = 'clerk' | 'manager';
 
 export interface Batches {
   amount_each: number;
@@ -197,7 +195,7 @@ export interface Staff {
   id: Generated<string>;
   merchant_id: string;
   password_hash: string;
-  role: StaffRole;
+  role: Role;
   user_code: string;
 }
 
