@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import { refuseIfAny, type Problem } from '../operatorError';
 import { inBatches } from './applyEntries';
 import type { GuestBatch } from './applyGuests';
-import { guestSchema, programFileSchema, type ProgramFile } from './programFileSchema';
+import { guestSchema, parseEntry, programFileSchema, type ProgramFile } from './programFileSchema';
 
 export type ProgramSettings = Omit<ProgramFile, 'guests'>;
 export type Program = ProgramSettings & { guests: GuestBatch[] };
@@ -78,7 +78,7 @@ function* guestProblems(guests: unknown[], batches: GuestBatch[]): Generator<Pro
   for (const batch of inBatches(guests)) {
     const checked = [];
     for (const guest of batch) {
-      const { data, error } = guestSchema.safeParse(guest, { reportInput: true });
+      const { data, error } = parseEntry(guestSchema, guest);
       const place = ['guests', at++] as const;
       yield* shapeProblems(error?.issues ?? [], place);
       if (!data) continue;

@@ -68,6 +68,15 @@ function entry<Shape extends z.ZodRawShape>(shape: Shape): z.ZodObject<Shape, z.
   });
 }
 
+/** Options leave zod's garbage in long-lived memory, so only an entry that is wrong gets them. */
+export function parseEntry<Item extends z.ZodType>(
+  item: Item,
+  value: unknown,
+): z.ZodSafeParseResult<z.output<Item>> {
+  const result = item.safeParse(value);
+  return result.success ? result : item.safeParse(value, { reportInput: true });
+}
+
 /** Unlike `z.array`, it stops at a screenful of problems: a million would not fit in memory. */
 function listOf<Item extends z.ZodType>(
   item: Item,
@@ -80,7 +89,7 @@ function listOf<Item extends z.ZodType>(
     .transform((list, { issues }) =>
       list.map((value, at) => {
         if (issues.length > MAX_PROBLEMS_SHOWN) return z.NEVER;
-        const { data, error } = item.safeParse(value, { reportInput: true });
+        const { data, error } = parseEntry(item, value);
         for (const issue of error?.issues ?? []) {
           issues.push({ ...issue, path: [at, ...issue.path] } as z.core.$ZodRawIssue);
         }
