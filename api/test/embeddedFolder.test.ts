@@ -98,6 +98,10 @@ describe('the embedded database', { timeout: 180_000 }, () => {
     const before = files();
     await expect(openEmbeddedFolder(folder)).rejects.toThrow('PG_VERSION is missing');
     expect(files()).toEqual(before);
+
+    fs.writeFileSync(join(folder, 'database', 'PG_VERSION'), '');
+    fs.rmSync(join(folder, 'database', 'seal'));
+    await expect(openEmbeddedFolder(folder)).rejects.toThrow(/does not start: .*not a valid data/);
   });
 
   test('opens from a copy only if it was closed throughout the copying', async () => {

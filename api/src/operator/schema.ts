@@ -35,6 +35,7 @@ export async function schemaScript(): Promise<string> {
 
 /** The name of every table, type and function that any migration makes. */
 export async function schemaNames(): Promise<string[]> {
-  const naming = /(?:create (?:table|type|function)(?: if not exists)?|rename to) "?(\w+)/g;
+  const naming =
+    /(?:create[a-z ]*? (?:table|type|function)(?: if not exists)?|rename to)\s+"?(\w+)/gi;
   return [...(await schemaScript()).matchAll(naming)].map(([, name = '']) => name);
 }

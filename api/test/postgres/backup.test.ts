@@ -101,9 +101,9 @@ describe('a backup taken beside a server', { timeout: 180_000 }, () => {
 
   test("is refused by a database with another program's table", async () => {
     const env = await emptyPostgres();
-    psql(env.DATABASE_URL, '-c', 'create table orders as select 1');
-    expect((await run(['restore', 'night.sql'], env)).err).toContain('holds the table "orders"');
-    expect(psql(env.DATABASE_URL, '-c', '\\dt')).toMatch(/^public\|orders\|.*\n$/);
+    psql(env.DATABASE_URL, '-c', 'create table products as select 1');
+    expect((await run(['restore', 'night.sql'], env)).err).toContain('holds the table "products"');
+    expect(psql(env.DATABASE_URL, '-c', '\\dt')).toMatch(/^public\|products\|.*\n$/);
   });
 });
 

@@ -33,8 +33,11 @@ async function refuseIfInUse(transaction: Database): Promise<void> {
 function dropEmptySchema(database: Database): Promise<void> {
   return database.transaction().execute(async (transaction) => {
     await refuseIfInUse(transaction);
-    const names = await schemaNames();
-    for (const { kind, name } of (await OBJECTS.execute(transaction)).rows) {
+    const { rows: objects } = await OBJECTS.execute(transaction);
+    // Another program's table can have one of our names, such as `products`.
+    const isOurs = objects.some(({ name }) => name === 'card_ranges');
+    const names = (await schemaNames()).filter((name) => isOurs || name.startsWith('kysely_'));
+    for (const { kind, name } of objects) {
       if (names.includes(name)) {
         await sql`drop ${sql.raw(kind)} if exists ${sql.id(name)} cascade`.execute(transaction);
       } else if (kind === 'table') {
