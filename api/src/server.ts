@@ -83,6 +83,7 @@ export function buildServer(options: ServerOptions): FastifyInstance {
     database,
     clock,
     signInQueue: createSignInQueue(),
+    secretQueue: createSignInQueue(),
     identifyCaller: createCallerLookup({ database, clock }),
     post: createPost({ database, clock }),
   };

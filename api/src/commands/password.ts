@@ -1,15 +1,15 @@
 import { text } from 'node:stream/consumers';
+import { newPasswordField } from '@giftcards/rules';
 import { Command } from 'commander';
 import { generatePassword } from '../operator/provisioning/generatedPassword';
 import { OperatorError } from '../operator/operatorError';
-import { newPassword } from '../operator/provisioning/programFileSchema';
 import { run } from './settings';
 import { say } from './terminal';
 
 /** Never an argument, which the shell's history and the process list would show. */
 async function passwordFromInput(): Promise<string> {
   const line = (await text(process.stdin)).replace(/\r?\n$/, '');
-  const { error } = newPassword.regex(/^[^\r\n]*$/, 'must be one line').safeParse(line);
+  const { error } = newPasswordField.regex(/^[^\r\n]*$/, 'must be one line').safeParse(line);
   if (error) throw new OperatorError(`The password ${error.issues[0]?.message}.`);
   return line;
 }
@@ -28,7 +28,7 @@ async function resetStaffPassword(
 }
 
 export const passwordCommand = new Command('password')
-  .description("reset a user's password and end their sessions")
+  .description("reset a user's password, clear their PIN and end their sessions")
   .argument('<merchant>', 'the merchant code')
   .argument('<user>', 'the user ID')
   .option('--stdin', 'read the new password from standard input instead of generating one')

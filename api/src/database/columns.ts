@@ -1,5 +1,6 @@
 // Written by `npm run db:types`, from the migrations.
-import type { CardResult, EntryDetails, Role, TallyRow } from '@giftcards/rules';
+import type { EventKind } from './eventKinds';
+import type { CardResult, EntryDetails, PersonTallyRow, Role, TallyRow } from '@giftcards/rules';
 import type { ColumnType } from 'kysely';
 
 export type BatchState = 'done' | 'partial';
@@ -7,6 +8,8 @@ export type BatchState = 'done' | 'partial';
 export type CardKind = 'both' | 'gift' | 'loyalty';
 
 export type CardState = 'active' | 'inactive';
+
+export type EntryMethod = 'camera' | 'phone' | 'reader' | 'typed';
 
 export type Generated<T> =
   T extends ColumnType<infer S, infer I, infer U>
@@ -21,8 +24,11 @@ export type ShiftState = 'closed' | 'open';
 
 export interface Batches {
   amount_each: number;
+  approved_by: string | null;
+  approved_by_name: string | null;
   card_count: number;
   created_at: Date;
+  entry_method: EntryMethod | null;
   id: string;
   merchant_id: string;
   results: ColumnType<CardResult[], string, string>;
@@ -66,6 +72,7 @@ export interface Entries {
   created_at: Date;
   details: ColumnType<EntryDetails | null, string | null | undefined, string | null>;
   device_id: string | null;
+  entry_method: EntryMethod | null;
   id: string;
   line: number;
   merchant_id: string;
@@ -81,6 +88,17 @@ export interface Entries {
   user_name: string;
   voids_txn_id: string | null;
   voids_type: Exclude<OperationType, 'void'> | null;
+}
+
+export interface Events {
+  details: ColumnType<object | null, string | null | undefined, string | null>;
+  device_id: string | null;
+  kind: EventKind;
+  merchant_id: string | null;
+  occurred_at: Date;
+  seq: Generated<number>;
+  unmatched_codes_hash: string | null;
+  user_id: string | null;
 }
 
 export interface GuestAccounts {
@@ -102,12 +120,30 @@ export interface KnownTablets {
   user_id: string;
 }
 
+export interface LookupCounts {
+  held: number;
+  merchant_id: string;
+  passed_at: Date | null;
+  user_id: string;
+}
+
+export interface Lookups {
+  fingerprint: number;
+  looked_at: Date;
+  merchant_id: string;
+  user_id: string;
+}
+
 export interface Merchants {
+  approval_without_card_above: number | null;
   card_prefixes: string[];
+  clerk_daily_limit: number | null;
   code: string;
   code_key: string;
   currency: string;
   id: Generated<string>;
+  idle_lock_minutes: Generated<number>;
+  lookup_limit: Generated<number>;
   max_balance: number;
   max_load: number;
   min_load: number;
@@ -137,14 +173,24 @@ export interface Rewards {
 export interface Sessions {
   created_at: Date;
   device_id: string;
-  ended_because: 'signed_out' | 'replaced' | 'password_changed' | 'account_disabled' | null;
+  ended_because:
+    | 'signed_out'
+    | 'replaced'
+    | 'password_changed'
+    | 'account_disabled'
+    | 'tablet_signed_out'
+    | null;
   expires_at: Date;
+  locked: Generated<boolean>;
   merchant_id: string;
+  seen_at: Date | null;
   token_hash: string;
   user_id: string;
 }
 
 export interface Shifts {
+  approved_by: string | null;
+  approved_by_name: string | null;
   closed_at: Date | null;
   closed_by: string | null;
   closed_by_name: string | null;
@@ -152,31 +198,17 @@ export interface Shifts {
   id: Generated<string>;
   merchant_id: string;
   opened_at: Date;
+  person_tallies: ColumnType<PersonTallyRow[] | null, string | null | undefined, string | null>;
   pos_gift_redeems: number | null;
   pos_gift_sales: number | null;
   seq: Generated<number>;
   state: Generated<ShiftState>;
   store_id: string;
+  tablet_name: string | null;
   tallies: ColumnType<TallyRow[] | null, string | null | undefined, string | null>;
   user_id: string;
   user_name: string;
   variance: number | null;
-}
-
-export interface SignInEvents {
-  device_id: string;
-  merchant_id: string | null;
-  occurred_at: Date;
-  outcome:
-    | 'signed_in'
-    | 'signed_out'
-    | 'invalid_credentials'
-    | 'account_disabled'
-    | 'program_not_active'
-    | 'too_many_attempts';
-  seq: Generated<number>;
-  unmatched_codes_hash: string | null;
-  user_id: string | null;
 }
 
 export interface SignInThrottles {
@@ -195,8 +227,10 @@ export interface Staff {
   id: Generated<string>;
   merchant_id: string;
   password_hash: string;
+  pin_hash: string | null;
   role: Role;
   user_code: string;
+  wrong_pins: Generated<number>;
 }
 
 export interface StaffStores {
@@ -223,23 +257,35 @@ export interface Stores {
   timezone: string;
 }
 
+export interface Tablets {
+  device_id: string;
+  id: Generated<string>;
+  last_seen_at: Date;
+  merchant_id: string;
+  name: string;
+  store_id: string | null;
+}
+
 export interface DB {
   batches: Batches;
   card_ranges: CardRanges;
   cards: Cards;
   entries: Entries;
+  events: Events;
   guest_accounts: GuestAccounts;
   hash_keys: HashKeys;
   known_tablets: KnownTablets;
+  lookup_counts: LookupCounts;
+  lookups: Lookups;
   merchants: Merchants;
   products: Products;
   rewards: Rewards;
   sessions: Sessions;
   shifts: Shifts;
-  sign_in_events: SignInEvents;
   sign_in_throttles: SignInThrottles;
   staff: Staff;
   staff_stores: StaffStores;
   stored_results: StoredResults;
   stores: Stores;
+  tablets: Tablets;
 }

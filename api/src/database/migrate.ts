@@ -5,6 +5,7 @@ import { LEDGER_SCHEMA } from './migrations/0002-ledger';
 import { SIGN_IN_SCHEMA } from './migrations/0003-sign-in';
 import { LOYALTY_SCHEMA } from './migrations/0004-loyalty';
 import { ENTRIES_SCHEMA } from './migrations/0005-entries';
+import { STAFF_SCHEMA } from './migrations/0006-staff';
 
 function script(text: string): Migration {
   return { up: async (database) => void (await sql.raw(text).execute(database)) };
@@ -17,6 +18,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0003-sign-in': script(SIGN_IN_SCHEMA),
   '0004-loyalty': script(LOYALTY_SCHEMA),
   '0005-entries': script(ENTRIES_SCHEMA),
+  '0006-staff': script(STAFF_SCHEMA),
 };
 
 export function latestMigration(): string {

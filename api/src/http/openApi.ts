@@ -6,6 +6,7 @@ type JsonSchema = z.core.JSONSchema.BaseSchema;
 
 /** Objects that several routes share, described once and referred to. */
 const SHARED = {
+  Approval: rules.approvalSchema,
   Batch: rules.batchSchema,
   Card: rules.cardSchema,
   CardResult: rules.cardResultSchema,
@@ -57,6 +58,8 @@ function parameters(place: 'path' | 'query', fields: z.ZodType | undefined): obj
 function operation({ summary, access, once, params, query, body, reply }: Endpoint): object {
   const notes = [
     access === 'manager' && 'Managers only.',
+    access === 'approved' && 'Managers, or a clerk with an `approval`.',
+    access === 'locked' && 'A locked session can call it.',
     once && 'A repeated `clientRef` gets its first result.',
   ];
   return {

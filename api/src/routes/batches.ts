@@ -50,7 +50,7 @@ export const batchRoutes = [
     {
       method: 'POST',
       path: '/batches/:id/void',
-      access: 'manager',
+      access: 'approved',
       summary: "Void a batch's sales, each under the usual void rules",
       once: true,
       params: idParams,

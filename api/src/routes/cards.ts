@@ -13,7 +13,7 @@ export const cardRoutes = [
       params: z.object({ number: cardNumberField }),
       reply: cardReply,
     },
-    ({ database }, caller, { params }) => describeCard(database, caller, params.number),
+    (context, caller, { params }) => describeCard(context, caller, params.number),
   ),
   guardedEndpoint(
     {
@@ -24,8 +24,8 @@ export const cardRoutes = [
       query: accountsQuery,
       reply: accountsReply,
     },
-    async ({ database }, { merchantId }, { query }) => ({
-      accounts: await findAccounts(database, merchantId, query.phone),
+    async (context, caller, { query }) => ({
+      accounts: await findAccounts(context, caller, query.phone),
     }),
   ),
 ];

@@ -5,11 +5,13 @@ import { cardRoutes } from './cards';
 import { healthRoute } from './health';
 import { programRoutes } from './program';
 import { shiftRoutes } from './shifts';
+import { staffRoutes } from './staff';
 import { transactionRoutes } from './transactions';
 
 export const ENDPOINTS: Endpoint[] = [
   healthRoute,
   ...authRoutes,
+  ...staffRoutes,
   ...programRoutes,
   ...shiftRoutes,
   ...cardRoutes,

@@ -54,7 +54,7 @@ export const shiftRoutes = [
     {
       method: 'POST',
       path: '/shifts/:id/close',
-      access: 'manager',
+      access: 'approved',
       summary: 'Reconcile and close a shift, from any tablet',
       once: true,
       params: idParams,

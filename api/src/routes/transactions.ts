@@ -37,7 +37,7 @@ export const transactionRoutes = [
       method: 'GET',
       path: '/transactions/:id',
       access: 'staff',
-      summary: 'A transaction, and whether this user can void it now',
+      summary: 'A transaction, and whether it can be voided here now',
       params: idParams,
       reply: transactionReply,
     },

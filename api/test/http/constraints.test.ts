@@ -82,9 +82,9 @@ test("every key of a merchant's data is led by the merchant", async () => {
     where i.indisprimary and a.attname <> 'merchant_id' and c.relname not like 'kysely%'
     order by 1`.execute(world.server.database);
   expect(rows.map((row) => row.name)).toEqual([
+    'events',
     'hash_keys',
     'merchants',
-    'sign_in_events',
     'sign_in_throttles',
   ]);
 });

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { ok, Tablet } from '../support/tablet';
-import { times, useWorld } from '../support/world';
+import { replacePassword } from '../../src/operator/provisioning/replacePassword';
+import { ok } from '../support/tablet';
+import { countCodes, times, useWorld } from '../support/world';
 
 const world = useWorld();
 
@@ -26,24 +27,20 @@ test("a clerk who repeats a manager's close gets its first result, and can make 
   expect((await clerk.close()).code).toBe('forbidden');
 });
 
-test('after a new password, the tablets of the old one have no guesses of their own', async () => {
-  const tablets = await Promise.all(times(3, () => world.signedIn('clerk1')));
-  await world.server.database
-    .updateTable('staff')
-    .set((row) => ({
-      password_hash: row
-        .selectFrom('staff')
-        .select('password_hash')
-        .where('id', '!=', tablets[0].identity.user.id)
-        .limit(1),
-    }))
-    .where('id', '=', tablets[0].identity.user.id)
-    .execute();
+test("a new password keeps the user's usual till, and few other tablets of the old one", async () => {
+  const strangers = [];
+  for (let n = 0; n < 5; n++) strangers.push(await world.signedIn('clerk1'));
+  const usual = await world.onShift();
+  const login = { ...world.merchant.login('clerk1'), password: 'a-new-password' };
+  await replacePassword({ database: world.server.database, onProgress: () => {} }, login);
 
-  const codes = [];
-  for (const { deviceId } of [...tablets, ...tablets]) {
-    const guess = { ...world.merchant.login('clerk1'), password: 'a guess' };
-    codes.push((await new Tablet(world.server.url, deviceId).signIn(guess)).code);
-  }
-  expect(codes.at(-1)).toBe('too_many_attempts');
+  const guesses = strangers.flatMap((tablet) =>
+    times(5, () => tablet.signIn({ ...login, password: 'a guess' })),
+  );
+  // Two are still known, and the other three share the count of all unknown tablets.
+  expect(countCodes(await Promise.all(guesses))).toEqual({
+    invalid_credentials: 15,
+    too_many_attempts: 10,
+  });
+  await ok(usual.signIn(login));
 });

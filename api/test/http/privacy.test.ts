@@ -64,7 +64,8 @@ test('reasons, first results and sign-in records store none of them either', asy
     'stored_results',
     'batches',
     'sessions',
-    'sign_in_events',
+    'events',
+    'lookups',
     'sign_in_throttles',
     'staff',
   ]) {

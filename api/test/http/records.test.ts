@@ -20,6 +20,7 @@ test('a void and its original name each other', async () => {
   expect((await ok(manager.get<TransactionReply>(`/transactions/${sale.id}`))).voided).toEqual({
     reference,
     userName: 'Demo Manager',
+    approvedByName: null,
     reason: 'Wrong card',
     createdAt,
   });
@@ -28,14 +29,18 @@ test('a void and its original name each other', async () => {
 
 test("a void on another tablet's shift names that shift, until the shift is closed", async () => {
   const till = await world.onShift();
-  const { userName, openedAt } = await till.shift();
+  const { userName, openedAt, tabletName } = await till.shift();
   const [sale, late] = [await ok(till.sell(card(0), 1000)), await ok(till.sell(card(1), 1000))];
   const batch = await ok(till.batch([card(2)], 1000));
   const manager = await world.onShift('manager1', 'downtown');
   const undoing = await ok(manager.void(sale));
-  expect(undoing.otherShift).toEqual({ userName, openedAt });
+  expect(undoing.otherShift).toEqual({ userName, openedAt, tabletName });
   expect((await till.history())[0]).toEqual(undoing);
-  expect((await ok(manager.voidBatch(batch))).otherShift).toEqual({ userName, openedAt });
+  expect((await ok(manager.voidBatch(batch))).otherShift).toEqual({
+    userName,
+    openedAt,
+    tabletName,
+  });
   await ok(manager.close(till.shiftId));
   expect(await ok(manager.void(late))).toMatchObject({ otherShift: null, fromEarlierShift: true });
 });

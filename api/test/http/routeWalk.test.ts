@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { buildServer } from '../../src/server';
+import { PASSWORD } from '../support/merchants';
 import { ok, Tablet, tabletOnShift } from '../support/tablet';
 import { useWorld } from '../support/world';
 
@@ -49,6 +50,14 @@ const WALKS: Record<string, Walk> = {
   'POST /auth/sign-in': [() => ({ body: { ...world.merchant.login('clerk2'), deviceId: 'x' } }), 200, 200, 200, 200],
   'GET /auth/session': [plain, 401, 200, 200, 200],
   'POST /auth/sign-out': [plain, 401, 200, 200, 200],
+  'POST /auth/lock': [plain, 401, 200, 200, 200],
+  'POST /auth/unlock': [() => ({ body: { password: PASSWORD } }), 401, 200, 200, 200],
+  'POST /auth/pin': [() => ({ body: { password: PASSWORD, pin: '482913' } }), 401, 200, 200, 200],
+  'POST /auth/password': [() => ({ body: { password: PASSWORD, newPassword: 'plum-harbor-lantern' } }), 401, 200, 200, 200],
+  'GET /approvers': [({ storeId }) => ({ url: `/approvers?storeId=${storeId}` }), 401, 200, 403, 404],
+  'GET /tablets': [({ storeId }) => ({ url: `/tablets?storeId=${storeId}` }), 401, 403, 403, 404],
+  'POST /tablets/:id/name': [({ clerk }) => ({ url: `/tablets/${clerk.identity.tablet!.id}/name`, body: { name: 'Bar' } }), 401, 403, 403, 404],
+  'POST /tablets/:id/sign-out': [({ clerk }) => ({ url: `/tablets/${clerk.identity.tablet!.id}/sign-out` }), 401, 403, 403, 404],
   'GET /stores': [plain, 401, 200, 200, 200],
   'GET /program': [plain, 401, 200, 200, 200],
   'POST /shifts/open': [({ storeId }) => ({ body: { storeId } }), 401, 409, 403, 404],

@@ -94,7 +94,7 @@ test('old counts, sessions and records are pruned, and live ones are not', async
   const { database, now, advanceClock } = world.server;
   const till = await world.signedIn('clerk1');
   await till.signIn({ ...world.merchant.login('nobody') });
-  const tables = ['sign_in_throttles', 'sessions', 'known_tablets', 'sign_in_events'] as const;
+  const tables = ['sign_in_throttles', 'sessions', 'known_tablets', 'events'] as const;
   async function tablesWithRowsAfter(days: number) {
     advanceClock(days * 24 * HOUR);
     await pruneSignInData({ database, clock: now });

@@ -15,7 +15,7 @@ describe('a shift belongs to the tablet', () => {
       shift: { id: till.shiftId, userName: 'Demo Clerk', state: 'open' },
     });
     expect((await ok(next.sell(card(0), 500))).userName).toBe('Second Clerk');
-    expect((await next.open()).message).toBe('This tablet already has a shift open at Downtown.');
+    expect((await next.open()).message).toBe('Till 1 already has a shift open at Downtown.');
   });
 
   test('someone of another store is told where it is open', async () => {

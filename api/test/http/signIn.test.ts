@@ -103,7 +103,10 @@ describe('throttling', () => {
       for (let n = 0; n < 4; n++) await attempt({ userCode, ...WRONG });
       for (const seconds of [30, 60, 120, 240, 480, 900, 900]) {
         const respelled = { userCode: ` ${userCode.toUpperCase()}`, ...WRONG };
-        expect((await attempt(respelled)).code).toBe('invalid_credentials');
+        const beginning = await attempt(respelled);
+        expect(beginning.code).toBe('invalid_credentials');
+        expect(beginning.message).toMatch(/^Invalid credentials\. Too many .* Try again in \d/);
+        expect(beginning.headers.get('retry-after')).toBe(String(seconds));
         const wait = await waitOf(attempt({ userCode }));
         expect(wait).toBeLessThanOrEqual(seconds);
         expect(wait).toBeGreaterThan(seconds - 10);
@@ -156,8 +159,8 @@ test('sign-ins, failures and sign-outs are recorded, unmatched codes only as a h
   const { user } = await ok(till.signIn(login));
   await ok(till.post('/auth/sign-out'));
   const events = await world.server.database
-    .selectFrom('sign_in_events')
-    .select(['outcome', 'user_id', 'unmatched_codes_hash as hash'])
+    .selectFrom('events')
+    .select(['kind as outcome', 'user_id', 'unmatched_codes_hash as hash'])
     .where('device_id', '=', till.deviceId)
     .orderBy('seq')
     .execute();

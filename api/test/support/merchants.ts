@@ -5,6 +5,8 @@ import type { ProgramDraft } from '../../src/operator/provisioning/programFileSc
 
 /** Every user of every test program has this password. */
 export const PASSWORD = 'till-test-password';
+/** One that a user may choose. No test user has a PIN at first. */
+export const PIN = '482913';
 
 export type TestProgram = Required<ProgramDraft>;
 

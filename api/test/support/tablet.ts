@@ -2,9 +2,15 @@ import { deepStrictEqual } from 'node:assert';
 import { randomUUID } from 'node:crypto';
 import { refusalSchema } from '@giftcards/rules';
 import type { Batch, BatchVoid, CardReply, Program, Shift } from '@giftcards/rules';
-import type { SignInReply, Transaction, TransactionPageReply } from '@giftcards/rules';
+import type {
+  IdentityReply,
+  SignInReply,
+  Transaction,
+  TransactionPageReply,
+} from '@giftcards/rules';
 import { z } from 'zod';
 import { ENDPOINTS } from '../../src/routes';
+import { PASSWORD } from './merchants';
 
 export interface Answer<Body = Record<string, unknown>> {
   status: number;
@@ -68,6 +74,10 @@ export class Tablet {
     if (answer.status === 200) [this.identity, this.token] = [answer.body, answer.body.token];
     return answer;
   }
+
+  lock = () => this.post('/auth/lock');
+  unlock = (secret: object) => this.post<IdentityReply>('/auth/unlock', secret);
+  setPin = (pin: string, password = PASSWORD) => this.post('/auth/pin', { password, pin });
 
   storeId = (code: string) => this.identity.stores.find((store) => store.code === code)!.id;
 

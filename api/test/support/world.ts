@@ -1,5 +1,6 @@
 import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
 import { connectInMemory, connectPostgres } from '../../src/database/connection';
+import type { EventKind } from '../../src/database/eventKinds';
 import { startStandIn, type StandIn, type TestMerchant, type TestProgram } from '../standIn';
 import { createDatabaseOn } from '../temporaryPostgres';
 import { ok, Tablet, tabletOnShift } from './tablet';
@@ -35,6 +36,18 @@ export function useWorld() {
     async handOver(tablet: Tablet, userCode: string) {
       const next = await world.signedIn(userCode, tablet.deviceId);
       return Object.assign(next, { shiftId: tablet.shiftId });
+    },
+
+    /** The merchant's record of events, oldest first. */
+    async events(...kinds: EventKind[]) {
+      return world.server.database
+        .selectFrom('events')
+        .innerJoin('merchants', 'merchants.id', 'merchant_id')
+        .select(['kind', 'user_id as userId', 'device_id as deviceId', 'details'])
+        .where('code', '=', world.merchant.code)
+        .where('kind', 'in', kinds)
+        .orderBy('seq')
+        .execute();
     },
 
     /** Edits the program as an administrator would. */

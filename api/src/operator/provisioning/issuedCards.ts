@@ -1,5 +1,6 @@
 import { maskCard } from '@giftcards/rules';
 import { sql } from 'kysely';
+import { recordEvent } from '../../services/events';
 import { changeRow } from '../lockWaits';
 import { OperatorError } from '../operatorError';
 import type { TaskContext } from '../taskContext';
@@ -22,14 +23,19 @@ export async function setFrozen(
   { database, onProgress = () => {} }: Pick<TaskContext, 'database'> & Partial<TaskContext>,
   { number, frozen }: { number: string; frozen: boolean },
 ): Promise<FrozenOutcome> {
-  const { numUpdatedRows } = await changeRow({ database, onProgress }, 'the card', (transaction) =>
-    transaction
+  const changed = await changeRow({ database, onProgress }, 'the card', async (transaction) => {
+    const owner = await transaction
       .updateTable('cards')
       .set({ frozen })
       .where('number', '=', number)
       .where('frozen', '<>', frozen)
-      .executeTakeFirstOrThrow(),
-  );
+      .returning('merchant_id as merchantId')
+      .executeTakeFirst();
+    const kind = frozen ? 'card_frozen' : 'card_unfrozen';
+    if (owner)
+      await recordEvent(transaction, owner, kind, new Date(), { cardLast4: number.slice(-4) });
+    return owner !== undefined;
+  });
   const card = await database
     .selectFrom('cards')
     .innerJoin('merchants', 'merchants.id', 'cards.merchant_id')
@@ -37,7 +43,7 @@ export async function setFrozen(
     .where('number', '=', number)
     .executeTakeFirst();
   if (!card) throw neverIssued(number);
-  return { ...card, changed: numUpdatedRows > 0 };
+  return { ...card, changed };
 }
 
 /** How many cards its range holds from `number` on, itself included. */

@@ -5,10 +5,11 @@ import {
   MAX_CARD_DIGITS,
   MAX_CODE_LENGTH,
   MAX_POINT_RATE,
+  MAX_POS_TOTAL,
   merchantSchema,
   MIN_CARD_DIGITS,
+  newPasswordField,
   passesLuhn,
-  passwordField,
   POINT_RATE_DECIMALS,
   readPhone,
   roleSchema,
@@ -26,7 +27,8 @@ const MAX_RANGES = 1000;
 const MAX_NAME_LENGTH = 100;
 const MAX_POINT_COST = 1_000_000_000;
 const MINUTES_IN_A_YEAR = 525_600;
-const MIN_PASSWORD_LENGTH = 8;
+const MAX_IDLE_MINUTES = 720;
+const MAX_LOOKUP_LIMIT = 1_000_000_000;
 
 // ISO 4217's exceptions. `Intl` knows only how amounts are displayed: it gives HUF no decimals.
 const WITHOUT_TWO_DECIMALS =
@@ -114,11 +116,6 @@ export const cardNumberText = digits
   })
   .refine(passesLuhn, 'has a wrong check digit');
 
-export const newPassword = passwordField.min(
-  MIN_PASSWORD_LENGTH,
-  `must be at least ${MIN_PASSWORD_LENGTH} characters`,
-);
-
 const rateRule = `must be a number from 0 to ${MAX_POINT_RATE}, with at most ${POINT_RATE_DECIMALS} decimals`;
 
 const merchant = entry({
@@ -143,6 +140,10 @@ const merchant = entry({
     (prefixes) => prefixes.length > 0,
     'must hold at least one prefix',
   ),
+  idleLockMinutes: wholeNumber(0, MAX_IDLE_MINUTES, ' of minutes').optional(),
+  lookupLimit: wholeNumber(1, MAX_LOOKUP_LIMIT).optional(),
+  clerkDailyLimit: wholeNumber(0, MAX_POS_TOTAL, ' of cents').nullish(),
+  approvalWithoutCardAbove: wholeNumber(0, MAX_AMOUNT, ' of cents').nullish(),
 });
 
 const timezone = code.refine(isTimeZone, 'is not a known time zone, such as America/Chicago');
@@ -165,7 +166,7 @@ export const programFileSchema = entry({
       role: oneOf(roleSchema),
       stores: listOf(code),
       disabled: flag,
-      password: newPassword.optional(),
+      password: newPasswordField.optional(),
     }),
     MAX_ENTRIES,
   ).default([]),

@@ -1,5 +1,6 @@
 import { foldCode } from '@giftcards/rules';
 import { hashPassword } from '../../services/auth/passwords';
+import { recordEvent } from '../../services/events';
 import { changeRow } from '../lockWaits';
 import { OperatorError } from '../operatorError';
 import { merchantByCode, type TaskContext } from '../taskContext';
@@ -11,15 +12,18 @@ export async function replacePassword(
 ): Promise<{ merchantCode: string; userCode: string; disabled: boolean }> {
   const merchant = await merchantByCode(context.database, input.merchantCode);
   const hash = await hashPassword(input.password);
-  const user = await changeRow(context, 'the user', (transaction) =>
-    transaction
+  const user = await changeRow(context, 'the user', async (transaction) => {
+    const changed = await transaction
       .updateTable('staff')
-      .set({ password_hash: hash })
+      .set({ password_hash: hash, pin_hash: null, wrong_pins: 0 })
       .where('merchant_id', '=', merchant.id)
       .where('code_key', '=', foldCode(input.userCode))
-      .returning(['user_code as userCode', 'disabled'])
-      .executeTakeFirst(),
-  );
+      .returning(['id', 'user_code as userCode', 'disabled'])
+      .executeTakeFirst();
+    const subject = { merchantId: merchant.id, userId: changed?.id };
+    if (changed) await recordEvent(transaction, subject, 'password_reset', new Date());
+    return changed;
+  });
   if (!user) throw new OperatorError(`${merchant.code} has no user "${input.userCode}".`);
-  return { merchantCode: merchant.code, ...user };
+  return { merchantCode: merchant.code, userCode: user.userCode, disabled: user.disabled };
 }

@@ -1,7 +1,8 @@
-import { foldCode } from '@giftcards/rules';
-import { sql } from 'kysely';
+import { foldCode, scrubNumbers } from '@giftcards/rules';
+import { sql, type Insertable } from 'kysely';
 import type { Database } from '../../database/connection';
-import type { Row } from '../../database/tables';
+import type { Row, Tables } from '../../database/tables';
+import { recordEvent } from '../../services/events';
 import { applyCardRanges, changeKind } from './applyCardRanges';
 import { applyEntries, differences, type Applying } from './applyEntries';
 import { applyGuests, linkCards } from './applyGuests';
@@ -13,7 +14,9 @@ import type { TaskContext } from '../taskContext';
 import type { Program } from './programFileChecks';
 import type { ProgramFile } from './programFileSchema';
 
-type MerchantColumns = Omit<Row<'merchants'>, 'id' | 'status'> & Partial<Row<'merchants'>>;
+const MOST_CHANGES_RECORDED = 1000;
+
+type MerchantColumns = Insertable<Tables['merchants']>;
 
 function columnsOf(merchant: ProgramFile['merchant']): MerchantColumns {
   return {
@@ -28,6 +31,10 @@ function columnsOf(merchant: ProgramFile['merchant']): MerchantColumns {
     void_window_minutes: merchant.voidWindowMinutes,
     points_per_dollar: merchant.pointsPerDollar,
     card_prefixes: merchant.cardPrefixes,
+    idle_lock_minutes: merchant.idleLockMinutes,
+    lookup_limit: merchant.lookupLimit,
+    clerk_daily_limit: merchant.clerkDailyLimit,
+    approval_without_card_above: merchant.approvalWithoutCardAbove,
   };
 }
 
@@ -72,6 +79,14 @@ export async function refuseIfCurrencyUsed(
   throw new ProgramRefused([{ path: ['merchant', 'currency'], message }]);
 }
 
+function recordChanges({ database, merchantId }: Applying, changes: string[]): Promise<void> {
+  const details = {
+    count: changes.length,
+    changes: changes.slice(0, MOST_CHANGES_RECORDED).map(scrubNumbers),
+  };
+  return recordEvent(database, { merchantId }, 'program_applied', new Date(), details);
+}
+
 /**
  * Writes a planned program, all or nothing, and returns a sentence for each change. What it lists is
  * made to match; what it leaves out is left alone. It checks again only what can have changed.
@@ -112,6 +127,8 @@ export function writeProgram(
     }));
     await applyEntries(applying, 'rewards', rewards);
     await applyEntries(applying, 'products', program.products);
-    return [...changes, ...onCards.changes];
+    const all = [...changes, ...onCards.changes];
+    if (all.length > 0) await recordChanges(applying, all);
+    return all;
   });
 }

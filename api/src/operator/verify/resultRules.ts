@@ -101,6 +101,10 @@ export const SHIFTS = brokenRules(
       `coalesce(results, 0) <> case s.state when 'open' then 1 when 'closed' then 2 end`,
       'the stored results of its opening and close do not match its state',
     ),
+    wrongIf(
+      `s.state = 'closed' and body ->> 'tabletName' <> coalesce(tablet_name, '')`,
+      `it names another tablet than ${TOLD}`,
+    ),
     ...asTold('s', {
       storeId: 'store_id',
       userId: 'user_id',
@@ -109,6 +113,7 @@ export const SHIFTS = brokenRules(
       openedAt: isoTime('opened_at'),
       closedAt: isoTime('closed_at'),
       closedByName: 'closed_by_name',
+      approvedByName: 'approved_by_name',
       posGiftSales: 'pos_gift_sales',
       posGiftRedeems: 'pos_gift_redeems',
     }),

@@ -1,6 +1,7 @@
 import { reconcileShift, totalShift, type PosFigures, type TallyRow } from '@giftcards/rules';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
+import { PERSON_TALLY } from '../../services/shifts/shiftReads';
 import { pagesOf } from '../snapshot';
 import type { Finding } from './findings';
 
@@ -48,6 +49,19 @@ function differencesIn(shift: ClosedShift): Finding[] {
     }));
 }
 
+const WRONG_PERSON_TALLIES = sql.raw<Finding>(`
+  select merchant_id, format('shift %s: its lines by person differ from the ledger', id) as fault
+  from shifts left join (
+    select merchant_id, shift_id as id, jsonb_agg(to_jsonb(tally) - '{merchant_id,shift_id}'::text[]) as booked
+    from (
+      select merchant_id, shift_id, ${PERSON_TALLY.columns} from entries
+      group by merchant_id, shift_id, ${PERSON_TALLY.groups}
+    ) tally group by 1, 2
+  ) ledger using (merchant_id, id), coalesce(booked, '[]') as summed
+  where not (person_tallies @> summed and summed @> person_tallies
+    and jsonb_array_length(person_tallies) = jsonb_array_length(summed)) and person_tallies is not null`);
+
 export async function* wrongTotals(snapshot: Database): AsyncGenerator<Finding[]> {
+  yield* pagesOf(snapshot, WRONG_PERSON_TALLIES);
   for await (const page of pagesOf(snapshot, CLOSED_SHIFTS)) yield page.flatMap(differencesIn);
 }

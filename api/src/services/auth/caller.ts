@@ -1,15 +1,14 @@
-import type { Role } from '@giftcards/rules';
+import type { ClerkLimits, Role } from '@giftcards/rules';
 import { statement } from '../../database/statement';
 import type { Row } from '../../database/tables';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { inGroups } from '../groups';
 import { Refused } from '../refused';
+import { markSeen, SEEN_EVERY_MS } from './lastSeen';
 import { keyOfToken, type TokenKey } from './tokens';
 
 export const SESSION_HOURS = 12;
-export const ACCOUNT_DISABLED = 'Account disabled';
-export const PROGRAM_NOT_ACTIVE = 'Program not active';
 
 /** Who is asking, read afresh for each request so that any change bites at once. */
 export interface Caller extends Actor {
@@ -18,25 +17,32 @@ export interface Caller extends Actor {
   deviceId: string;
   tokenHash: string;
   expiresAt: Date;
+  /** A locked session serves only to unlock or sign out. */
+  locked: boolean;
+  terms: Actor['terms'] & Required<ClerkLimits> & { lookupLimit: number };
 }
 
 interface Session extends Omit<Caller, 'merchantId' | 'tokenHash' | 'expiresAt'> {
   expiresAtMs: number;
+  seenAtMs: number | null;
   endedBecause: Row<'sessions'>['ended_because'] | 'program_not_active';
 }
 
-// A row for each key, in order. One JSON value is cheaper to send than seventeen columns.
+// A row for each key, in order. One JSON value is cheaper to send than twenty columns.
 const readSessions = statement<{ keys: string }, { session: Session | null }>(`
   select (
     select json_build_object(
       'userId', u.id, 'userName', u.display_name, 'role', u.role, 'deviceId', s.device_id,
       'expiresAtMs', round(date_part('epoch', s.expires_at) * 1000),
+      'seenAtMs', round(date_part('epoch', s.seen_at) * 1000), 'locked', s.locked,
       'endedBecause', case when u.disabled then 'account_disabled'
         when m.status <> 'active' then 'program_not_active' else s.ended_because end,
       'terms', json_build_object(
         'currency', m.currency, 'minLoad', m.min_load, 'maxLoad', m.max_load,
         'maxBalance', m.max_balance, 'pointsPerDollar', m.points_per_dollar,
-        'voidWindowMinutes', m.void_window_minutes),
+        'voidWindowMinutes', m.void_window_minutes, 'lookupLimit', m.lookup_limit,
+        'clerkDailyLimit', m.clerk_daily_limit,
+        'approvalWithoutCardAbove', m.approval_without_card_above),
       'shift', (
         select json_build_object(
           'id', shift.id, 'storeId', store.id, 'storeName', store.name, 'storeActive', store.active,
@@ -53,11 +59,12 @@ const readSessions = statement<{ keys: string }, { session: Session | null }>(`
   from rows from (json_to_recordset($keys) as ("merchantId" uuid, "tokenHash" text)) with ordinality
   order by ordinality`);
 
-const ENDINGS: Record<NonNullable<Session['endedBecause']>, string> = {
-  account_disabled: ACCOUNT_DISABLED,
-  program_not_active: PROGRAM_NOT_ACTIVE,
+export const ENDINGS: Record<NonNullable<Session['endedBecause']>, string> = {
+  account_disabled: 'Account disabled',
+  program_not_active: 'Program not active',
   password_changed: 'Your password was changed. Sign in with the new one.',
   signed_out: 'You signed out. Sign in to continue.',
+  tablet_signed_out: 'A manager signed this tablet out. Sign in to continue.',
   replaced: 'You signed in again on this tablet, which ended this session.',
 };
 
@@ -69,7 +76,8 @@ function ended(message: string): Refused {
 export type IdentifyCaller = (token: string) => Promise<Caller>;
 
 /** Requests share a read, but only one that starts after they arrive: a sign-out is never missed. */
-export function createCallerLookup({ database, clock }: Context): IdentifyCaller {
+export function createCallerLookup(context: Context): IdentifyCaller {
+  const { database, clock } = context;
   const findSession = inGroups<TokenKey, Session | null>({
     lanes: 1,
     take: (line) => line,
@@ -77,6 +85,15 @@ export function createCallerLookup({ database, clock }: Context): IdentifyCaller
       const keys = JSON.stringify(group.map(({ item }) => item));
       const rows = await readSessions(database, { keys });
       group.forEach(({ resolve }, index) => resolve(rows[index]?.session ?? null));
+      const due = clock().getTime() - SEEN_EVERY_MS;
+      const unseen = group.filter((_, index) => {
+        const session = rows[index]?.session;
+        return session && (session.seenAtMs ?? 0) < due;
+      });
+      markSeen(
+        context,
+        unseen.map(({ item }) => item),
+      );
     },
   });
 
@@ -84,12 +101,24 @@ export function createCallerLookup({ database, clock }: Context): IdentifyCaller
     const { merchantId, tokenHash } = keyOfToken(token);
     const session = merchantId && (await findSession({ merchantId, tokenHash }));
     if (!session) throw ended('Sign in to continue.');
-    const { endedBecause, expiresAtMs, userId, userName, role, deviceId, terms, shift } = session;
+    const { endedBecause, expiresAtMs, userId, userName, role, deviceId, locked, terms, shift } =
+      session;
     if (endedBecause) throw ended(ENDINGS[endedBecause]);
     const expiresAt = new Date(expiresAtMs);
     if (clock() >= expiresAt) {
       throw ended(`Your session expired after ${SESSION_HOURS} hours. Sign in again.`);
     }
-    return { merchantId, tokenHash, userId, userName, role, deviceId, expiresAt, terms, shift };
+    return {
+      merchantId,
+      tokenHash,
+      userId,
+      userName,
+      role,
+      deviceId,
+      expiresAt,
+      locked,
+      terms,
+      shift,
+    };
   };
 }

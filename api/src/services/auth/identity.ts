@@ -1,6 +1,8 @@
 import type { IdentityReply, StaffUser, Store } from '@giftcards/rules';
 import type { Database } from '../../database/connection';
 import type { Caller } from './caller';
+import { HAS_PIN } from './proof';
+import { findTablet } from './tabletNames';
 import { readMerchant } from '../program/program';
 
 type Person = Pick<Caller, 'merchantId' | 'userId'>;
@@ -24,19 +26,28 @@ export function listOwnStores(
 
 export async function describeIdentity(
   database: Database,
-  person: Person & Pick<Caller, 'expiresAt'>,
+  person: Person & Pick<Caller, 'deviceId' | 'expiresAt'>,
 ): Promise<IdentityReply> {
-  const [merchant, stores, staff] = await Promise.all([
+  const [merchant, stores, tablet, { hasPin, ...staff }] = await Promise.all([
     readMerchant(database, person.merchantId),
     listOwnStores(database, person),
+    findTablet(database, person),
     database
       .selectFrom('staff')
       .select(['id', 'merchant_id as merchantId', 'user_code as userCode'])
-      .select(['display_name as displayName', 'role', 'disabled'])
+      .select(['display_name as displayName', 'role', 'disabled', HAS_PIN.as('hasPin')])
       .where('merchant_id', '=', person.merchantId)
       .where('id', '=', person.userId)
       .executeTakeFirstOrThrow(),
   ]);
   const user: StaffUser = { ...staff, storeIds: stores.map((store) => store.id) };
-  return { expiresAt: person.expiresAt.toISOString(), role: user.role, user, merchant, stores };
+  return {
+    expiresAt: person.expiresAt.toISOString(),
+    role: user.role,
+    user,
+    merchant,
+    stores,
+    hasPin,
+    tablet: tablet && { id: tablet.id, name: tablet.name },
+  };
 }

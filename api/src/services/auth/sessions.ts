@@ -1,6 +1,7 @@
 import type { Database } from '../../database/connection';
 import { SESSION_HOURS, type Caller } from './caller';
 import type { Context } from '../context';
+import { recordEvent } from '../events';
 import { keyOfToken, mintToken } from './tokens';
 
 export type SessionOwner = Pick<Caller, 'merchantId' | 'userId' | 'deviceId'>;
@@ -35,22 +36,18 @@ export async function startSession(
   return { token, expiresAt };
 }
 
-export async function endSession({ database, clock }: Context, caller: Caller): Promise<void> {
-  await database
-    .with('ended', (query) =>
-      query
-        .updateTable('sessions')
-        .set({ ended_because: 'signed_out' })
-        .where('merchant_id', '=', caller.merchantId)
-        .where('token_hash', '=', caller.tokenHash),
-    )
-    .insertInto('sign_in_events')
-    .values({
-      occurred_at: clock(),
-      outcome: 'signed_out',
-      merchant_id: caller.merchantId,
-      user_id: caller.userId,
-      device_id: caller.deviceId,
-    })
-    .execute();
+/** The key of the caller's row in `sessions`. */
+export function ownSession(caller: Caller): { merchant_id: string; token_hash: string } {
+  return { merchant_id: caller.merchantId, token_hash: caller.tokenHash };
+}
+
+export function endSession({ database, clock }: Context, caller: Caller): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    await transaction
+      .updateTable('sessions')
+      .set({ ended_because: 'signed_out' })
+      .where((where) => where.and(ownSession(caller)))
+      .execute();
+    await recordEvent(transaction, caller, 'signed_out', clock());
+  });
 }

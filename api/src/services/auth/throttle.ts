@@ -33,14 +33,14 @@ export async function secondsToWait(
 
 /**
  * Counts a checked password under the key's row lock, so parallel guesses are counted in turn.
- * Returns the seconds to wait if a wait began meanwhile: the caller must then withhold the
- * answer, right or wrong.
+ * If a wait began meanwhile it is not `answered`: the caller must withhold the answer, right or
+ * wrong. `wait` is in seconds, and can also be one that this attempt begins.
  */
 export async function countAttempt(
   transaction: Database,
   key: ThrottleKey,
   attempt: { userId: string | null; passwordIsRight: boolean; now: Date },
-): Promise<number> {
+): Promise<{ answered: boolean; wait: number }> {
   const { userId, passwordIsRight, now } = attempt;
   const count = await transaction
     .insertInto('sign_in_throttles')
@@ -51,13 +51,14 @@ export async function countAttempt(
     .returning(['failures', 'blocked_until'])
     .executeTakeFirstOrThrow();
   const wait = secondsUntil(count.blocked_until, now);
-  if (wait > 0) return wait;
+  if (wait > 0) return { answered: false, wait };
 
   const failures = passwordIsRight ? 0 : count.failures + 1;
+  const blockedUntil = blockAfter(failures, now);
   await transaction
     .updateTable('sign_in_throttles')
-    .set({ failures, blocked_until: blockAfter(failures, now), user_id: userId })
+    .set({ failures, blocked_until: blockedUntil, user_id: userId })
     .where((where) => where.and(key))
     .execute();
-  return 0;
+  return { answered: true, wait: secondsUntil(blockedUntil, now) };
 }

@@ -1,8 +1,9 @@
 import { CARD_NOT_IN_PROGRAM, readPhone } from '@giftcards/rules';
 import type { Activity, Card, CardReply, GuestAccount, Transaction } from '@giftcards/rules';
-import type { Database } from '../../database/connection';
 import { statement } from '../../database/statement';
 import type { Caller } from '../auth/caller';
+import { countLookup } from '../auth/lookupLimit';
+import type { Context } from '../context';
 import { SHOWN_ENTRY, toTransaction, type ShownEntry } from '../ledger/entries';
 import { CARD_STATE } from '../ledger/facts';
 import { invalidField, Refused } from '../refused';
@@ -62,10 +63,12 @@ function asSeenBy({ shift, deviceId }: Caller, transaction: Transaction): Transa
 }
 
 export async function describeCard(
-  database: Database,
+  context: Context,
   caller: Caller,
   number: string,
 ): Promise<CardReply> {
+  await countLookup(context, caller, number);
+  const { database } = context;
   const key = { merchantId: caller.merchantId, number };
   const [[card], rows] = await Promise.all([readCard(database, key), readRecent(database, key)]);
   if (!card) throw new Refused(CARD_NOT_IN_PROGRAM);
@@ -83,13 +86,14 @@ export async function describeCard(
 
 /** A merchant has one account for a phone number, with any number of cards. */
 export async function findAccounts(
-  database: Database,
-  merchantId: string,
+  context: Context,
+  caller: Caller,
   typedPhone: string,
 ): Promise<GuestAccount[]> {
   const phone = readPhone(typedPhone);
   if (!phone) throw new Refused(invalidField('phone', 'must be ten North American digits'));
-  const rows = await readAccountCards(database, { merchantId, phone });
+  await countLookup(context, caller, phone);
+  const rows = await readAccountCards(context.database, { merchantId: caller.merchantId, phone });
   const cards = rows.flatMap((row) => (row.number === null ? [] : toCard(row)));
   return rows[0] ? [{ id: rows[0].id, phoneLast4: phone.slice(-4), cards }] : [];
 }

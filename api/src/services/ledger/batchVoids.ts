@@ -5,17 +5,18 @@ import { referenceOf } from '../ids';
 import { notFound, Refused } from '../refused';
 import { refuseIfGrown, sortOut } from './batches';
 import { findBatch, withPositions } from './batchReads';
-import type { LedgerContext } from './operation';
+import { postOverseen, type CounterContext } from './oversight';
 
 /** Voids each sale of the batch that the usual rules allow. Results cover the cards it sold. */
 export async function voidBatch(
-  { database, post }: LedgerContext,
+  context: CounterContext,
   caller: Caller,
   batchId: string,
-  { clientRef, shiftId, reason, cardCount }: BatchVoidRequest,
+  request: BatchVoidRequest,
 ): Promise<BatchVoid> {
-  const batch = await findBatch(database, caller, batchId);
-  return post<BatchVoid>(caller, {
+  const { clientRef, shiftId, reason, cardCount } = request;
+  const batch = await findBatch(context.database, caller, batchId);
+  return postOverseen<BatchVoid>(context, caller, request, (approver) => ({
     type: 'void',
     clientRef,
     shiftId,
@@ -41,10 +42,11 @@ export async function voidBatch(
         otherShift: entries[0]?.details?.otherShift ?? null,
         storeId: batch.store_id,
         userName: caller.userName,
+        approvedByName: approver?.userName ?? null,
         reason: tidyReason(reason),
         createdAt: facts.now.toISOString(),
       };
       return { entries, result };
     },
-  });
+  }));
 }

@@ -4,11 +4,12 @@ import type { CardResult, Subjects } from '@giftcards/rules';
 import type { Row } from '../../database/tables';
 import { judgeShift } from '../actor';
 import type { Caller } from '../auth/caller';
+import { requireActiveStore } from '../auth/lookupLimit';
 import type { Context } from '../context';
 import { referenceOf, timeOrderedId } from '../ids';
 import { orRefuse, Refused } from '../refused';
 import { factsFor, readView } from './facts';
-import type { LedgerContext } from './operation';
+import { postOverseen, type CounterContext } from './oversight';
 
 interface Sorted {
   summary: BatchPreview;
@@ -55,6 +56,7 @@ export async function previewBatch(
   caller: Caller,
   request: BatchPreviewRequest,
 ): Promise<BatchPreview> {
+  await requireActiveStore(database, caller);
   const view = await readView(database, caller.merchantId, subjectsOf(request));
   return judgeSales(request, factsFor(caller, view, clock())).summary;
 }
@@ -66,6 +68,8 @@ export function toBatch(row: Row<'batches'>, voidedCount: number): Batch {
     storeId: row.store_id,
     shiftId: row.shift_id,
     userName: row.user_name,
+    approvedByName: row.approved_by_name,
+    entry: row.entry_method,
     amountEach: row.amount_each,
     cardCount: row.card_count,
     total: row.card_count * row.amount_each,
@@ -78,17 +82,18 @@ export function toBatch(row: Row<'batches'>, voidedCount: number): Batch {
 
 /** One operation, over the cards that pass. */
 export function sellBatch(
-  { clock, post }: LedgerContext,
+  context: CounterContext,
   caller: Caller,
   request: BatchRequest,
 ): Promise<Batch> {
-  const { clientRef, shiftId, amountEach } = request;
-  const batchId = timeOrderedId(clock());
-  return post<Batch>(caller, {
+  const { clientRef, shiftId, amountEach, entry = null } = request;
+  const batchId = timeOrderedId(context.clock());
+  return postOverseen<Batch>(context, caller, request, (approver) => ({
     type: 'sell',
     clientRef,
     shiftId,
     batchId,
+    entry,
     inTransaction: true,
     subjects: subjectsOf(request),
     judge(facts) {
@@ -101,6 +106,9 @@ export function sellBatch(
         shift_id: shiftId,
         user_id: caller.userId,
         user_name: caller.userName,
+        approved_by: approver?.userId ?? null,
+        approved_by_name: approver?.userName ?? null,
+        entry_method: entry,
         amount_each: amountEach,
         card_count: summary.cardCount,
         state: summary.cardCount === summary.results.length ? 'done' : 'partial',
@@ -114,5 +122,5 @@ export function sellBatch(
         alongside: (transaction) => transaction.insertInto('batches').values(row).execute(),
       };
     },
-  });
+  }));
 }

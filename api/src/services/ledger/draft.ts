@@ -46,6 +46,7 @@ function newEntry(
     user_name: actor.userName,
     approved_by: operation.approver?.userId ?? null,
     approved_by_name: operation.approver?.userName ?? null,
+    entry_method: operation.entry ?? null,
     batch_id: operation.batchId ?? null,
     voids_txn_id: draft.voids?.id ?? null,
     voids_type: (draft.voids?.type as CardOperation | undefined) ?? null,

@@ -6,7 +6,13 @@ export type Entry = Omit<Row<'entries'>, 'seq'>;
 
 export interface ShownEntry extends Entry {
   /** Its void. Inside JSON, a time is text in the database's own zone. */
-  voided?: { id: string; userName: string; reason: string; createdAt: string } | null;
+  voided?: {
+    id: string;
+    userName: string;
+    approvedByName: string | null;
+    reason: string;
+    createdAt: string;
+  } | null;
 }
 
 /** SQL for `what` of the void of the entry called `alias`, or null. */
@@ -16,7 +22,8 @@ export function voidOf(alias: string, what = 'v.id'): string {
 }
 
 const VOIDED = `json_build_object(
-  'id', v.id, 'userName', v.user_name, 'reason', v.reason, 'createdAt', v.created_at)`;
+  'id', v.id, 'userName', v.user_name, 'approvedByName', v.approved_by_name,
+  'reason', v.reason, 'createdAt', v.created_at)`;
 
 /** SQL for a `ShownEntry`, from `entries e`. */
 export const SHOWN_ENTRY = `e.*, ${voidOf('e', VOIDED)} as voided`;
@@ -32,9 +39,11 @@ export function toTransaction(entry: ShownEntry): Transaction {
     shiftId: entry.shift_id ?? '',
     userId: entry.user_id ?? '',
     userName: entry.user_name,
+    approvedByName: entry.approved_by_name,
     deviceId: entry.device_id ?? '',
     type: entry.type,
     cardLast4: entry.card_number.slice(-4),
+    entry: entry.entry_method,
     amount: entry.amount,
     balanceDelta: entry.balance_delta,
     pointsDelta: entry.points_delta,
@@ -48,6 +57,7 @@ export function toTransaction(entry: ShownEntry): Transaction {
     voided: voided && {
       reference: referenceOf(voided.id),
       userName: voided.userName,
+      approvedByName: voided.approvedByName,
       reason: voided.reason,
       createdAt: new Date(voided.createdAt).toISOString(),
     },

@@ -2,6 +2,7 @@ import type { CardStanding, Facts, Original, Subjects } from '@giftcards/rules';
 import type { Database } from '../../database/connection';
 import { statement } from '../../database/statement';
 import type { Actor } from '../actor';
+import { ofShiftsTablet } from '../auth/tabletNames';
 import { asId } from '../ids';
 import { voidOf } from './entries';
 
@@ -39,8 +40,8 @@ const readOriginals = statement<{ wanted: string }, CardRow & { original: Origin
     'storeId', e.store_id, 'shiftId', e.shift_id, 'createdAt', e.created_at,
     'voidedBy', ${voidOf('e')},
     'openShift', (
-      select json_build_object('userName', user_name,
-        'openedAt', to_char(opened_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'))
+      select json_strip_nulls(json_build_object('userName', user_name, 'tabletName', ${ofShiftsTablet('name')},
+        'openedAt', to_char(opened_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')))
       from shifts where merchant_id = merchant and id = e.shift_id and state <> 'closed'),
     'laterActivityStands', exists (
       select from entries later

@@ -113,8 +113,10 @@ export async function describeTransaction(
   if (row.store_id) await requireOwnStore(database, caller, row.store_id);
   const view = await readView(database, merchantId, { cardNumbers: [], originalIds: [id] });
   const onShift = judgeShift(caller, caller.shift?.id);
+  // Whatever a manager could void, a clerk can with an approval.
+  const facts = factsFor({ ...caller, role: 'manager' }, view, clock());
   const verdict = onShift.ok
-    ? judgeOperation({ type: 'void', voidsTxnId: id, reason: '' }, factsFor(caller, view, clock()))
+    ? judgeOperation({ type: 'void', voidsTxnId: id, reason: '' }, facts)
     : onShift;
   return { ...toTransaction(row), voidRefusal: verdict.ok ? null : verdict.refusal };
 }

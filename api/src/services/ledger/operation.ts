@@ -1,4 +1,11 @@
-import type { EntryDraft, Facts, OperationType, Subjects } from '@giftcards/rules';
+import type {
+  EntryDraft,
+  EntryMethod,
+  Facts,
+  OperationType,
+  Refusal,
+  Subjects,
+} from '@giftcards/rules';
 import type { Database } from '../../database/connection';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
@@ -8,7 +15,7 @@ export interface Plan<Result> {
   entries: EntryDraft[];
   /** The answer, to be stored whole. Without one, the answer is the first entry's Transaction. */
   result?: Result;
-  /** Whatever else must be written in the same commit. Its operation must be `inTransaction`. */
+  /** More for the same commit, which it stops by throwing. Its operation must be `inTransaction`. */
   alongside?: (transaction: Database) => Promise<unknown>;
 }
 
@@ -22,11 +29,14 @@ export interface Operation<Result = unknown> {
   /** A manager, already proven, whose rights it is judged with. */
   approver?: { userId: string; userName: string };
   batchId?: string;
+  entry?: EntryMethod | null;
   /** Gives it a commit of its own, to which its plan can add. */
   inTransaction?: true;
   subjects: Subjects;
   /** Throws `Refused`. It is asked again whenever its facts change before it lands. */
   judge(facts: Facts): Plan<Result>;
+  /** Asked before a refusal is stored. It can throw another, to be given in its place. */
+  beforeRefusing?(refusal: Refusal): Promise<void>;
 }
 
 /** An operation on its way to the ledger. */

@@ -5,7 +5,7 @@ import { DatabaseUnavailable } from '../../database/errors';
 import { judgeShift, type Actor } from '../actor';
 import type { Context } from '../context';
 import { inGroups } from '../groups';
-import { Busy, orRefuse } from '../refused';
+import { Busy, orRefuse, Refused } from '../refused';
 import { attempt, type Queued } from './attempt';
 import type { Operation, Post, Posting } from './operation';
 import { answerOnce } from './storedResults';
@@ -112,6 +112,9 @@ export function createPost(context: Context): Post {
     try {
       const result = soleSubject(operation) ? await turns.shared(share, posting) : GO_APART;
       return result === GO_APART ? await goApart(posting) : result;
+    } catch (error) {
+      if (error instanceof Refused) await operation.beforeRefusing?.(error.refusal);
+      throw error;
     } finally {
       turns.unanswered--;
     }

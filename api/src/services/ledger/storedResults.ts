@@ -87,6 +87,18 @@ export async function answerOnce<Result>(
   }
 }
 
+/** `answerOnce`, for a write that a repeat must not even begin: its approval could cost a try. */
+export function answerOnceAhead<Result>(
+  context: Context,
+  key: RequestKey,
+  write: () => Promise<Result>,
+): Promise<Result> {
+  return answerOnce(context, key, async () => {
+    if (await findStored(context, key)) throw new AlreadyAnswered();
+    return write();
+  });
+}
+
 /** `answerOnce`, in a transaction, for a write that changes no card's balance or points. */
 export function writeOnce<Result>(
   context: Context,

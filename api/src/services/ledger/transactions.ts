@@ -1,22 +1,37 @@
 import { judgeOperation, subjectsOf } from '@giftcards/rules';
-import type { Transaction, TransactionRequest } from '@giftcards/rules';
-import type { Actor } from '../actor';
+import type { RefusalCode, Transaction, TransactionRequest } from '@giftcards/rules';
+import type { Caller } from '../auth/caller';
+import { countLookup } from '../auth/lookupLimit';
 import { readCatalog } from '../program/catalog';
 import { orRefuse } from '../refused';
-import type { LedgerContext } from './operation';
+import { postOverseen, type CounterContext } from './oversight';
 
-/** Posts a request of any type in the table. */
+/** These say what a card holds, so each counts as a lookup of it. */
+const TELLING: RefusalCode[] = [
+  'insufficient_balance',
+  'insufficient_points',
+  'max_balance_exceeded',
+];
+
+/** Posts a user's request of any type in the table. */
 export async function postTransaction(
-  { database, post }: LedgerContext,
-  actor: Actor,
+  context: CounterContext,
+  caller: Caller,
   request: TransactionRequest,
 ): Promise<Transaction> {
-  const withCatalog = { ...request, ...(await readCatalog(database, actor.merchantId, request)) };
-  return post<Transaction>(actor, {
+  const catalog = await readCatalog(context.database, caller.merchantId, request);
+  const withCatalog = { ...request, ...catalog };
+  return postOverseen<Transaction>(context, caller, request, () => ({
     type: request.type,
     clientRef: request.clientRef,
     shiftId: request.shiftId,
+    entry: request.entry,
     subjects: subjectsOf(request),
     judge: (facts) => ({ entries: orRefuse(judgeOperation(withCatalog, facts)) }),
-  });
+    async beforeRefusing({ code }) {
+      if ('cardNumber' in request && TELLING.includes(code)) {
+        await countLookup(context, caller, request.cardNumber);
+      }
+    },
+  }));
 }

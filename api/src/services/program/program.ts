@@ -27,6 +27,8 @@ export async function describeProgram(database: Database, merchantId: string): P
     database
       .selectFrom('merchants')
       .select([...MERCHANT_FIELDS, 'card_prefixes as cardPrefixes'])
+      .select(['idle_lock_minutes as idleLockMinutes', 'clerk_daily_limit as clerkDailyLimit'])
+      .select('approval_without_card_above as approvalWithoutCardAbove')
       .where('id', '=', merchantId)
       .executeTakeFirstOrThrow(),
     database

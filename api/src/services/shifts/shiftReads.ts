@@ -1,29 +1,36 @@
-import { totalShift, type Shift, type ShiftPageReply } from '@giftcards/rules';
+import { totalByPerson, totalShift, type Shift, type ShiftPageReply } from '@giftcards/rules';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { Row, Tables } from '../../database/tables';
 import { shiftIsElsewhere } from '../actor';
 import { requireOwnStore } from '../auth/access';
 import type { Caller } from '../auth/caller';
+import { ofShiftsTablet } from '../auth/tabletNames';
 import { asId } from '../ids';
 import { ROWS_PER_PAGE, toPage, unknownCursor } from '../paging';
 import { notFound, Refused } from '../refused';
 
-export function toShift(row: Row<'shifts'>): Shift {
+type ShiftRow = Row<'shifts'> & { tablet_id: string | null };
+
+function toShift(row: ShiftRow): Shift {
   return {
     id: row.id,
     storeId: row.store_id,
     userId: row.user_id,
     userName: row.user_name,
     deviceId: row.device_id,
+    tabletId: row.tablet_id ?? undefined,
+    tabletName: row.tablet_name ?? undefined,
     openedAt: row.opened_at.toISOString(),
     closedAt: row.closed_at?.toISOString() ?? null,
     closedByName: row.closed_by_name,
+    approvedByName: row.approved_by_name,
     state: row.state,
     posGiftSales: row.pos_gift_sales,
     posGiftRedeems: row.pos_gift_redeems,
     variance: row.variance,
     totals: totalShift(row.tallies ?? []),
+    byUser: totalByPerson(row.person_tallies ?? []),
   };
 }
 
@@ -34,24 +41,38 @@ const TALLIES = sql<Row<'shifts'>['tallies']>`coalesce(tallies, (
     where merchant_id = shifts.merchant_id and shift_id = shifts.id group by 1, 2
   ) tally))`;
 
+/** SQL to select a `PersonTallyRow` from entries, and what to group them by. */
+export const PERSON_TALLY = {
+  columns: `type, user_id as "userId", user_name as "userName", approved_by as "approverId",
+    approved_by_name as "approverName", count(*), sum(amount) as amount,
+    count(*) filter (where line = 1) as operations`,
+  groups: 'type, user_id, user_name, approved_by, approved_by_name',
+};
+
+const PERSON_TALLIES = sql.raw<Row<'shifts'>['person_tallies']>(`coalesce(person_tallies, (
+  select jsonb_agg(tally) from (
+    select ${PERSON_TALLY.columns} from entries
+    where merchant_id = shifts.merchant_id and shift_id = shifts.id group by ${PERSON_TALLY.groups}
+  ) tally))`);
+
+const TABLET_ID = sql.raw<string | null>(ofShiftsTablet('id'));
+const TABLET_NAME = sql.raw<string | null>(`coalesce(tablet_name, ${ofShiftsTablet('name')})`);
+
 function shiftsOf(
   database: Database,
   merchantId: string,
-): SelectQueryBuilder<Tables, 'shifts', Row<'shifts'>> {
+): SelectQueryBuilder<Tables, 'shifts', ShiftRow> {
   // The later of two columns with one name is the one that is read.
   return database
     .selectFrom('shifts')
     .selectAll()
-    .select(TALLIES.as('tallies'))
+    .select([TALLIES.as('tallies'), PERSON_TALLIES.as('person_tallies')])
+    .select([TABLET_ID.as('tablet_id'), TABLET_NAME.as('tablet_name')])
     .where('merchant_id', '=', merchantId);
 }
 
 /** Refuses unless the shift is of one of the caller's stores. */
-export async function findShift(
-  database: Database,
-  caller: Caller,
-  id: string,
-): Promise<Row<'shifts'>> {
+export async function findShift(database: Database, caller: Caller, id: string): Promise<ShiftRow> {
   const row = await shiftsOf(database, caller.merchantId)
     .where('id', '=', asId(id))
     .executeTakeFirst();

@@ -3,12 +3,15 @@ import type { CloseShiftRequest, OpenShiftRequest, Shift } from '@giftcards/rule
 import type { Database } from '../../database/connection';
 import { storeIsInactive } from '../actor';
 import { requireOwnStore } from '../auth/access';
+import { proveApproval, recordApproval, type ProvenApprover } from '../auth/approvals';
 import type { Caller } from '../auth/caller';
+import type { SecretContext } from '../auth/signInQueue';
+import { findTablet, placeTablet } from '../auth/tabletNames';
 import type { Context } from '../context';
 import { asId } from '../ids';
-import { writeOnce } from '../ledger/storedResults';
+import { answerOnceAhead, writeOnce } from '../ledger/storedResults';
 import { orRefuse, Refused } from '../refused';
-import { findShift, toShift } from './shiftReads';
+import { describeShift, findShift } from './shiftReads';
 
 async function alreadyOpen(database: Database, caller: Caller): Promise<Refused> {
   const store = await database
@@ -21,7 +24,8 @@ async function alreadyOpen(database: Database, caller: Caller): Promise<Refused>
     .where('device_id', '=', caller.deviceId)
     .where('state', '=', 'open')
     .executeTakeFirst();
-  const message = `This tablet already has a shift open${store ? ` at ${store.name}` : ''}.`;
+  const { name = 'This tablet' } = (await findTablet(database, caller)) ?? {};
+  const message = `${name} already has a shift open${store ? ` at ${store.name}` : ''}.`;
   return new Refused({ code: 'shift_already_open', message });
 }
 
@@ -45,56 +49,81 @@ export function openShift(
         opened_at: context.clock(),
       })
       .onConflict((conflict) => conflict.doNothing())
-      .returningAll()
+      .returning('id')
       .executeTakeFirst();
     if (!opened) throw await alreadyOpen(transaction, caller);
-    return toShift(opened);
+    await placeTablet(transaction, caller, storeId);
+    return describeShift(transaction, caller, opened.id);
   });
 }
 
 /** Every operation holds this same row, so each is either in these totals or refused. */
-export function closeShift(
+function close(
   context: Context,
   caller: Caller,
   id: string,
   request: CloseShiftRequest,
+  approver?: ProvenApprover,
 ): Promise<Shift> {
   const { merchantId, userId } = caller;
-  return writeOnce(
-    context,
-    { merchantId, userId, clientRef: request.clientRef },
-    async (transaction) => {
-      await transaction
-        .selectFrom('shifts')
-        .select('id')
-        .where('merchant_id', '=', merchantId)
-        .where('id', '=', asId(id))
-        .forNoKeyUpdate()
-        .execute();
-      // Read after the lock, so that it sees every write that the lock waited for.
-      const shift = await findShift(transaction, caller, id);
-      if (shift.state === 'closed') {
-        throw new Refused({ code: 'shift_closed', message: 'This shift is already closed.' });
-      }
-      const tallies = shift.tallies ?? [];
-      const figures = orRefuse(judgeClose(totalShift(tallies), request));
-      const closed = await transaction
-        .updateTable('shifts')
-        .set({
-          state: 'closed',
-          closed_at: context.clock(),
-          closed_by: caller.userId,
-          closed_by_name: caller.userName,
-          pos_gift_sales: figures.posGiftSales,
-          pos_gift_redeems: figures.posGiftRedeems,
-          variance: figures.variance,
-          tallies: JSON.stringify(tallies),
-        })
-        .where('merchant_id', '=', merchantId)
-        .where('id', '=', id)
-        .returningAll()
-        .executeTakeFirstOrThrow();
-      return toShift(closed);
-    },
-  );
+  const { clientRef } = request;
+  return writeOnce(context, { merchantId, userId, clientRef }, async (transaction) => {
+    await transaction
+      .selectFrom('shifts')
+      .select('id')
+      .where('merchant_id', '=', merchantId)
+      .where('id', '=', asId(id))
+      .forNoKeyUpdate()
+      .execute();
+    // Read after the lock, so that it sees every write that the lock waited for.
+    const shift = await findShift(transaction, caller, id);
+    if (shift.state === 'closed') {
+      const message = `The shift on ${shift.tablet_name ?? 'that tablet'} is already closed.`;
+      throw new Refused({ code: 'shift_closed', message });
+    }
+    const tallies = shift.tallies ?? [];
+    const figures = orRefuse(judgeClose(totalShift(tallies), request));
+    const now = context.clock();
+    await transaction
+      .updateTable('shifts')
+      .set({
+        state: 'closed',
+        closed_at: now,
+        closed_by: userId,
+        closed_by_name: caller.userName,
+        approved_by: approver?.userId,
+        approved_by_name: approver?.userName,
+        tablet_name: shift.tablet_name,
+        pos_gift_sales: figures.posGiftSales,
+        pos_gift_redeems: figures.posGiftRedeems,
+        variance: figures.variance,
+        tallies: JSON.stringify(tallies),
+        person_tallies: JSON.stringify(shift.person_tallies ?? []),
+      })
+      .where('merchant_id', '=', merchantId)
+      .where('id', '=', id)
+      .execute();
+    if (approver) {
+      const what = { action: 'close', clientRef, shiftId: id };
+      await recordApproval(transaction, caller, approver, now, what);
+    }
+    return describeShift(transaction, caller, id);
+  });
+}
+
+/** The approver, if there is one, must be a manager of the shift's store. */
+export function closeShift(
+  context: SecretContext,
+  caller: Caller,
+  id: string,
+  request: CloseShiftRequest,
+): Promise<Shift> {
+  const { clientRef, approval } = request;
+  if (!approval) return close(context, caller, id, request);
+  const { merchantId, userId } = caller;
+  return answerOnceAhead(context, { merchantId, userId, clientRef }, async () => {
+    const { store_id: storeId } = await findShift(context.database, caller, id);
+    const approver = await proveApproval(context, caller, { clientRef, storeId, approval });
+    return close(context, caller, id, request, approver);
+  });
 }
