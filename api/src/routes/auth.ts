@@ -3,7 +3,7 @@ import { signInReply, signInRequest, unlockRequest } from '@giftcards/rules';
 import { guardedEndpoint, openEndpoint } from '../http/endpoint';
 import { describeIdentity } from '../services/auth/identity';
 import { lockSession, unlockSession } from '../services/auth/locks';
-import { changePassword, setPin } from '../services/auth/ownSecrets';
+import { setOwnPassword, setPin } from '../services/auth/ownSecrets';
 import { endSession } from '../services/auth/sessions';
 import { signStaffIn } from '../services/auth/signIn';
 
@@ -81,6 +81,6 @@ export const authRoutes = [
       reply: emptyReply,
     },
     (context, caller, { body }) =>
-      context.secretQueue(() => changePassword(context, caller, body)).then(() => ({})),
+      context.secretQueue(() => setOwnPassword(context, caller, body)).then(() => ({})),
   ),
 ];

@@ -52,7 +52,7 @@ export async function setPin(context: Context, caller: Caller, request: PinReque
 }
 
 /** The database's trigger ends all of the user's sessions; this one is then given back. */
-export async function changePassword(
+export async function setOwnPassword(
   context: Context,
   caller: Caller,
   request: PasswordRequest,
