@@ -141,3 +141,31 @@ test('closing the shift clears the bill', async ({ counter, otherTill }) => {
   await expect(counter.bill).toBeHidden();
   expect(await counter.storage()).not.toContain('payments');
 });
+
+test("one card's full balance is no bill for the next", async ({
+  counter,
+  merchant,
+  otherTill,
+}) => {
+  await ok(otherTill.sell(merchant.card(0), 5000));
+  await ok(otherTill.sell(merchant.card(1), 800));
+  await counter.start();
+  await counter.openCard(merchant.card(0));
+  await counter.tap('Full balance $50.00');
+  await counter.scan(merchant.card(1));
+  await counter.confirm('Confirm redeeming $8.00');
+  await expect(counter.page.getByRole('main')).not.toContainText(/remaining/i);
+});
+
+test('a receipt learns of a void made elsewhere, and so does its paid bill', async ({
+  counter,
+  otherTill,
+}) => {
+  await counter.scan(await partPaid(counter, otherTill));
+  await counter.confirm('Confirm redeeming $12.00');
+  for (const payment of await (await counter.sameTill()).history())
+    await ok(otherTill.void(payment));
+  await counter.sees('This has since been voided');
+  await expect(counter.slip).toContainText('Voided byDemo Manager');
+  await isLeft(counter, 20);
+});

@@ -114,3 +114,49 @@ test("the browser's Back and a reload ask before the cards are lost", async ({ c
   await counter.tap('Bulk Sell');
   await counter.sees('No cards yet');
 });
+
+test('a card that was taken out is not sold because it has become sellable', async ({
+  counter,
+  merchant,
+  otherTill,
+  server,
+}) => {
+  const sale = await ok(otherTill.sell(merchant.card(1), 1000));
+  await withStack(counter, 3);
+  await counter.tap('Enter amount');
+  await counter.tap('$100');
+  const slow = server.fault({ method: 'POST', path: '/batches' }, { kind: 'hold' });
+  await counter.tap(/^Confirm 2 cards/);
+  await slow.struck;
+  await ok(otherTill.void(sale));
+  await slow.release();
+  await counter.sees('This would now take 3 cards, not 2.');
+  expect((await otherTill.card(merchant.card(0))).state).toBe('inactive');
+});
+
+test('a late answer leaves the cards that were scanned since', async ({
+  counter,
+  merchant,
+  server,
+  page,
+}) => {
+  await page.clock.install();
+  await withStack(counter, 2);
+  await counter.tap('Enter amount');
+  await counter.tap('$10');
+  const lost = server.fault(
+    { path: /^\/batches$|settle$/, times: Infinity },
+    { kind: 'dropReply' },
+  );
+  await counter.tap(/^Confirm 2 cards/);
+  await counter.sees('Checking status…');
+  await page.clock.fastForward(31_000);
+  await counter.tap('Keep checking in the background');
+  await counter.scan(merchant.card(5));
+  await counter.sees('3 cards');
+  await lost.release();
+  await counter.sees('This earlier transaction went through');
+  await counter.tap('Done');
+  await counter.tap('Keep them');
+  await expect(rows(counter)).toHaveText([new RegExp(merchant.card(5).slice(-4))]);
+});

@@ -222,9 +222,10 @@ test('Bulk Sell refuses bad ranges, drops cards, and a manager voids the batch',
   await counter.confirm('Confirm 3 cards for $30.00');
 
   await ok(otherTill.redeem(card(13), 100));
-  await counter.tap('Hand over to void the batch');
-  await counter.enterLogin('manager1');
-  await counter.voidIt('Payment declined', 'Void batch');
+  await counter.voidIt('Payment declined', 'Void batch with a manager');
+  await counter.sees('Void 2 cards, $20.00: Payment declined');
+  await counter.approve();
+  await expect(counter.slip).toContainText('Approved byDemo Manager');
   await expect(counter.slip).toContainText('Cards voided2 of 3Amount$20.00');
   const cards = await Promise.all([10, 11, 12, 13].map((index) => otherTill.card(card(index))));
   expect(cards.map(({ state }) => state)).toEqual(['inactive', 'inactive', 'inactive', 'active']);

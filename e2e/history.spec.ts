@@ -51,7 +51,7 @@ test('a void and its original name each other, and the deadline names its day', 
   await counter.tap('Wrong card');
   await counter.tap('Confirm void');
   await expect(counter.slip).toContainText(`Undoes${sale.reference}`);
-  await expect(counter.text(/another tablet/)).toBeHidden();
+  await expect(counter.text(/shift on Till/)).toBeHidden();
   await counter.done();
   await counter.tap('History');
   await counter.press(counter.rows.filter({ hasText: 'Voided' }));
@@ -68,10 +68,8 @@ test("a void on another tablet's shift says whose register to correct", async ({
   await counter.openCard(merchant.card(0));
   await counter.press(counter.rows);
   await counter.voidIt();
-  await counter.sees(
-    /off the register of Demo Manager's shift on another tablet, opened \w{3} \d+/,
-  );
-  await expect(counter.slip).toContainText("RegisterDemo Manager's shift on another tablet");
+  await counter.sees(/off the register of Demo Manager's shift on Till \d, opened \w{3} \d+/);
+  await expect(counter.slip).toContainText("RegisterDemo Manager's shift on Till");
 });
 
 test('a batch of 500 is one row, and its void says what it takes and keeps every place', async ({

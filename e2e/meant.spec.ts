@@ -226,3 +226,35 @@ test('an inactive store says so before anything is entered', async ({
   await counter.tap('$25');
   await expect(counter.button('Confirm')).toBeDisabled();
 });
+
+test("an amount typed while a card loads is for that card's own action", async ({
+  counter,
+  merchant,
+  otherTill,
+  server,
+}) => {
+  await ok(otherTill.sell(merchant.card(1), 5000));
+  await counter.start();
+  await counter.openCard(merchant.card(0));
+  const slow = server.fault({ path: `/cards/${merchant.card(1)}` }, { kind: 'hold' });
+  await counter.scan(merchant.card(1));
+  await slow.struck;
+  await counter.scan('20', { delay: 120 });
+  await slow.release();
+  await expect(counter.readout('Amount to redeem')).toHaveText('$20.00');
+});
+
+test('a stalled scan leaves nothing in a void reason', async ({ counter, merchant, page }) => {
+  await counter.start();
+  await counter.transact('Sell', merchant.card(0), '25');
+  await counter.tap('Void');
+  const reason = counter.field('Or type a reason');
+  await reason.focus();
+  for (const cut of [13, 2]) {
+    await page.keyboard.type(merchant.card(1).slice(0, cut));
+    await page.waitForTimeout(1500);
+    await counter.scan(merchant.card(1).slice(cut));
+    await expect(reason).toHaveValue('');
+    await page.waitForTimeout(SILENCE);
+  }
+});

@@ -19,6 +19,8 @@ const IN_THE_DOCS = [
   'loyalty',
   'checking',
   'report',
+  'locked',
+  'approval',
 ];
 
 const [folder, size = '1180x820', cramped] = process.argv.slice(2);

@@ -27,7 +27,10 @@ function matches({ says, sheet }: MeantTap, row: Transaction, batchSize: number)
 /** What the ledger and the bill should be, worked out from the taps and the ledger alone. */
 export class Books {
   rowCount = 0;
-  private taps: MeantTap[] = [];
+  /** Whoever is unlocked. */
+  person = 'Demo Manager';
+  approvals = 0;
+  private taps: (MeantTap & { person: string })[] = [];
   private seen = new Set<string>();
   private bill: { total: number; payments: Map<string, number> } | null = null;
   /** The clerk may have ended the bill, or left its last receipt: the screen decides. */
@@ -44,7 +47,8 @@ export class Books {
 
   tapped(tap: MeantTap) {
     if (tap.says === 'Done') this.mayBeOver = true;
-    else this.taps.push(tap);
+    else if (tap.says.startsWith('Approve')) this.approvals++;
+    else this.taps.push({ ...tap, person: this.person });
   }
 
   shiftClosed() {
@@ -63,6 +67,9 @@ export class Books {
       const at = this.taps.findLastIndex((tap) => matches(tap, row, together.length));
       expect(at, `a tap for ${JSON.stringify([row, this.taps.slice(-3)])}`).not.toBe(-1);
       const [tap] = this.taps.splice(at, 1);
+      expect(row.userName, 'who was unlocked').toBe(tap!.person);
+      if (row.approvedByName)
+        expect(this.approvals--, 'an approval for each row').toBeGreaterThan(0);
       this.rowCount++;
       if (row.type === 'redeem') this.pay(row, tap!);
     }

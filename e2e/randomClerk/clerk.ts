@@ -10,7 +10,8 @@ import { look, watchTaps, type Control, type Screen } from './screen';
 const CARD_COUNT = 8;
 const DESKS = /^(Juniper Grill|Sell Card|Add Value|Redeem|Loyalty|Receipt)$/;
 /** These lead away from the counter, or need hardware. */
-const AVOIDED = /Switch user|Settings|Print|Reprint|Camera|Paste|Change store|Shift|Close shift/;
+const AVOIDED =
+  /Switch user|PIN|Demo Manager|Settings|Print|Reprint|Camera|Paste|Change store|Shift|Close shift/;
 const FOREIGN = ['441943854983', '4111111111111111', ';4111111111111111=4912101?', '%E?;E?'];
 const PATIENCE = { timeout: 20_000, intervals: [50, 100, 250] };
 
@@ -48,7 +49,12 @@ export class RandomClerk {
     await watchTaps(this.page, (tap) => this.books.tapped(tap));
     for (const [index, cents] of [800, 1250, 5000, 600, 20_000].entries())
       await ok(this.otherTill.sell(this.counter.merchant.card(index), cents));
-    await this.counter.start('manager1');
+    const { merchant } = this.counter;
+    merchant.program.merchant.clerkDailyLimit = 4000;
+    await this.server.apply(merchant.program);
+    await this.counter.start('clerk1');
+    await this.counter.switchTo('manager1');
+    await this.counter.isHome();
     this.deviceId = await this.counter.deviceId();
     await this.findShift();
     this.screen = await look(this.page);
@@ -78,6 +84,11 @@ export class RandomClerk {
       [1, () => this.reload()],
       [3, async () => this.spoilNextChange()],
       [3, () => this.actElsewhere()],
+      [2, () => this.switchUser()],
+      [
+        this.screen.controls.some(({ name }) => name === 'Demo Manager') ? 150 : 0,
+        () => this.approve(),
+      ],
     ];
     await this.pick(moves.flatMap(([weight, move]) => Array(weight).fill(move)))();
     await this.check();
@@ -149,7 +160,8 @@ export class RandomClerk {
       const saidSo = /scan was not taken/.test(after.alerts) || after.title === 'Shift';
       expect(saidSo || isAnswered(after), `an answer in ${JSON.stringify(after)}`).toBe(true);
       // What is left of a bill stands in for an amount, and another tablet can change it.
-      if (before.amount && after.amount && before.bill === after.bill)
+      // So does a full balance, which shrinks to fit the next card.
+      if (before.amount && after.amount && before.bill === after.bill && !after.tookBalance)
         expect(after.amount, 'the amount after a scan').toBe(before.amount);
     }).toPass(PATIENCE);
   }
@@ -188,6 +200,35 @@ export class RandomClerk {
     this.isNewGuest = true;
   }
 
+  /** The tablet locks wherever it is, as it does for another tab, and someone unlocks it. */
+  private async switchUser() {
+    const { counter, books } = this;
+    const before = await this.settled();
+    const name = this.pick(['Demo Clerk', 'Demo Clerk', 'Demo Manager']);
+    this.log.push(`lock, and ${name} unlocks`);
+    await this.page.evaluate("new BroadcastChannel('unlocked').postMessage('someone')");
+    await counter.isLocked();
+    await counter.unlock(name);
+    await expect(this.page.getByRole('banner')).toContainText(name);
+    if (name === books.person && !before.sheet) {
+      await expect(async () => {
+        const { title, card, amount } = await look(this.page);
+        expect({ title, card }, 'their work').toEqual({ title: before.title, card: before.card });
+        if (!before.bill) expect(amount, 'their amount').toBe(before.amount);
+      }).toPass(PATIENCE);
+    }
+    books.person = name;
+    this.isNewGuest = false;
+  }
+
+  private async approve() {
+    this.log.push('a manager approves');
+    await this.counter.tap('Demo Manager');
+    await this.counter.field('Password').fill(this.counter.merchant.password);
+    await this.page.evaluate('window.meant = true');
+    await this.counter.tap(/^Approve/);
+  }
+
   private spoilNextChange() {
     const fault = this.pick([
       { kind: 'dropReply' },
@@ -201,7 +242,7 @@ export class RandomClerk {
 
   private async actElsewhere() {
     const { otherTill, server, books } = this;
-    // A batch books what can be sold when it lands, which its button cannot foresee.
+    // A batch leaves out a card that has become unsellable, which its button cannot foresee.
     if (this.screen.title === 'Bulk Sell') return;
     await this.settled();
     server.clearFaults();
@@ -250,6 +291,7 @@ export class RandomClerk {
       // A row that no tap accounts for is a fault for good, so it is not tried again.
       const history = await this.otherTill.history(this.shiftId);
       this.fault ??= attempt(() => books.enter(history, this.deviceId));
+      if (this.fault) return;
       expect(screen.outOfView, 'out of view').toEqual([]);
       expect(screen.title, 'a screen').not.toBe('');
       if (screen.waiting || !DESKS.test(screen.title)) return;

@@ -16,6 +16,7 @@ export interface Screen {
   card: string | null;
   amount: string | null;
   bill: string | null;
+  tookBalance: boolean;
   rows: string;
   alerts: string;
   controls: Control[];
@@ -39,6 +40,7 @@ export function look(page: Page): Promise<Screen> {
       card: all('[aria-label^="Card ending"]')[0]?.ariaLabel.slice(-4) ?? null,
       amount: all('[role=status][aria-label^=Amount]')[0]?.textContent ?? null,
       bill: all('[aria-label=Bill]')[0]?.textContent ?? null,
+      tookBalance: all('[aria-pressed=true]').some((chip) => chip.textContent.startsWith('Full')),
       rows: all('[data-testid=bulk-row]').map((row) => row.textContent).join(),
       alerts: all('[role=alert], [role=status]').map((alert) => alert.textContent).join(' | '),
       controls: controls.filter(isReachable).map((control) => ({

@@ -97,7 +97,7 @@ export class Counter {
   async keys(text: string) {
     const [first, ...rest] = [...text].map((key) => (key === '.' ? 'Decimal point' : key));
     await this.tap(first!);
-    for (const key of rest) await this.button(key).click();
+    for (const key of rest) await this.button(key).last().click();
   }
 
   /** What a reader does: keys, then a terminator. */
@@ -143,6 +143,33 @@ export class Counter {
     await this.enterLogin(userCode);
   }
 
+  /** From Home or Settings, for whoever is signed in. */
+  async setPin(pin: string) {
+    await this.tap('Set a PIN');
+    await this.keys(pin);
+    await this.sees('Enter the PIN again');
+    await this.keys(pin);
+    await this.field('Password').fill(this.merchant.password);
+    await this.tap('Save PIN');
+    await expect(this.page.getByRole('dialog')).toBeHidden();
+  }
+
+  async unlock(name: string, pin?: string) {
+    await this.tap(name);
+    if (pin) return this.keys(pin);
+    await this.field('Password').fill(this.merchant.password);
+    await this.tap('Unlock');
+  }
+
+  async approve(pin?: string) {
+    await this.tap('Demo Manager');
+    if (pin) return this.keys(pin);
+    await this.field('Password').fill(this.merchant.password);
+    await this.tap(/^Approve/);
+  }
+
+  isLocked = () => this.isOn('Who is at the till?');
+
   /** From Home to the receipt of a sale, a load or a redemption. */
   async transact(tile: 'Sell' | 'Add Value' | 'Redeem', number: string, amount: string) {
     await this.tap(tile);
@@ -157,12 +184,13 @@ export class Counter {
     await this.isHome();
   }
 
-  async voidIt(reason = 'Wrong amount', button = 'Void') {
+  async voidIt(reason = 'Wrong amount', button: string | RegExp = 'Void') {
     await this.tap(button);
     await this.tap(reason);
     await this.tap('Confirm void');
   }
 
+  token = () => this.page.evaluate(() => sessionStorage.getItem('session.token')!);
   deviceId = () => this.page.evaluate(() => localStorage.getItem('device.id')!);
 
   /** This tablet's shift, reached over HTTP as another of its users. */

@@ -3,6 +3,8 @@ import type { StandIn } from '../../api/test/standIn';
 import { ok, tabletOnShift } from '../../api/test/support/tablet';
 import type { Counter } from './counter';
 
+const PIN = '482913';
+
 export const SCREEN_SIZES = [
   { width: 1180, height: 820 },
   { width: 820, height: 1180 },
@@ -30,6 +32,7 @@ export async function tour(
 
   const otherTill = await tabletOnShift(server.url, merchant.login('manager1'), 'harbor');
   await ok(otherTill.sell(card(30), 4000));
+  await ok(otherTill.post('/auth/pin', { password: merchant.password, pin: PIN }));
 
   async function stop(name: string, sign: string | RegExp) {
     await counter.sees(sign);
@@ -177,19 +180,38 @@ export async function tour(
   await stop('shift-open', 'Net redemptions');
   await counter.visit('/report');
   await expect(counter.slip).toContainText('Voided loads (1)−$15.00');
-  await stop('report-clerk', 'A manager closes the shift');
-  await counter.tap('Hand over to a manager');
-  await stop('hand-over', 'Manager sign-in');
-  await counter.enterLogin('manager1');
   await counter.keys('270');
   await counter.tap('POS gift redemptions');
   await counter.keys('50');
   await stop('report', 'Variance −$5.00');
-  await counter.tap('Close shift');
+  await counter.tap(/^Close shift/);
   await stop('report-closing', 'Close this shift?');
   await counter.tap('Close and print');
+  await stop('approval', 'Ask a manager');
+  await counter.tap('Demo Manager');
+  await counter.keys('902817');
+  await stop('approval-refused', /PIN.*\./);
+  await counter.keys(PIN);
   await stop('report-closed', 'Shift closed');
   await counter.tap('Done');
+  await counter.switchTo('manager1');
   await counter.tap('Store shifts');
   await stop('shifts', 'this tablet');
+  await counter.visit('/tablets');
+  await stop('tablets', 'Demo Clerk (locked)');
+  await counter.tap('Rename');
+  await stop('tablet-name', 'Shifts and reports use this name.');
+  await counter.visit('/settings');
+  await counter.tap('Change password');
+  await stop('password', 'Current password');
+  await counter.tap('Cancel');
+  await counter.tap('Change PIN');
+  await counter.keys('123456');
+  await stop('pin-refused', /run|easy|guess/i);
+  await counter.visit();
+  await counter.tap('Switch user');
+  await stop('locked', 'Who is at the till?');
+  await counter.tap('Demo Manager');
+  await counter.keys('48');
+  await stop('unlock', 'Enter your PIN.');
 }

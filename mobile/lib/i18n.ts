@@ -4,8 +4,9 @@ import { initReactI18next } from 'react-i18next';
 import camera from '@/locales/camera.en.json';
 import en from '@/locales/en.json';
 import records from '@/locales/records.en.json';
+import staff from '@/locales/staff.en.json';
 
-const translation = { ...en, ...records, camera };
+const translation = { ...en, ...records, ...staff, camera };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

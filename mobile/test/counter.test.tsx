@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Print from 'expo-print';
 import { Platform } from 'react-native';
 import { keys, launchApp, scan, sees, seesField, startServer, tap } from './support/tabletApp';
@@ -12,6 +12,7 @@ jest.mock('expo-camera/build/ExpoCameraManager', () => ({
 }));
 
 const CARD = '6035710000000018';
+const PIN = '482913';
 const PRINTER = { name: 'Counter printer', url: 'ipp://printer.local/ipp' };
 
 let stopServer;
@@ -42,6 +43,7 @@ test('a shift from sign-in to cash-up', async () => {
 
   await scan(`;${CARD}=4912101?`);
   await tap('$25');
+  expect(screen.getByTestId('main-button').props.focusable).toBe(Platform.OS !== 'android');
   await scan('441943854983');
   await sees('The scan was ignored.');
   await confirm('Confirm sale of $25.00 on card 0018', /as a gift card sale/);
@@ -91,13 +93,15 @@ test('a shift from sign-in to cash-up', async () => {
   await tap('Back');
 
   await tap('Shift Report');
-  await tap('Hand over to a manager');
-  await signIn('manager1');
   await keys('20');
   await tap('POS gift redemptions');
   await keys('25');
-  await tap('Close shift');
+  await tap('Close shift with a manager');
   await tap('Close and print');
+  await sees('Close the shift: Variance −$5.00');
+  await tap('Demo Manager');
+  fireEvent.changeText(await seesField('Password'), 'till-test-password');
+  await tap('Approve as Demo Manager');
   await sees('Shift closed');
   await sees('Reprint');
   expect(Print.printAsync.mock.lastCall[0].html).toContain(
@@ -110,7 +114,25 @@ test('a shift from sign-in to cash-up', async () => {
   expect(stored).not.toContain(globalThis.keychain.get('session.token'));
 
   await tap('Done');
+  await tap('Settings');
+  await tap('Set a PIN');
+  await keys(PIN + PIN);
+  fireEvent.changeText(await seesField('Password'), 'till-test-password');
+  await tap('Save PIN');
+  await sees('Your PIN is set.');
+  await tap('Back');
   await tap('Switch user');
+  await tap('Demo Clerk');
+  expect(globalThis.keychain.has('session.token')).toBe(false);
+  await scan(CARD);
+  await sees('That scan was not taken');
+  await keys(PIN);
+  await sees('No shift is open on this tablet');
+
+  await tap('Settings');
+  await tap('Sign out');
   await seesField('User ID');
-  expect([...globalThis.keychain.keys()].sort()).toEqual(['device.id', 'device.salt']);
+  await waitFor(() =>
+    expect([...globalThis.keychain.keys()].sort()).toEqual(['device.id', 'device.salt']),
+  );
 }, 300_000);

@@ -32,11 +32,11 @@ test('the field that holds a scan takes the focus, and cannot be seen', () => {
 test('a sign-in form that appears with the catcher keeps the focus', () => {
   render(
     <>
-      <SignInForm merchantCode="JUNIPER" />
+      <SignInForm takesFocus />
       <KeyCatcher />
     </>,
   );
-  expect(focused.props['aria-label']).toBe('User ID');
+  expect(focused.props['aria-label']).toBe('Merchant code');
 });
 
 test("a reader's Tab, which arrives as a loss of focus, ends the scan at once", () => {

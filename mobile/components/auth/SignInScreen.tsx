@@ -1,14 +1,17 @@
 import Gift from 'lucide-react-native/icons/gift';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Notice, Panel } from '@/components/ui';
+import { usePeople } from '@/lib/session/people';
 import { useSession } from '@/lib/session/workplace';
 import { palette, useFormFactor } from '@/lib/theme';
 import { useKeepEndInView } from '@/lib/theme/useKeepEndInView';
 import { useHasUnsettled } from '@/lib/writes/useHasUnsettled';
+import { PeopleList } from './PeopleList';
 import { SignInForm } from './SignInForm';
+import { UnlockPane } from './UnlockPane';
 
 function Brand({ wide }: { wide: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -31,6 +34,7 @@ function Brand({ wide }: { wide: boolean }): ReactElement {
   );
 }
 
+/** Also the lock screen: the people signed in on this tablet then stand where the brand does. */
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const { wide } = useFormFactor();
@@ -38,26 +42,42 @@ export function SignInScreen(): ReactElement {
   const endedBecause = useSession((session) => session.endedBecause);
   const inDoubt = useHasUnsettled();
   const scroller = useKeepEndInView();
+  const people = usePeople();
+  const [chosenId, setChosenId] = useState<string | null>(null);
+  const chosen = people.find(({ id }) => id === chosenId);
+  const isLocked = people.length > 0;
+  const edges = { paddingTop: top + 8, paddingBottom: bottom + 8 };
+
   return (
     <KeyboardAvoidingView role="main" behavior="padding" className="flex-1 bg-accent-tint">
-      <ScrollView
-        ref={scroller}
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName={`grow items-center justify-center px-4 ${wide ? 'flex-row gap-20' : 'gap-6'}`}
-        contentContainerStyle={{ paddingTop: top + 16, paddingBottom: bottom + 16 }}
-      >
-        <Brand wide={wide} />
-        <Panel className="w-full max-w-md">
-          <AppText role="heading" aria-level={2} size="title" strong>
-            {t('signIn.title')}
-          </AppText>
-          {endedBecause !== null && (
-            <Notice tone="caution" text={endedBecause} advice={t('signIn.shiftStaysOpen')} />
+      {chosen ? (
+        <View className="flex-1 px-4" style={edges}>
+          <UnlockPane person={chosen} onBack={() => setChosenId(null)} />
+        </View>
+      ) : (
+        <ScrollView
+          ref={scroller}
+          keyboardShouldPersistTaps="handled"
+          contentContainerClassName={`grow items-center justify-center px-4 ${wide ? 'flex-row gap-12' : 'gap-6'}`}
+          contentContainerStyle={edges}
+        >
+          {isLocked ? (
+            <PeopleList people={people} onChoose={({ id }) => setChosenId(id)} />
+          ) : (
+            <Brand wide={wide} />
           )}
-          {inDoubt && <Notice text={t('signIn.inDoubt')} advice={t('signIn.inDoubtAdvice')} />}
-          <SignInForm />
-        </Panel>
-      </ScrollView>
+          <Panel className="w-full max-w-md shrink">
+            <AppText role="heading" aria-level={2} size="title" strong>
+              {t(isLocked ? 'lock.someoneElse' : 'signIn.title')}
+            </AppText>
+            {endedBecause !== null && (
+              <Notice tone="caution" text={endedBecause} advice={t('signIn.shiftStaysOpen')} />
+            )}
+            {inDoubt && <Notice text={t('signIn.inDoubt')} advice={t('signIn.inDoubtAdvice')} />}
+            <SignInForm takesFocus={!isLocked} />
+          </Panel>
+        </ScrollView>
+      )}
     </KeyboardAvoidingView>
   );
 }

@@ -55,6 +55,7 @@ export function BulkSellScreen(): ReactElement {
   const stack = useCounter((counter) => counter.stack);
   const draft = useCounter(useShallow(amountOf));
   const isLeaving = useCounter(isLeavingStack);
+  const entry = useCounter((counter) => counter.via);
   const [startingOver, setStartingOver] = useState(false);
   const { rows, mode, first, pricing } = stack;
   const cardNumbers = cardsOf({ rows });
@@ -117,7 +118,12 @@ export function BulkSellScreen(): ReactElement {
       label={t('amount.label.bulk')}
       draft={draft}
       presets={loadPresets(program)}
-      plan={planBatch({ program, shiftId }, cardNumbers, isCurrent ? checked : undefined, draft)}
+      plan={planBatch(
+        { program, shiftId, entry },
+        cardNumbers,
+        isCurrent ? checked : undefined,
+        draft,
+      )}
     />
   ) : (
     <>

@@ -23,7 +23,7 @@ export function CardActions({ action, on }: { action: DeskAction; on: OnCard }):
 
   function openAtHome(): void {
     send({ type: 'arrive', desk: 'home' });
-    send({ type: 'present', number: on.cardNumber });
+    send({ type: 'present', number: on.cardNumber, via: on.entry });
     goHome();
   }
 

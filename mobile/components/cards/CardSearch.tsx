@@ -1,3 +1,4 @@
+import type { EntryMethod } from '@giftcards/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +8,7 @@ import { Remark } from '@/components/counter/Remark';
 import { ActionButton, Pane, Segments } from '@/components/ui';
 import type { EntryTab } from '@/lib/counter/cardEntry';
 import { send, useCounter } from '@/lib/counter/store';
+import { noteActivity } from '@/lib/platform/activity';
 import { useWorkplace } from '@/lib/session/workplace';
 import { usePreferences } from '@/lib/storage/preferences';
 import { useFormFactor } from '@/lib/theme';
@@ -15,7 +17,10 @@ import { PhoneMatches } from './PhoneMatches';
 
 const TABS = ['number', 'camera', 'phone'] as const;
 
-const present = (number: string): void => send({ type: 'present', number });
+function present(number: string, via: EntryMethod): void {
+  noteActivity();
+  send({ type: 'present', number, via });
+}
 
 function chooseTab(tab: EntryTab): void {
   send({ type: 'tab', tab });
@@ -66,7 +71,7 @@ export function CardSearch({ nextCard }: Props): ReactElement {
         <View className={`grow ${wide || tight ? 'min-h-80' : 'min-h-[448px]'}`}>
           <Viewfinder
             prefixes={cardPrefixes}
-            onCard={present}
+            onCard={(number) => present(number, 'camera')}
             continuous={continuous}
             onTypeInstead={() => chooseTab('number')}
           />
@@ -74,7 +79,7 @@ export function CardSearch({ nextCard }: Props): ReactElement {
       ) : phone === null ? (
         <DigitsPad of={tab} label={tab === 'number' ? nextCard : undefined} />
       ) : (
-        <PhoneMatches phone={phone} onCard={present} />
+        <PhoneMatches phone={phone} onCard={(number) => present(number, 'phone')} />
       )}
     </Pane>
   );

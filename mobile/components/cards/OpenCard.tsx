@@ -21,6 +21,7 @@ export function OpenCard({ number }: { number: string }): ReactElement {
   const online = useOnline();
   const { program } = useWorkplace();
   const shiftId = useOpenShift().id;
+  const entry = useCounter((counter) => counter.via);
   const read = useCard(number);
   const card = read.data;
   const action = useCounter(fixedAction) ?? (card && usualAction(card));
@@ -60,7 +61,7 @@ export function OpenCard({ number }: { number: string }): ReactElement {
       }
       second={
         card && action ? (
-          <CardActions action={action} on={{ program, shiftId, card, cardNumber: number }} />
+          <CardActions action={action} on={{ program, shiftId, card, cardNumber: number, entry }} />
         ) : (
           <Pane
             footer={

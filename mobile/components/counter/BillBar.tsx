@@ -21,10 +21,12 @@ function PaymentWatch({ id }: { id: string }): null {
 export function BillBar(): ReactElement | null {
   const { t } = useTranslation();
   const money = useMoney();
-  const bill = useCounter((counter) => unpaid(counter.bill));
+  const bill = useCounter((counter) => counter.bill);
   const onReceipt = useCounter((counter) => counter.result !== null);
   if (!bill) return null;
   const standing = bill.payments.filter(({ voided }) => !voided);
+  const watches = standing.map(({ id }) => <PaymentWatch key={id} id={id} />);
+  if (!unpaid(bill)) return <>{watches}</>;
   const figures = {
     total: money(bill.total),
     paid: money(paidOf(bill)),
@@ -41,7 +43,7 @@ export function BillBar(): ReactElement | null {
           {t('bill.left', { amount: money(leftOf(bill)) })}
         </AppText>
         <AppText size="small" colour="ink-soft">
-          {t(standing.length === 1 ? 'bill.paidBy' : 'bill.paid', figures)}
+          {t(`bill.${(['unpaid', 'paidBy'] as const)[standing.length] ?? 'paid'}`, figures)}
         </AppText>
       </View>
       {!onReceipt && (
@@ -51,9 +53,7 @@ export function BillBar(): ReactElement | null {
           onPress={() => send({ type: 'done' })}
         />
       )}
-      {standing.map(({ id }) => (
-        <PaymentWatch key={id} id={id} />
-      ))}
+      {watches}
     </View>
   );
 }

@@ -16,7 +16,8 @@ export function ConfirmFooter({ plan, label }: { plan: Plan; label?: string }): 
   const { note, tone, offer }: Plan = obstacle === null ? plan : { note: obstacle, tone: 'danger' };
 
   async function confirm(): Promise<void> {
-    const message = offer && (await submit(offer.change));
+    const message =
+      offer && (await submit(offer.change, { what: `${offer.label} ${offer.detail}` }));
     if (message) send({ type: 'refused', message });
   }
 

@@ -34,14 +34,14 @@ export function AmountPane({ heading, label, draft, presets, extras, plan }: Pro
       <AmountReadout large label={label} text={draft.text} faulty={plan.tone === 'danger'} />
       <View className={`grow ${tight ? 'flex-row-reverse gap-2' : 'gap-3'}`}>
         <View className={tight ? 'w-1/4 min-w-24 gap-1' : 'flex-row gap-2'}>
-          {presets?.map(({ cents, label: face, disabled }) => (
+          {presets?.map(({ cents, label: face, disabled, isBalance }) => (
             <Chip
               key={face}
               className={tight ? 'max-h-24 grow' : 'grow basis-0'}
               label={face}
               chosen={cents === entered}
               disabled={disabled}
-              onPress={() => edit({ type: 'choose', cents })}
+              onPress={() => edit({ type: 'choose', cents, isBalance })}
             />
           ))}
           {extras}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
+import { fittedTo } from '@/lib/counter/amount';
 import { unpaid } from '@/lib/counter/bill';
 import { loadPresets, planLoad, planRedeem, redeemPreset, type OnCard } from '@/lib/counter/plans';
 import { amountOf } from '@/lib/counter/state';
@@ -15,7 +16,7 @@ interface Props {
 
 export function GiftPane({ type, on, heading }: Props): ReactElement {
   const { t } = useTranslation();
-  const draft = useCounter(useShallow(amountOf));
+  const draft = fittedTo(on.card.balance, useCounter(useShallow(amountOf)));
   const bill = useCounter((counter) => unpaid(counter.bill));
   const redeeming = type === 'redeem';
   return (

@@ -35,6 +35,7 @@ export function BatchVoidSheet({
       disabled={cardCount === 0 || read.staleSince !== null}
       title={title}
       summary={summary}
+      cardCount={cardCount}
     >
       <StaleMark read={read} />
       {staying > 0 && <Notice tone="caution" text={t('void.batchLeaves', { count: staying })} />}

@@ -8,7 +8,7 @@ import {
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMoney, useStoreTime } from '@/lib/display';
-import { showPointsChange, transactionTitle } from '@/lib/print/receiptSlips';
+import { showPointsChange, transactionTitle, unreadEntry } from '@/lib/print/receiptSlips';
 import { present } from '@/lib/print/slip';
 import { RecordRow } from './RecordRow';
 
@@ -51,6 +51,10 @@ export const TransactionRow = memo(function TransactionRow({
       details={present([
         items.map(({ name, qty }) => `${qty}\u00a0×\u00a0${name}`).join(' · '),
         dotted([ofOneCard ? row.storeName : cards, row.userName, unbroken(time(row.createdAt))]),
+        dotted([
+          unreadEntry(row),
+          row.approvedByName && t('history.approvedBy', { name: row.approvedByName }),
+        ]),
       ])}
       figure={
         movesPoints(row)

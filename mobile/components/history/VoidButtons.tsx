@@ -11,7 +11,6 @@ import {
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { HandOverButton } from '@/components/auth/HandOverButton';
 import { ActionButton, Notice } from '@/components/ui';
 import { changes, type WriteResult, type Change } from '@/lib/api/calls';
 import { useServerNow } from '@/lib/api/serverClock';
@@ -20,7 +19,7 @@ import { transactionTitle } from '@/lib/print/receiptSlips';
 import { useWorkplace } from '@/lib/session/workplace';
 import { useChange } from '@/lib/writes/useChange';
 import { BatchVoidSheet } from './BatchVoidSheet';
-import { VoidSheet, type VoidAsking } from './VoidSheet';
+import { VoidSheet, type Shown, type VoidAsking } from './VoidSheet';
 
 interface Props {
   label: string;
@@ -28,12 +27,12 @@ interface Props {
   target: VoidTarget;
   /** Why not, beyond what the tablet can work out from `target`. */
   otherObstacle: string | null;
-  /** What a clerk is offered in place of the button. */
+  /** Why a clerk needs a manager for it, whichever shift it is on. */
   managersOnly?: string;
-  toChange: (shiftId: string, reason: string) => Change<WriteResult>;
+  toChange: (shiftId: string, reason: string, cardCount?: number) => Change<WriteResult>;
 }
 
-/** Void, or the reason why not, with a hand-over where a manager could. */
+/** Void, or the reason why not, with a manager's approval where a clerk needs one. */
 function VoidControl(props: Props): ReactElement {
   const { t } = useTranslation();
   const { identity, shift, program } = useWorkplace();
@@ -53,13 +52,15 @@ function VoidControl(props: Props): ReactElement {
     );
   }
 
-  const ownObstacle = obstacleFor(identity.role);
-  const obstacle = ownObstacle ?? change.blocked ?? props.otherObstacle;
+  const obstacle = obstacleFor('manager') ?? change.blocked ?? props.otherObstacle;
+  const needsManager = obstacleFor(identity.role);
   const deadline = time(voidDeadline(props.target.createdAt, voidWindowMinutes).getTime());
 
-  function confirm(reason: string): void {
+  function confirm(reason: string, { summary, cardCount }: Shown): void {
     setAsking(false);
-    if (shift) void change.submit(props.toChange(shift.id, reason));
+    const what = t('approval.void', { summary, reason });
+    if (shift)
+      void change.submit(props.toChange(shift.id, reason, cardCount), { what, needsManager });
   }
 
   return (
@@ -67,21 +68,17 @@ function VoidControl(props: Props): ReactElement {
       {change.refusal !== null ? (
         <Notice text={change.refusal} advice={t('writes.nothingChanged')} />
       ) : (
-        obstacle !== null &&
-        obstacle !== props.managersOnly && <Notice tone="neutral" text={obstacle} />
+        obstacle !== null && <Notice tone="neutral" text={obstacle} />
       )}
-      {ownObstacle !== null && obstacleFor('manager') === null ? (
-        <HandOverButton label={props.managersOnly} />
-      ) : (
-        <ActionButton
-          look="outlined"
-          icon={Undo2}
-          label={props.label}
-          disabled={obstacle !== null}
-          busy={change.busy}
-          onPress={() => setAsking(true)}
-        />
-      )}
+      <ActionButton
+        look="outlined"
+        icon={Undo2}
+        label={props.label}
+        detail={obstacle === null && needsManager !== null ? t('approval.needed') : undefined}
+        disabled={obstacle !== null}
+        busy={change.busy}
+        onPress={() => setAsking(true)}
+      />
       {asking && props.sheet({ deadline, onConfirm: confirm, onCancel: () => setAsking(false) })}
     </>
   );
@@ -128,7 +125,9 @@ export function VoidBatchButton({ batch }: { batch: BatchReply }): ReactElement 
       }}
       otherObstacle={batch.voidable?.cardCount === 0 ? t('void.batchSpent') : null}
       managersOnly={t('void.batchManagersOnly')}
-      toChange={(shiftId, reason) => changes.voidBatch(batch.id, { shiftId, reason })}
+      toChange={(shiftId, reason, cardCount) =>
+        changes.voidBatch(batch.id, { shiftId, reason, cardCount })
+      }
     />
   );
 }

@@ -9,16 +9,20 @@ import { useScanProofText } from '@/lib/reader/useScanProofText';
 
 const USUAL_REASONS = ['amount', 'card', 'mind', 'payment'] as const;
 
+export interface Shown {
+  summary: string;
+  cardCount?: number;
+}
+
 export interface VoidAsking {
   deadline: string;
-  onConfirm: (reason: string) => void;
+  /** With what the sheet said would be voided. */
+  onConfirm: (reason: string, shown: Shown) => void;
   onCancel: () => void;
 }
 
-interface Props extends VoidAsking {
+interface Props extends VoidAsking, Shown {
   title: string;
-  /** What would be voided. It stays in view, beside the button that confirms it. */
-  summary: string;
   disabled?: boolean;
   children?: ReactNode;
 }
@@ -26,6 +30,7 @@ interface Props extends VoidAsking {
 export function VoidSheet({
   title,
   summary,
+  cardCount,
   deadline,
   disabled = false,
   onConfirm,
@@ -53,7 +58,7 @@ export function VoidSheet({
         look="danger"
         label={t('void.confirm')}
         disabled={disabled || reason === ''}
-        onPress={() => onConfirm(reason)}
+        onPress={() => onConfirm(reason, { summary, cardCount })}
       />
     </>
   );

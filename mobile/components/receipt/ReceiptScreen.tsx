@@ -8,13 +8,15 @@ import { BillBar } from '@/components/counter/BillBar';
 import { CounterKeys } from '@/components/counter/CounterKeys';
 import { Remark } from '@/components/counter/Remark';
 import { VoidBatchButton, VoidButton } from '@/components/history/VoidButtons';
+import { StaleMark } from '@/components/shell/Loaded';
 import { Page } from '@/components/shell/Page';
 import { ActionButton, AppText, CommitButton, IconDisc, Pane, Panes } from '@/components/ui';
 import type { NoticeProps } from '@/components/ui';
 import { unpaid } from '@/lib/counter/bill';
-import { billOfResult, deskOf, type Result } from '@/lib/counter/state';
+import { billOfResult, deskOf, nameOf, type Result } from '@/lib/counter/state';
 import { goToDesk, send, useCounter } from '@/lib/counter/store';
 import { receiptFacts } from '@/lib/print/receiptFacts';
+import { useStandingOf } from '@/lib/reads/records';
 import { useGoHome } from '@/lib/session/navigation';
 import { useAccess, useWorkplace } from '@/lib/session/workplace';
 import { useFormFactor } from '@/lib/theme';
@@ -30,10 +32,13 @@ export function ReceiptScreen({ result }: { result: Result }): ReactElement {
   const goHome = useEffectEvent(useGoHome());
   useEffect(() => goHome(), []);
 
-  const { written, earlier } = result;
+  const { earlier } = result;
+  const read = useStandingOf(nameOf(result), result.written);
+  const written = read.data ?? result.written;
   const { slip, figure, register, failures } = receiptFacts(useWorkplace(), written);
   const transaction = written.kind === 'transaction' ? written.transaction : null;
-  const undone = written.kind === 'batchVoid' || transaction?.type === 'void';
+  const voidedSince = Boolean(transaction?.voidedBy);
+  const undone = written.kind === 'batchVoid' || transaction?.type === 'void' || voidedSince;
   const warning: NoticeProps | undefined = earlier
     ? { tone: 'caution', text: t('receipt.earlier'), advice: t('receipt.earlierAdvice') }
     : failures > 0
@@ -89,13 +94,14 @@ export function ReceiptScreen({ result }: { result: Result }): ReactElement {
                 {figure}
               </AppText>
               <AppText size="lead" colour="ink-soft" className="text-center">
-                {register}
+                {voidedSince ? t('receipt.voidedSince') : register}
               </AppText>
             </View>
           </Pane>
         }
         second={
           <Pane footer={voiding}>
+            <StaleMark read={read} />
             <View className="my-auto">
               <SlipView slip={slip} />
             </View>

@@ -1,31 +1,20 @@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
-import LogOut from 'lucide-react-native/icons/log-out';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCameraAccess } from '@/components/camera';
 import { PrintButton } from '@/components/receipt/PrintButton';
 import { Page } from '@/components/shell/Page';
-import { ActionButton, AppText, FactLine, Panel, Panes, Scroller, Sheet } from '@/components/ui';
+import { ActionButton, AppText, FactLine, Panes, Scroller } from '@/components/ui';
 import { canPairPrinter, pairPrinter } from '@/lib/print/printer';
 import { letterhead } from '@/lib/print/receiptSlips';
-import { signOut } from '@/lib/session/session';
 import { useChosenStore, useWorkplace } from '@/lib/session/workplace';
 import { deviceId } from '@/lib/storage/device';
 import { usePreferences } from '@/lib/storage/preferences';
-
-function Topic({ title, children }: { title: string; children: ReactNode }): ReactElement {
-  return (
-    <Panel>
-      <AppText role="heading" aria-level={2} size="lead" strong>
-        {title}
-      </AppText>
-      {children}
-    </Panel>
-  );
-}
+import { PersonTopic } from './PersonTopic';
+import { Topic } from './Topic';
 
 function PrinterTopic(): ReactElement {
   const { t } = useTranslation();
@@ -76,36 +65,22 @@ function ScanningTopic(): ReactElement {
 
 function TabletTopic(): ReactElement {
   const { t } = useTranslation();
-  const { identity, shift, shiftElsewhere } = useWorkplace();
+  const { identity } = useWorkplace();
   const store = useChosenStore();
-  const [asking, setAsking] = useState(false);
-  const shiftOpen = shift !== null || shiftElsewhere !== null;
   return (
     <Topic title={t('settings.tablet')}>
       <View>
-        <FactLine
-          label={t('settings.user')}
-          value={`${identity.user.displayName} · ${t(`settings.role.${identity.role}`)}`}
-        />
+        <FactLine label={t('tablets.name')} value={identity.tablet?.name ?? '–'} />
         <FactLine label={t('settings.merchant')} value={identity.merchant.name} />
         <FactLine label={t('settings.store')} value={store?.name ?? '–'} />
         <FactLine label={t('settings.version')} value={Constants.expoConfig?.version ?? '–'} />
         <FactLine label={t('settings.device')} value={deviceId()} />
       </View>
-      <ActionButton
-        look="tinted"
-        icon={LogOut}
-        label={t('settings.signOut')}
-        onPress={shiftOpen ? () => setAsking(true) : signOut}
-      />
-      {asking && (
-        <Sheet
-          icon={LogOut}
-          tone="caution"
-          title={t('settings.signOutTitle')}
-          advice={t('settings.signOutAdvice')}
-          onCancel={() => setAsking(false)}
-          footer={<ActionButton large label={t('settings.signOutAnyway')} onPress={signOut} />}
+      {identity.role === 'manager' && (
+        <ActionButton
+          look="outlined"
+          label={t('tablets.title')}
+          onPress={() => router.push('/tablets')}
         />
       )}
     </Topic>
@@ -120,6 +95,7 @@ export function SettingsScreen(): ReactElement {
         main="first"
         first={
           <Scroller>
+            <PersonTopic />
             <TabletTopic />
           </Scroller>
         }

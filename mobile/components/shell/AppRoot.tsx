@@ -6,8 +6,10 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
+import { ApprovalSheet } from '@/components/auth/ApprovalSheet';
 import { UntakenScan } from '@/components/ui';
 import { startCrashReports } from '@/lib/crash';
+import { noteActivity } from '@/lib/platform/activity';
 import { KeyCatcher } from '@/lib/reader/KeyCatcher';
 import { readClient } from '@/lib/reads/readClient';
 import { restoreCache } from '@/lib/reads/savedReads';
@@ -25,11 +27,12 @@ function RunningApp(): ReactElement {
   useUpkeep();
   useEffect(() => SplashScreen.hide(), []);
   return (
-    <View className="flex-1 bg-canvas">
+    <View className="flex-1 bg-canvas" onTouchStart={noteActivity}>
       <QueryClientProvider client={readClient}>
         <StatusBar style="dark" />
         <GatedRoutes />
         <WriteCover />
+        <ApprovalSheet />
         <UntakenScan />
         <KeyCatcher />
       </QueryClientProvider>

@@ -5,7 +5,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { HandOverButton } from '@/components/auth/HandOverButton';
+import { RenewButton } from '@/components/auth/RenewButton';
 import { Notice, RoundButton } from '@/components/ui';
 import { useOnline } from '@/lib/api/connection';
 import { useStanding } from '@/lib/api/freshness';
@@ -64,7 +64,7 @@ export function Banners(): ReactElement {
           icon={Clock}
           text={t('banners.expiring', { count: Math.max(1, minutesLeft) })}
         >
-          <HandOverButton renewing />
+          <RenewButton />
         </Notice>
       )}
       {shift && isOverlongShift(shift, now) && (

@@ -24,12 +24,13 @@ const GROUPS: { folder: string; needs: Access; routes: string[] }[] = [
     needs: 'signedIn',
     routes: ['stores', 'history', 'transaction', 'report', 'settings', 'reader-test'],
   },
-  { folder: '(manager)', needs: 'manager', routes: ['shifts'] },
+  { folder: '(manager)', needs: 'manager', routes: ['shifts', 'tablets'] },
   { folder: '(public)', needs: 'signedOut', routes: ['sign-in'] },
 ];
 
 function ReceiptOrRoute(): ReactElement {
-  const result = useCounter((counter) => counter.result);
+  const { signedIn } = useAccess();
+  const result = useCounter((counter) => signedIn && counter.result);
   return result ? <ReceiptScreen key={nameOf(result)} result={result} /> : <Slot />;
 }
 

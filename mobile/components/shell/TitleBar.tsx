@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Settings from 'lucide-react-native/icons/settings';
-import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, RoundButton, Touchable } from '@/components/ui';
+import { PinOffer } from '@/components/auth/PinOffer';
+import { SwitchUser } from '@/components/auth/SwitchUser';
+import { AppText, RoundButton } from '@/components/ui';
 import { useStoreTime } from '@/lib/display';
 import { useGoBack } from '@/lib/session/navigation';
-import { signOut } from '@/lib/session/session';
 import { useChosenStore, useWorkplace } from '@/lib/session/workplace';
-import { palette, useFormFactor } from '@/lib/theme';
+import { useFormFactor } from '@/lib/theme';
 import { useHardwareBack } from '@/lib/platform/useHardwareBack';
 
 export interface TitleBarProps {
@@ -18,23 +18,6 @@ export interface TitleBarProps {
   /** A screen that people start from has Settings and Switch user in place of Back. */
   landing?: boolean;
   onBack?: () => void;
-}
-
-function SwitchUser({ compact }: { compact: boolean }): ReactElement {
-  const { t } = useTranslation();
-  const label = t('common.switchUser');
-  if (compact) return <RoundButton icon={UsersRound} label={label} onPress={signOut} />;
-  return (
-    <Touchable
-      onPress={signOut}
-      className="min-h-12 flex-row items-center gap-2 rounded-full bg-accent-tint px-4"
-    >
-      <UsersRound color={palette.accent} size={22} />
-      <AppText strong colour="accent">
-        {label}
-      </AppText>
-    </Touchable>
-  );
 }
 
 export function TitleBar({ title, landing = false, onBack }: TitleBarProps): ReactElement {
@@ -51,19 +34,23 @@ export function TitleBar({ title, landing = false, onBack }: TitleBarProps): Rea
   });
   const since =
     shift && (wide || !tight) && t('shift.since', { time: time(shift.openedAt, 'time') });
-  const side = phone ? 'w-12' : 'min-w-40';
+  const side = phone ? 'w-12' : !wide && tight ? 'min-w-28' : 'min-w-52';
   return (
     <View
       role="banner"
       className="min-h-16 flex-row items-center gap-2 border-b border-line px-4 py-1"
     >
-      <View className={`${side} items-start`}>
+      <View className={`${side} flex-row gap-2`}>
         {landing ? (
-          <RoundButton
-            icon={Settings}
-            label={t('common.settings')}
-            onPress={() => router.push('/settings')}
-          />
+          <>
+            {' '}
+            <RoundButton
+              icon={Settings}
+              label={t('common.settings')}
+              onPress={() => router.push('/settings')}
+            />
+            {!phone && <PinOffer compact={!wide && tight} />}
+          </>
         ) : (
           <RoundButton icon={ChevronLeft} label={t('common.back')} onPress={back} />
         )}

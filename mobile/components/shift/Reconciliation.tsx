@@ -10,7 +10,9 @@ import { changes } from '@/lib/api/calls';
 import type { AmountEdit } from '@/lib/counter/amount';
 import { amountField } from '@/lib/counter/keyTargets';
 import { figuresOf, SIGNED, type PosLine, type PosTotals } from '@/lib/counter/posTotals';
+import { describeDifference } from '@/lib/print/reportSlip';
 import { useKeyTarget } from '@/lib/reader/useKeyTarget';
+import { useWorkplace } from '@/lib/session/workplace';
 import type { ChangeControl } from '@/lib/writes/useChange';
 import { CloseSheet, type Nets } from './CloseSheet';
 import { VarianceNotice } from './VarianceNotice';
@@ -27,6 +29,8 @@ interface Props {
 /** The register's totals, the variance, and Close shift. */
 export function Reconciliation({ shift, posTotals, change, onClosing }: Props): ReactElement {
   const { t } = useTranslation();
+  const { identity, program } = useWorkplace();
+  const isManager = identity.role === 'manager';
   const { drafts } = posTotals;
   const [line, setLine] = useState<PosLine>('posSales');
   const [asking, setAsking] = useState(false);
@@ -51,7 +55,11 @@ export function Reconciliation({ shift, posTotals, change, onClosing }: Props): 
   function close(nets: Nets, print: boolean): void {
     setAsking(false);
     onClosing(print);
-    void change.submit(changes.closeShift(shift.id, { ...figures, ...nets }));
+    const difference = describeDifference(shift.totals, figures, program.currency);
+    void change.submit(changes.closeShift(shift.id, { ...figures, ...nets }), {
+      what: t('approval.close', { outcome: difference?.headline ?? t('report.balanced') }),
+      needsManager: isManager ? null : t('report.managersOnly'),
+    });
   }
 
   function field(name: PosLine): ReactElement {
@@ -82,6 +90,7 @@ export function Reconciliation({ shift, posTotals, change, onClosing }: Props): 
       <CommitButton
         large
         label={t('shift.close')}
+        detail={isManager ? undefined : t('approval.needed')}
         disabled={obstacle !== null || !reconcileShift(shift.totals, figures).ok}
         busy={change.busy}
         onPress={() => setAsking(true)}

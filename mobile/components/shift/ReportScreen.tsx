@@ -2,11 +2,9 @@ import type { Shift } from '@giftcards/rules';
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import History from 'lucide-react-native/icons/history';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { HandOverButton } from '@/components/auth/HandOverButton';
 import { PrintButton } from '@/components/receipt/PrintButton';
 import { SlipView } from '@/components/receipt/SlipView';
 import { LandingRedirect } from '@/components/shell/LandingRedirect';
@@ -28,7 +26,6 @@ function Report({ shift }: { shift: Shift }): ReactElement {
   const workplace = useWorkplace();
   const goHome = useGoHome();
   const change = useChange();
-  const isManager = workplace.identity.role === 'manager';
   const posTotals = usePosTotals(`${workplace.identity.user.id} ${shift.id}`);
   const closed = shift.state === 'closed';
   const [closedBefore] = useState(closed);
@@ -37,7 +34,7 @@ function Report({ shift }: { shift: Shift }): ReactElement {
 
   async function slipToPrint(): Promise<Slip> {
     const fresh = closed ? shift : await readShiftAfresh(shift.id);
-    const typed = isManager ? figuresOf(posTotals.drafts) : null;
+    const typed = figuresOf(posTotals.drafts);
     const slip = reportSlip(workplace, fresh ?? shift, fresh?.state === 'closed' ? fresh : typed);
     return fresh ? slip : { ...slip, marks: [t('report.markStale'), ...slip.marks] };
   }
@@ -84,21 +81,13 @@ function Report({ shift }: { shift: Shift }): ReactElement {
         advice={t('report.closeAdvice')}
       />
     </Pane>
-  ) : isManager ? (
+  ) : (
     <Reconciliation
       shift={shift}
       posTotals={posTotals}
       change={change}
       onClosing={(print) => setOwnClose({ print })}
     />
-  ) : (
-    <Pane footer={<HandOverButton />}>
-      <Placeholder
-        icon={ShieldCheck}
-        title={t('report.managersOnly')}
-        advice={t('report.managersOnlyAdvice')}
-      />
-    </Pane>
   );
 
   return (

@@ -4,7 +4,6 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { HandOverButton } from '@/components/auth/HandOverButton';
 import { Loaded } from '@/components/shell/Loaded';
 import { Page } from '@/components/shell/Page';
 import { ActionButton, FactLine, Notice, Pane, Placeholder } from '@/components/ui';
@@ -41,7 +40,9 @@ function NoShift({ store }: { store: Store }): ReactElement {
         label={t('shift.open')}
         busy={change.busy}
         disabled={obstacle !== null}
-        onPress={() => change.submit(changes.openShift({ storeId: store.id }))}
+        onPress={() =>
+          change.submit(changes.openShift({ storeId: store.id }), { what: t('shift.open') })
+        }
       />
       <View className="flex-row gap-2">
         <ActionButton
@@ -82,23 +83,18 @@ function OpenShift({ shift }: { shift: Shift }): ReactElement {
   const { t } = useTranslation();
   const money = useMoney();
   const time = useStoreTime();
-  const isManager = useWorkplace().identity.role === 'manager';
   const footer = (
     <>
       <ActionButton large label={t('shift.continue')} onPress={() => router.dismissTo('/')} />
-      {isManager ? (
-        <View className="flex-row gap-2">
-          <ActionButton
-            look="outlined"
-            className="flex-1"
-            label={t('shift.close')}
-            onPress={() => router.push('/report')}
-          />
-          <StoreShiftsButton />
-        </View>
-      ) : (
-        <HandOverButton label={t('shift.closeAsManager')} />
-      )}
+      <View className="flex-row gap-2">
+        <ActionButton
+          look="outlined"
+          className="flex-1"
+          label={t('shift.close')}
+          onPress={() => router.push('/report')}
+        />
+        <StoreShiftsButton />
+      </View>
     </>
   );
   return (

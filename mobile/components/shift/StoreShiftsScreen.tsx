@@ -1,17 +1,18 @@
 import { isOverlongShift, type Shift } from '@giftcards/rules';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { FlatList } from 'react-native';
 import { Loaded } from '@/components/shell/Loaded';
-import { Page } from '@/components/shell/Page';
-import { ChipStrip, ListRow, Placeholder, Tag } from '@/components/ui';
+import { StorePage } from '@/components/shell/StorePage';
+import { ListRow, Placeholder, Tag } from '@/components/ui';
 import { serverNow } from '@/lib/api/serverClock';
 import { useStoreTime } from '@/lib/display';
 import { describeDifference } from '@/lib/print/reportSlip';
+import { present } from '@/lib/print/slip';
 import { useShiftList } from '@/lib/reads/shifts';
-import { useChosenStore, useWorkplace } from '@/lib/session/workplace';
+import { useWorkplace } from '@/lib/session/workplace';
 import { deviceId } from '@/lib/storage/device';
 
 function ShiftTag({ shift }: { shift: Shift }): ReactElement {
@@ -47,7 +48,11 @@ function ShiftList({ storeId }: { storeId: string }): ReactElement {
           renderItem={({ item: shift }) => (
             <ListRow
               title={time(shift.openedAt)}
-              detail={`${shift.userName} · ${t(shift.deviceId === deviceId() ? 'shifts.thisTablet' : 'shifts.otherTablet')}`}
+              detail={present([
+                shift.tabletName,
+                shift.userName,
+                t(shift.deviceId === deviceId() ? 'shifts.thisTablet' : 'shifts.otherTablet'),
+              ]).join(' · ')}
               onPress={() => router.push({ pathname: '/report', params: { shiftId: shift.id } })}
             >
               <ShiftTag shift={shift} />
@@ -61,26 +66,7 @@ function ShiftList({ storeId }: { storeId: string }): ReactElement {
 
 export function StoreShiftsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { stores } = useWorkplace().identity;
-  const chosen = useChosenStore() ?? stores[0];
-  const { storeId = chosen?.id } = useLocalSearchParams<{ storeId?: string }>();
   return (
-    <Page title={t('shifts.title')}>
-      <View className="w-full max-w-3xl flex-1 gap-3 self-center">
-        {stores.length > 1 && (
-          <ChipStrip
-            label={t('settings.store')}
-            options={stores.map((store) => ({ value: store.id, label: store.name }))}
-            value={storeId}
-            onChange={(id) => router.setParams({ storeId: id })}
-          />
-        )}
-        {storeId === undefined ? (
-          <Placeholder icon={Clock} title={t('stores.none')} advice={t('stores.noneAdvice')} />
-        ) : (
-          <ShiftList storeId={storeId} />
-        )}
-      </View>
-    </Page>
+    <StorePage title={t('shifts.title')}>{(storeId) => <ShiftList storeId={storeId} />}</StorePage>
   );
 }

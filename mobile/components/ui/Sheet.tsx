@@ -15,7 +15,7 @@ import { MakesDo, Scroller } from './Scroller';
 import { UntakenScan } from './UntakenScan';
 
 interface Props {
-  icon: LucideIcon;
+  icon?: LucideIcon;
   title: string;
   advice?: string;
   tone?: Tone;
@@ -40,6 +40,12 @@ function Layer({
   );
 }
 
+/** Keeps keys from the screen underneath. It is drawn first, so that a field in the sheet outranks it. */
+function KeysEndHere(): null {
+  useKeyTarget({ covers: true });
+  return null;
+}
+
 /** A question over the screen. It is open for as long as it is mounted. */
 export function Sheet(props: Props): ReactElement {
   const { t } = useTranslation();
@@ -47,10 +53,9 @@ export function Sheet(props: Props): ReactElement {
   const insets = useSafeAreaInsets();
 
   const scroller = useKeepEndInView();
-  // Scans end here, rather than on the screen underneath.
-  useKeyTarget({ covers: true });
   return (
     <Layer title={props.title} onCancel={props.onCancel}>
+      <KeysEndHere />
       <KeyboardAvoidingView behavior="padding" className="flex-1 bg-scrim">
         <View
           className={`flex-1 items-center px-3 ${phone ? 'justify-end' : 'justify-center'}`}
@@ -62,7 +67,9 @@ export function Sheet(props: Props): ReactElement {
             <MakesDo value={false}>
               <Scroller ref={scroller}>
                 <View className="mb-1 items-center gap-2">
-                  {!tight && <IconDisc icon={props.icon} tone={props.tone} size={64} />}
+                  {!tight && props.icon && (
+                    <IconDisc icon={props.icon} tone={props.tone} size={64} />
+                  )}
                   <AppText
                     role="heading"
                     aria-level={2}

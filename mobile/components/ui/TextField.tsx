@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { noteActivity } from '@/lib/platform/activity';
 import { palette } from '@/lib/theme';
 import { AppText } from './AppText';
 
@@ -31,6 +32,7 @@ export function TextField({ label, error, trailing, ...input }: Props): ReactEle
           blurOnSubmit={false}
           className="min-h-14 min-w-0 flex-1 px-4 font-plain text-body text-ink web:outline-none"
           onFocus={() => setFocused(true)}
+          onKeyPress={noteActivity}
           onBlur={() => setFocused(false)}
           {...input}
         />

@@ -1,5 +1,6 @@
 import { useLayoutEffect, useRef, type ReactElement } from 'react';
 import { Pressable, type GestureResponderEvent, type PressableProps } from 'react-native';
+import { noteActivity } from '@/lib/platform/activity';
 import { keyStream } from '@/lib/reader/keyStream';
 import { admitTap } from '@/lib/reader/tapGuard';
 
@@ -23,6 +24,7 @@ export function Touchable({ className = '', onPress, run, ...rest }: TouchablePr
   });
 
   function press(event?: GestureResponderEvent): void {
+    noteActivity();
     // A press by keyboard or screen reader has no place.
     const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
     if (event && x && y && !admitTap({ x, y, at: event.timeStamp, run })) return;

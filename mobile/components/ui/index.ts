@@ -11,6 +11,7 @@ export * from './Notice';
 export * from './Pane';
 export * from './Panel';
 export * from './Panes';
+export * from './PillButton';
 export * from './Placeholder';
 export * from './Readout';
 export * from './RoundButton';

@@ -7,12 +7,14 @@ export interface AmountDraft {
   text: string;
   /** It was chosen whole, so the next key starts a new one. */
   chosen: boolean;
+  /** It is some card's full balance, and no bill. */
+  isBalance?: boolean;
 }
 
 export type AmountEdit =
   | { type: 'keys'; keys: string }
   | { type: 'point' | 'erase' | 'clear' | 'flipSign' }
-  | { type: 'choose'; cents: number };
+  | { type: 'choose'; cents: number; isBalance?: boolean };
 
 export const NO_AMOUNT: AmountDraft = { text: '', chosen: false };
 
@@ -24,6 +26,12 @@ export const chosenAmount = (cents: number): AmountDraft => ({
 export function centsOf(draft: AmountDraft, options?: { signed: boolean }): number | null {
   const reading = readAmount(draft.text, options);
   return 'cents' in reading ? reading.cents : null;
+}
+
+/** A full balance shrinks to fit a card that holds less, so that the difference is never taken for a debt. */
+export function fittedTo(balance: number, draft: AmountDraft): AmountDraft {
+  const isOver = draft.isBalance && (centsOf(draft) ?? 0) > balance;
+  return isOver ? { ...draft, ...chosenAmount(balance) } : draft;
 }
 
 const typed = (text: string): AmountDraft => ({
@@ -45,6 +53,6 @@ export function editAmount(draft: AmountDraft, edit: AmountEdit): AmountDraft {
     case 'flipSign':
       return typed(draft.text.startsWith('-') ? draft.text.slice(1) : `-${draft.text}`);
     case 'choose':
-      return chosenAmount(edit.cents);
+      return { ...chosenAmount(edit.cents), isBalance: edit.isBalance };
   }
 }

@@ -61,8 +61,9 @@ export type KeyTargets = Record<'amount' | 'number' | 'phone', KeyTarget & { fie
 
 /** What each state of the counter does with keys. A scan means the same in all of them. */
 export function keyTargetsFor({ current, send }: Machine): KeyTargets {
-  function onScan({ reading, text }: Scan): void {
-    if ('number' in reading) send({ type: 'present', number: reading.number });
+  function onScan({ reading, text, byReader }: Scan): void {
+    if ('number' in reading)
+      send({ type: 'present', number: reading.number, via: byReader ? 'reader' : 'typed' });
     else send({ type: 'misread', refuse: reading.refuse, text });
   }
 
@@ -77,6 +78,7 @@ export function keyTargetsFor({ current, send }: Machine): KeyTargets {
     isWhole: (digits: string) => boolean,
   ): KeyTargets['number'] {
     const field: KeyField = {
+      takesCards: fits === couldBeCardNumber,
       save: saving('entry'),
       accepts: (keys) => /^[\d\s().+-]+$/.test(keys.text) && fits(keys),
       write({ text }) {

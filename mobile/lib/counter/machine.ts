@@ -1,10 +1,24 @@
-import { MAX_CARD_DIGITS, readCardInput, readPhone, type CardInputRefusal } from '@giftcards/rules';
+import {
+  MAX_CARD_DIGITS,
+  readCardInput,
+  readPhone,
+  type CardInputRefusal,
+  type EntryMethod,
+} from '@giftcards/rules';
 import { couldBeOurs, isProductCode } from '../reader/codes';
 import { editAmount, type AmountEdit } from './amount';
 import { billAfter, unpaid, withPaymentVoided, type Bill } from './bill';
 import { isWholePhone, LONGEST_PHONE, NO_ENTRY, type EntryTab } from './cardEntry';
 import { cardsOf, editStack, NO_STACK, type StackEdit } from './stack';
-import { amountOf, billOfResult, hasEntered, hasStack, isLeavingStack, NOBODY } from './state';
+import {
+  amountOf,
+  billOfResult,
+  fixedAction,
+  hasEntered,
+  hasStack,
+  isLeavingStack,
+  NOBODY,
+} from './state';
 import type { Counter, Desk, DeskAction, Result } from './state';
 
 export type CounterEvent =
@@ -15,7 +29,7 @@ export type CounterEvent =
   | { type: 'digit'; digit: string }
   | { type: 'digits'; digits: string }
   | { type: 'find'; byKey: boolean }
-  | { type: 'present'; number: string }
+  | { type: 'present'; number: string; via: EntryMethod }
   | { type: 'misread'; refuse: CardInputRefusal; text: string }
   | { type: 'anotherCard' }
   | { type: 'pick' | 'shown'; action: DeskAction }
@@ -32,6 +46,8 @@ export type CounterEvent =
   /** `back` leaves the guest and keeps the bill; `done` ends the bill on screen too. */
   | { type: 'back' | 'done' }
   | { type: 'shiftChanged' | 'signedOut' }
+  /** Someone has unlocked the tablet and finds their work. The bill is the tablet's, not theirs. */
+  | { type: 'resumed'; counter: Counter }
   | { type: 'billRestored'; bill: Bill };
 
 /** Lets the guest go. An unpaid bill and unsold cards end only when the clerk says so. */
@@ -56,12 +72,14 @@ function present(counter: Counter, number: string, warned: boolean): Counter {
         ...counter,
         notice: { kind: 'held', number, why: isSame ? 'sameCard' : 'unfinished' },
       };
-    return present(nextGuest(counter), number, warned);
+    return present({ ...nextGuest(counter), via: counter.via }, number, warned);
   }
   if (isLeavingStack(counter)) return counter;
   // The list of a phone's cards stays, in case the wrong one was picked from it.
   const next = { ...counter, entry: { ...entry, digits: '' } };
-  if (counter.desk !== 'bulk') return { ...next, card: number };
+  // An action that the last card merely suggested is not this card's.
+  const action = number === counter.card ? counter.action : fixedAction(counter);
+  if (counter.desk !== 'bulk') return { ...next, card: number, action };
   return { ...next, stack: editStack(counter.stack, { type: 'present', number }) };
 }
 
@@ -80,7 +98,7 @@ function find(counter: Counter, byKey: boolean, prefixes: readonly string[]): Co
     return { ...counter, notice: { kind: 'badPhone' } };
   }
   const reading = readCardInput(entry.digits, prefixes);
-  if ('number' in reading) return present(counter, reading.number, false);
+  if ('number' in reading) return present({ ...counter, via: 'typed' }, reading.number, false);
   // A slow reader passes for a typist, but what it sends of another kind of code is no slip to mend.
   const isForeign = reading.refuse === 'not_in_program' || isProductCode(entry.digits);
   const digits = byKey && isForeign && !couldBeOurs(entry.digits, prefixes) ? '' : entry.digits;
@@ -98,12 +116,18 @@ function withDigits(counter: Counter, digits: string): Counter {
 }
 
 function booked(counter: Counter, { written, earlier }: Omit<Result, 'cards'>): Counter {
-  const sold = written.kind === 'batch';
-  const inHand = sold ? cardsOf(counter.stack) : counter.card === null ? [] : [counter.card];
+  const stacked = cardsOf(counter.stack);
+  const inBatch = written.kind === 'batch' ? written.batch.results : [];
+  // A late answer may find more cards in the stack than it sold.
+  const sold = stacked.filter((number, at) => inBatch[at]?.cardLast4 === number.slice(-4));
+  const rows = stacked.flatMap((number) =>
+    sold.includes(number) ? [] : { number, removed: false },
+  );
+  const stack = sold.length > 0 ? { ...NO_STACK, rows } : counter.stack;
   const bill =
     written.kind === 'transaction' ? billAfter(counter.bill, written.transaction) : counter.bill;
-  const result = { written, earlier, cards: earlier ? [] : inHand };
-  return { ...nextGuest(sold ? NOBODY : counter, 'home'), bill, result };
+  const cards = earlier || counter.card === null ? sold : [counter.card];
+  return { ...nextGuest({ ...counter, stack }, 'home'), bill, result: { written, earlier, cards } };
 }
 
 /** The counter after an event. It is pure: whatever must be read, sent or stored happens outside. */
@@ -126,12 +150,8 @@ export function step(before: Counter, event: CounterEvent, prefixes: readonly st
     case 'find':
       return find(counter, event.byKey, prefixes);
     case 'present': {
-      const { notice } = before;
-      return present(
-        counter,
-        event.number,
-        notice?.kind === 'held' && notice.number === event.number,
-      );
+      const warned = before.notice?.kind === 'held' && before.notice.number === event.number;
+      return present({ ...counter, via: event.via }, event.number, warned);
     }
     case 'misread': {
       // A slip in a number of ours stays on screen to be mended.
@@ -188,6 +208,8 @@ export function step(before: Counter, event: CounterEvent, prefixes: readonly st
       return { ...NOBODY, desk: counter.desk, result: counter.result };
     case 'signedOut':
       return { ...NOBODY, desk: counter.desk };
+    case 'resumed':
+      return { ...event.counter, bill: before.bill };
     case 'billRestored':
       return { ...before, bill: event.bill };
   }

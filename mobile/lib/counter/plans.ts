@@ -6,6 +6,7 @@ import {
   showPoints,
   type BatchPreview,
   type CardStanding,
+  type EntryMethod,
   type Program,
   type Reward,
 } from '@giftcards/rules';
@@ -31,11 +32,14 @@ export interface Preset {
   cents: number;
   label: string;
   disabled?: boolean;
+  /** It stands for all that the card holds, and says nothing of the bill. */
+  isBalance?: boolean;
 }
 
 export interface OnShift {
   program: Program;
   shiftId: string;
+  entry: EntryMethod;
 }
 
 export interface OnCard extends OnShift {
@@ -90,18 +94,15 @@ export function redeemPreset(
       label: cents < card.balance ? t('amount.rest', { amount: money(cents) }) : label,
     };
   }
-  const entered = centsOf(draft) || card.balance;
-  return {
-    cents: Math.max(entered, card.balance),
-    label,
-    disabled: entered < card.balance || entered === 0,
-  };
+  const typed = draft.isBalance ? null : centsOf(draft);
+  if (!typed) return { cents: card.balance, label, isBalance: true, disabled: card.balance === 0 };
+  return { cents: Math.max(typed, card.balance), label, disabled: typed < card.balance };
 }
 
 const last4Of = ({ cardNumber }: OnCard): { last4: string } => ({ last4: cardNumber.slice(-4) });
 
 export function planLoad(on: OnCard, type: 'sell' | 'load', draft: AmountDraft): Plan {
-  const { program, shiftId, cardNumber, card } = on;
+  const { program, shiftId, cardNumber, card, entry } = on;
   const money = (cents: number): string => showMoney(cents, program.currency);
   return withLoad(program, draft, (amount) => {
     const verdict = judgeChange(program, card, { type, amount });
@@ -115,7 +116,7 @@ export function planLoad(on: OnCard, type: 'sell' | 'load', draft: AmountDraft):
       offer: {
         label: t(`amount.confirm.${type}`, { amount: money(amount) }),
         detail: t('amount.onCard', last4Of(on)),
-        change: changes.transact({ type, shiftId, cardNumber, amount }),
+        change: changes.transact({ type, shiftId, cardNumber, entry, amount }),
       },
     };
   });
@@ -123,7 +124,7 @@ export function planLoad(on: OnCard, type: 'sell' | 'load', draft: AmountDraft):
 
 /** With no `bill` open, the amount entered is the bill. */
 export function planRedeem(on: OnCard, draft: AmountDraft, bill: Bill | null): Plan {
-  const { program, shiftId, cardNumber, card } = on;
+  const { program, shiftId, cardNumber, card, entry } = on;
   const money = (cents: number): string => showMoney(cents, program.currency);
   const hint = t(card.balance > 0 ? 'amount.redeemHint' : 'amount.spent');
   return withAmount(draft, hint, (asked) => {
@@ -145,14 +146,14 @@ export function planRedeem(on: OnCard, draft: AmountDraft, bill: Bill | null): P
       offer: {
         label: t(`amount.confirm.${isShort ? 'fullBalance' : 'redeem'}`, { amount: money(amount) }),
         detail: t('amount.fromCard', last4Of(on)),
-        change: changes.transact({ type: 'redeem', shiftId, cardNumber, amount, amountDue }),
+        change: changes.transact({ type: 'redeem', shiftId, cardNumber, entry, amount, amountDue }),
       },
     };
   });
 }
 
 export function planVisit(on: OnCard, draft: AmountDraft, visit: Quantities): Plan {
-  const { program, shiftId, cardNumber, card } = on;
+  const { program, shiftId, cardNumber, card, entry } = on;
   const items = program.products.flatMap(({ id }) => {
     const qty = visit[id];
     return qty ? { productId: id, qty } : [];
@@ -166,7 +167,7 @@ export function planVisit(on: OnCard, draft: AmountDraft, visit: Quantities): Pl
       offer: {
         label: t('amount.confirm.visit', { amount: showMoney(amount, program.currency) }),
         detail: t('amount.onCard', last4Of(on)),
-        change: changes.transact({ type: 'visit', shiftId, cardNumber, amount, items }),
+        change: changes.transact({ type: 'visit', shiftId, cardNumber, entry, amount, items }),
       },
     };
   });
@@ -177,7 +178,7 @@ export function isInReach({ program, card }: OnCard, reward: Reward): boolean {
 }
 
 export function planReward(on: OnCard, chosen: Counter['reward']): Plan {
-  const { program, shiftId, cardNumber, card } = on;
+  const { program, shiftId, cardNumber, card, entry } = on;
   if (!chosen) {
     const inReach = program.rewards.some((reward) => isInReach(on, reward));
     const hint = program.rewards.length === 0 ? 'noRewards' : inReach ? 'choose' : 'noneInReach';
@@ -201,6 +202,7 @@ export function planReward(on: OnCard, chosen: Counter['reward']): Plan {
         type: 'rewardRedeem',
         shiftId,
         cardNumber,
+        entry,
         rewardId: chosen.id,
         pointCost,
       }),
@@ -210,7 +212,7 @@ export function planReward(on: OnCard, chosen: Counter['reward']): Plan {
 
 /** `preview` is the server's word on exactly these cards, once it has given one. */
 export function planBatch(
-  { program, shiftId }: OnShift,
+  { program, shiftId, entry }: OnShift,
   cardNumbers: string[],
   preview: BatchPreview | undefined,
   draft: AmountDraft,
@@ -230,7 +232,13 @@ export function planBatch(
       offer: {
         label: t('bulk.confirm', figures),
         detail: t('bulk.each', figures),
-        change: changes.sellBatch({ shiftId, cardNumbers, amountEach }),
+        change: changes.sellBatch({
+          shiftId,
+          cardNumbers,
+          entry,
+          amountEach,
+          cardCount: preview.cardCount,
+        }),
       },
     };
   });

@@ -1,4 +1,4 @@
-import type { CardInputRefusal } from '@giftcards/rules';
+import type { CardInputRefusal, EntryMethod } from '@giftcards/rules';
 import type { WriteResult } from '../api/calls';
 import { chosenAmount, NO_AMOUNT, type AmountDraft } from './amount';
 import { isOnBill, leftOf, unpaid, type Bill } from './bill';
@@ -33,6 +33,8 @@ export interface Counter {
   desk: Desk;
   entry: CardEntry;
   card: string | null;
+  /** How the last card came. */
+  via: EntryMethod;
   /** At Home: the action that the clerk picked, or else the one that the card last showed. */
   action: DeskAction | null;
   picked: boolean;
@@ -52,6 +54,7 @@ export const NOBODY: Counter = {
   desk: 'home',
   entry: NO_ENTRY,
   card: null,
+  via: 'typed',
   action: null,
   picked: false,
   amount: null,

@@ -9,7 +9,7 @@ import type { Slip } from './slip';
 
 const { t } = i18n;
 
-/** What the Receipt screen says of a write. */
+/** What the Receipt screen says of a record. */
 export interface ReceiptFacts {
   slip: Slip;
   /** The one large figure, and what to do with it on the register. */

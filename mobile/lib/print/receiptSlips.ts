@@ -23,6 +23,11 @@ export function remainderOf({ amountDue, amount, voidedBy }: Transaction): numbe
   return amountDue === null || voidedBy !== null ? 0 : Math.max(0, amountDue - amount);
 }
 
+/** How the card was named, if no camera or reader read it. */
+export function unreadEntry({ entry }: Transaction): string | null {
+  return entry === 'typed' || entry === 'phone' ? t(`slip.entry.${entry}`) : null;
+}
+
 export function showPointsChange(points: number): string {
   return (points < 0 ? '−' : '+') + showPoints(Math.abs(points));
 }
@@ -43,10 +48,14 @@ export function otherRegister(
 ): string | null {
   if (!otherShift) return null;
   const time = storeTime(workplace, storeId, otherShift.openedAt, 'moment');
-  return t('slip.otherShift', { name: otherShift.userName, time });
+  const tablet = otherShift.tabletName ?? t('shifts.otherTablet');
+  return t('slip.otherShift', { name: otherShift.userName, tablet, time });
 }
 
-type Booked = Pick<Transaction, 'storeId' | 'createdAt' | 'userName' | 'otherShift'>;
+type Booked = Pick<
+  Transaction,
+  'storeId' | 'createdAt' | 'userName' | 'otherShift' | 'approvedByName'
+>;
 
 /** When, by whom and on which register, and then `references`. */
 export function particulars(
@@ -59,6 +68,7 @@ export function particulars(
     lines: present([
       { label: t('slip.time'), value: storeTime(workplace, booked.storeId, booked.createdAt) },
       { label: t('slip.clerk'), value: booked.userName },
+      booked.approvedByName ? { label: t('slip.approvedBy'), value: booked.approvedByName } : null,
       register !== null && { label: t('slip.register'), value: register },
       ...references,
     ]),
@@ -69,6 +79,7 @@ export function transactionSlip(workplace: Workplace, transaction: Transaction):
   const money = (cents: number): string => showMoney(cents, workplace.program.currency);
   const { amount, items, reason, rewardName, voided, voidsReference } = transaction;
   const remainder = remainderOf(transaction);
+  const entered = unreadEntry(transaction);
   const outcome = movesPoints(transaction)
     ? [
         rewardName !== null && { label: t('slip.reward'), value: rewardName },
@@ -94,6 +105,7 @@ export function transactionSlip(workplace: Workplace, transaction: Transaction):
       {
         lines: present([
           { label: t('slip.card'), value: maskCard(transaction.cardLast4) },
+          entered !== null && { label: t('slip.entered'), value: entered },
           ...outcome,
           reason !== null && { label: t('slip.reason'), value: reason },
         ]),

@@ -3,6 +3,7 @@ import {
   reconcileShift,
   showMoney,
   tallySchema,
+  type PersonTotals,
   type PosFigures,
   type Shift,
   type ShiftTotals,
@@ -47,6 +48,22 @@ function reconciliation(shift: Shift, figures: PosFigures, currency: string): Sl
   };
 }
 
+function personSection(person: PersonTotals, currency: string): SlipSection {
+  const tally = (label: string, { count, amount }: Tally): SlipLine => ({
+    label: `${label} (${count})`,
+    value: showMoney(amount, currency),
+  });
+  return {
+    title: person.userName,
+    lines: [
+      tally(t('report.person.sales'), person.sales),
+      tally(t('report.person.redemptions'), person.redemptions),
+      { label: t('report.person.voids'), value: String(person.voids) },
+      { label: t('report.person.approvals'), value: String(person.approvals) },
+    ],
+  };
+}
+
 /** `figures` are the closed shift's own, those being typed, or null to leave reconciliation out. */
 export function reportSlip(workplace: Workplace, shift: Shift, figures: PosFigures | null): Slip {
   const { currency } = workplace.program;
@@ -67,11 +84,15 @@ export function reportSlip(workplace: Workplace, shift: Shift, figures: PosFigur
     sections: present([
       {
         lines: present([
+          shift.tabletName ? { label: t('report.tablet'), value: shift.tabletName } : null,
           { label: t('report.opened'), value: byWhom(shift.openedAt, shift.userName) },
           shift.closedAt !== null && {
             label: t('report.closed'),
             value: byWhom(shift.closedAt, shift.closedByName),
           },
+          shift.approvedByName
+            ? { label: t('slip.approvedBy'), value: shift.approvedByName }
+            : null,
         ]),
       },
       { lines: talliesIn(totals).map(([type, tally]) => tallyLine(type, tally)) },
@@ -91,6 +112,7 @@ export function reportSlip(workplace: Workplace, shift: Shift, figures: PosFigur
         ],
       },
       figures && reconciliation(shift, figures, currency),
+      ...(shift.byUser ?? []).map((person) => personSection(person, currency)),
     ]),
   };
   // A report that says anything new is an original.

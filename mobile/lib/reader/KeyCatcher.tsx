@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { TextInput } from 'react-native';
+import { noteActivity } from '../platform/activity';
 import { keyStream } from './keyStream';
 
 const REFOCUS_MS = 200;
@@ -48,6 +49,7 @@ function CatchingField({ onFocus, onSpent }: FieldProps): ReactElement {
   }
 
   function hear(text: string): void {
+    noteActivity();
     if (text.length < heard.current.length) keyStream.erase();
     for (const key of text.slice(heard.current.length)) keyStream.type(key);
     heard.current = text;

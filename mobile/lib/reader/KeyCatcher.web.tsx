@@ -1,3 +1,4 @@
+import { noteActivity } from '../platform/activity';
 import { keyStream } from './keyStream';
 import { admitTap } from './tapGuard';
 
@@ -70,6 +71,7 @@ function swallow(event: Event): void {
 window.addEventListener(
   'keydown',
   (event) => {
+    noteActivity();
     keyTaken = route(event);
     if (keyTaken) swallow(event);
   },

@@ -7,13 +7,19 @@ import { couldBeOurs, endsInsideTrack, isProductCode } from './codes';
 export const PIECES_APART_MS = 3000;
 /** Covers a timer that runs a little early, and a reader that runs a little late. */
 const GRACE_MS = 200;
+/** Nobody keeps this pace up over a whole card number. */
+export const READER_MS_PER_KEY = 80;
 
 export interface Scan extends Pick<Burst, 'text' | 'ending'> {
   reading: CardInputReading;
+  /** Most of it came too fast for anyone to have typed it. */
+  byReader: boolean;
 }
 
 /** Somewhere that a person can type: an amount, a card number, a phone number. */
 export interface KeyField {
+  /** A card's first digits belong in it, so a tap need not wait to see what follows them. */
+  takesCards?: boolean;
   /** Whether these keys, taken as one, could be a person's. */
   accepts: (keys: Burst) => boolean;
   write: (keys: Burst) => void;
@@ -82,7 +88,12 @@ export function createKeyStream(): KeyStream & { setPrefixes: (own: readonly str
   const read = ({ text }: Burst): CardInputReading => readCardInput(text, prefixes);
   const isHolding = (): boolean => pieces.some((piece) => !piece.typed);
   const takesKeys = (): boolean => Boolean(target().onScan ?? target().field);
-  const isMidScan = (): boolean => bursts.isInBurst() || (isHolding() && takesKeys());
+  /** Even one key that passed for typing may be a card's first, with the rest stalled behind it. */
+  const mayBeCard = (): boolean =>
+    pieces.some((_, at) => couldBeOurs(joined(pieces.slice(at)).text, prefixes));
+  const isMidScan = (): boolean =>
+    bursts.isInBurst() ||
+    ((isHolding() || (mayBeCard() && !target().field?.takesCards)) && takesKeys());
 
   /** A way back for the field in front, which lapses if that field goes away. */
   function saveField(): () => void {
@@ -124,15 +135,18 @@ export function createKeyStream(): KeyStream & { setPrefixes: (own: readonly str
     );
   }
 
-  function report(scan: Burst): void {
+  function report(run: Burst[]): void {
     const { onScan } = target();
-    if (onScan) onScan({ text: scan.text, ending: scan.ending, reading: read(scan) });
+    const scan = joined(run);
+    const quick = joined(run.filter(({ msPerKey }) => msPerKey < READER_MS_PER_KEY));
+    const byReader = 2 * quick.text.length > scan.text.length;
+    if (onScan) onScan({ text: scan.text, ending: scan.ending, reading: read(scan), byReader });
     else untaken.setState(({ scans }) => ({ scans: scans + 1 }));
   }
 
   function reportAsScan(run: Piece[]): void {
     run[0]?.takeBack();
-    report(joined(run));
+    report(run);
   }
 
   /**
@@ -161,7 +175,7 @@ export function createKeyStream(): KeyStream & { setPrefixes: (own: readonly str
         : isMachineFast(tail) || tail.msPerKey <= 1.5 * head.msPerKey;
     const longer = (inTrack || keepsPace) && cardIn([joined([head, tail])]);
     if (!longer || longer === cardIn([head])) return inTrack;
-    report(joined([head, tail]));
+    report([head, tail]);
     return true;
   }
 

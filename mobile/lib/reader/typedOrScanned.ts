@@ -1,4 +1,5 @@
 import { readCardInput } from '@giftcards/rules';
+import { isProductCode } from './codes';
 
 /** Whether `text` starts a magnetic stripe's track, good or failed. No password looks like one. */
 export function holdsStripe(text: string): boolean {
@@ -19,9 +20,9 @@ export interface Delivery {
   entered: boolean;
 }
 
-function isEan8(text: string): boolean {
-  const sum = [...text].reduce((total, digit, at) => total + Number(digit) * (at % 2 ? 1 : 3), 0);
-  return /^\d{8}$/.test(text) && sum % 10 === 0;
+/** Whether keys in a password were a stripe or a barcode. A password of digits can still be typed. */
+export function holdsScannedCard(text: string, { fast }: Delivery): boolean {
+  return holdsStripe(text) || (fast && /^\d{12}/.test(text));
 }
 
 /**
@@ -31,5 +32,5 @@ function isEan8(text: string): boolean {
 export function holdsScan(text: string, { fast, entered }: Delivery): boolean {
   if (/\d{12}|^[%;]E\?/i.test(text) || holdsCard(text)) return true;
   if (fast) return (entered ? /^\S*\d{4}/ : /^\S*\d{6}|^\S{20}/).test(text);
-  return entered && isEan8(text);
+  return entered && isProductCode(text);
 }

@@ -1,28 +1,20 @@
 import { useRef, useState } from 'react';
 import { SILENCE_MS } from './bursts';
-import { keyStream } from './keyStream';
+import { keyStream, PIECES_APART_MS, READER_MS_PER_KEY } from './keyStream';
 import type { Delivery } from './typedOrScanned';
-
-/** Keys this soon after an unfinished scan are its tail. */
-const STALL_MS = 1000;
-
-/** A field is drawn again after each key, which slows a reader down. */
-const FAST_MS_PER_KEY = 70;
 
 export interface ScanProofText {
   value: string;
   onChangeText: (text: string) => void;
   /** For `onSubmitEditing`, where an Enter can show that the keys before it were a scan. */
-  onEnter: () => void;
-  /** Whether a scan was just dropped, so that its Enter is ignored too. */
-  isScanning: () => boolean;
+  onEnter: () => 'typed' | 'scanned';
   /** True from a dropped scan until the next typing. */
   droppedScan: boolean;
 }
 
 type IsScan = (keys: string, delivery: Delivery) => boolean;
 
-/** Keys with no pause between them. */
+/** Keys with no pause between them, or the pieces of a scan. */
 interface Run {
   /** The field's text without them. */
   before: string;
@@ -32,6 +24,8 @@ interface Run {
   /** More than one change, and so not a paste. */
   keyed: boolean;
   scanning: boolean;
+  /** Enter has ended it, so no more of it is coming. */
+  ended: boolean;
 }
 
 /** The field's text with the run's scan taken back; null if the run holds none. */
@@ -41,7 +35,7 @@ function withoutScan(run: Run, isScan: IsScan, entered: boolean): string | null 
   while (start < before.length && before[start] === after[start]) start++;
   const end = Math.max(start, after.length - (before.length - start));
   const keys = after.slice(start, end);
-  const fast = run.keyed && run.lastKeyAt - run.firstKeyAt < FAST_MS_PER_KEY * (keys.length - 1);
+  const fast = run.keyed && run.lastKeyAt - run.firstKeyAt < READER_MS_PER_KEY * (keys.length - 1);
   // Words that a person typed just before the scan are kept.
   const lastWord = keys.slice(keys.lastIndexOf(' ') + 1);
   if (run.keyed && !fast && lastWord !== keys && isScan(lastWord, { fast, entered: false })) {
@@ -57,7 +51,10 @@ export function useScanProofText(initial: string, isScan: IsScan): ScanProofText
 
   function runInHand(): Run | null {
     const run = latest.current;
-    return run && Date.now() - run.lastKeyAt < (run.scanning ? STALL_MS : SILENCE_MS) ? run : null;
+    if (!run) return null;
+    const mayGoOn =
+      !run.ended && (run.scanning || /^\d+$/.test(run.after.slice(run.before.length)));
+    return Date.now() - run.lastKeyAt < (mayGoOn ? PIECES_APART_MS : SILENCE_MS) ? run : null;
   }
 
   function judge(run: Run, entered: boolean): void {
@@ -71,14 +68,14 @@ export function useScanProofText(initial: string, isScan: IsScan): ScanProofText
     const now = Date.now();
     const run = runInHand();
     const start = run ?? { before: value, firstKeyAt: now, scanning: false };
-    judge({ ...start, after, lastKeyAt: now, keyed: run !== null }, false);
+    judge({ ...start, after, lastKeyAt: now, keyed: run !== null, ended: false }, false);
   }
 
-  function onEnter(): void {
+  function onEnter(): 'typed' | 'scanned' {
     const run = runInHand();
-    if (run) judge(run, true);
+    if (run) judge({ ...run, ended: true }, true);
+    return run && latest.current?.scanning ? 'scanned' : 'typed';
   }
 
-  const isScanning = (): boolean => runInHand()?.scanning ?? false;
-  return { value, droppedScan, onChangeText, onEnter, isScanning };
+  return { value, droppedScan, onChangeText, onEnter };
 }

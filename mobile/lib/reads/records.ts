@@ -5,7 +5,7 @@ import type {
   TransactionReply,
   TransactionType,
 } from '@giftcards/rules';
-import { calls } from '../api/calls';
+import { calls, type WriteResult } from '../api/calls';
 import {
   fetchOrThrow,
   pagedQuery,
@@ -56,4 +56,23 @@ export function useBatchToVoid(id: string): Read<BatchReply> {
 export function useBatchVoid(id: string): Read<BatchVoid> {
   const queryFn = (): Promise<BatchVoid> => fetchOrThrow(calls.batchVoid(id));
   return useRead({ ...STORED, queryKey: ['batchVoid', id], queryFn });
+}
+
+type Booked = Exclude<WriteResult, { kind: 'shift' }>;
+
+async function fetchAgain(written: Booked): Promise<Booked> {
+  if (written.kind === 'transaction')
+    return {
+      ...written,
+      transaction: await fetchOrThrow(calls.transaction(written.transaction.id)),
+    };
+  return written.kind === 'batch'
+    ? { ...written, batch: await fetchOrThrow(calls.batch(written.batch.id)) }
+    : written;
+}
+
+/** What a change came to, as it stands now: it may since have been voided from another tablet. */
+export function useStandingOf(name: string, written: Booked): Read<Booked> {
+  const queryFn = (): Promise<Booked> => fetchAgain(written);
+  return useRead({ ...UNSTORED, queryKey: ['written', name], queryFn, initialData: written });
 }

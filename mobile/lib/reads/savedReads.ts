@@ -3,7 +3,7 @@ import { dehydrate, hydrate, type DehydratedState, type InfiniteData } from '@ta
 import { noteServerTime, serverClockLead } from '../api/serverClock';
 import { useSession, type Workplace } from '../session/workplace';
 import { fingerprint } from '../storage/device';
-import { readClient, rereadAll } from './readClient';
+import { readClient } from './readClient';
 
 const STORAGE_KEY = 'cache';
 const FORMAT = 1;
@@ -15,7 +15,7 @@ interface Snapshot {
   format: number;
   /** The fingerprint of the token that read all this. */
   owner: string;
-  /** Under the name that version 1.0.0 saved it by. */
+  /** Under the name that the first release stored it by. */
   till: Workplace;
   clockLead: number;
   reads: DehydratedState;
@@ -54,7 +54,7 @@ async function saveCache(): Promise<void> {
   return AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(snapshot));
 }
 
-/** Loads what this session saved before a restart, and returns its workplace, if any. */
+/** Loads what this session saved before a restart, and returns its workplace; null if there is none. */
 export async function restoreCache(token: string): Promise<Workplace | null> {
   const snapshot = JSON.parse(
     (await AsyncStorage.getItem(STORAGE_KEY)) ?? 'null',
@@ -65,7 +65,7 @@ export async function restoreCache(token: string): Promise<Workplace | null> {
   return snapshot.till;
 }
 
-/** Ties the reads to the session: saved while it lasts, and gone when it ends. */
+/** Ties the reads to the session: saved while it lasts, and gone when it ends or is locked. */
 export function keepCacheSaved(onError: (error: unknown) => void): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   const saveNow = (): void => {
@@ -78,11 +78,6 @@ export function keepCacheSaved(onError: (error: unknown) => void): () => void {
   const stops = [
     useSession.subscribe((now, before) => {
       if (now.token === null) readClient.clear();
-      else if (now.token !== before.token) {
-        // After a hand-over the screen stays, and what it shows is read again as the new user.
-        readClient.removeQueries({ type: 'inactive' });
-        rereadAll();
-      }
       // The session and the shift decide which screen a restart opens on.
       if (now.token === before.token && now.workplace?.shift?.id === before.workplace?.shift?.id)
         saveSoon();

@@ -4,6 +4,7 @@ import { calls } from '../api/calls';
 import { noteFailure, noteRead } from '../api/freshness';
 import type { Send } from '../api/http';
 import { serverNow } from '../api/serverClock';
+import { notePerson } from './people';
 import { useSession, type Workplace } from './workplace';
 
 /** The name under which the workplace's freshness is kept. */
@@ -43,6 +44,7 @@ export async function refreshWorkplace(send: Send): Promise<void> {
   if (!workplace || startedAt !== revision || state.token !== token) return;
   const vanished = workplace.shiftElsewhere === null ? state.workplace?.shift?.id : undefined;
   const closedElsewhereId = workplace.shift ? null : (vanished ?? state.closedElsewhereId);
+  if (token !== null) notePerson(token, workplace.identity);
   useSession.setState({
     workplace: replaceEqualDeep(state.workplace, workplace),
     closedElsewhereId,

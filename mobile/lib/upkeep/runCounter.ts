@@ -7,9 +7,10 @@ import { noteLateEffect } from '../reader/tapGuard';
 import { mendSavedCards } from '../reads/cards';
 import { rereadAll } from '../reads/readClient';
 import { readShiftAhead, rememberShift } from '../reads/shifts';
-import { useSession } from '../session/workplace';
+import { useSession, type Workplace } from '../session/workplace';
 import { noteShift } from '../session/workplaceSync';
 import { acknowledge, startWriter } from '../writes/counterWriter';
+import { parkWork, resumeWork } from './parkedWork';
 
 /** Long enough for the receipt to be drawn first. */
 const READ_AHEAD_DELAY_MS = 400;
@@ -40,17 +41,23 @@ function onBooked(written: WriteResult, earlier: boolean): void {
   }, READ_AHEAD_DELAY_MS);
 }
 
-/** Joins the counter to a merchant's session: its bill, its shift and its changes. */
-export function runCounter(merchantId: string): () => void {
+/** Joins the counter to the session of whoever is at the tablet: their work, the bill and the changes. */
+export function runCounter(workplace: Workplace): () => void {
+  const merchantId = workplace.identity.merchant.id;
   const stops: (() => void)[] = [];
   let stopped = false;
 
   function start(): void {
     if (stopped) return;
+    resumeWork(workplace);
     stops.push(
-      useSession.subscribe(({ workplace }, before) => {
-        if (workplace && workplace.shift?.id !== before.workplace?.shift?.id)
+      useSession.subscribe((now, before) => {
+        if (now.workplace && now.workplace.shift?.id !== before.workplace?.shift?.id)
           send({ type: 'shiftChanged' });
+        if (now.workplace || !before.workplace) return;
+        // A receipt that is parked has been seen, and is not for the next person.
+        if (useCounter.getState().result) acknowledge();
+        parkWork(before.workplace);
       }),
       useCounter.subscribe((now, before) => {
         if (now.bill !== before.bill) saveBill(merchantId, openShiftId(), now.bill);
@@ -62,7 +69,7 @@ export function runCounter(merchantId: string): () => void {
   }
 
   // The bill comes first, since a change left in doubt may be one of its payments.
-  void loadBill(merchantId, openShiftId())
+  void loadBill(merchantId, workplace.shift?.id)
     .then((bill) => bill && !stopped && send({ type: 'billRestored', bill }), reportProblem)
     .then(start);
   return () => {

@@ -1,4 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
+import { useGlobalSearchParams, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { isOnline, onOnlineChange, watchConnection } from '../api/connection';
@@ -6,24 +7,40 @@ import { distrust, nextReadIn } from '../api/freshness';
 import { serverNow } from '../api/serverClock';
 import { identifyForCrashReports, reportProblem } from '../crash';
 import { i18n } from '../i18n';
+import { idleMs, saveActivity } from '../platform/activity';
+import { otherTabs } from '../platform/otherTabs';
 import { keyStream } from '../reader/keyStream';
 import { rereadAll } from '../reads/readClient';
 import { keepCacheSaved } from '../reads/savedReads';
 import { readShiftAhead } from '../reads/shifts';
-import { forgetSession, sendAsUser } from '../session/session';
-import { useSession } from '../session/workplace';
+import { dropPeople } from '../session/people';
+import { deliverLocks, forgetSession, lock, sendAsUser, yieldTo } from '../session/session';
+import { useSession, type Workplace } from '../session/workplace';
 import { refreshWorkplace, WORKPLACE_READ } from '../session/workplaceSync';
+import { useWrites } from '../writes/writeState';
+import { noteAddress } from './parkedWork';
 import { runCounter } from './runCounter';
 
 onlineManager.setEventListener(onOnlineChange);
 
-/** Notices expiry, also offline, and what changed elsewhere: a role, a limit, the shift. */
+/** Only the server can let anyone back in, and a change in doubt needs someone to see its outcome. */
+function isDueToLock({ program }: Workplace): boolean {
+  const limitMs = (program.idleLockMinutes ?? 0) * 60_000;
+  return limitMs > 0 && idleMs() >= limitMs && isOnline() && useWrites.getState().phase === 'idle';
+}
+
+/** Notices idleness and expiry, and what changed elsewhere: a role, a limit, the shift. */
 async function checkIn(): Promise<void> {
-  const { workplace } = useSession.getState();
+  const { workplace, token } = useSession.getState();
+  const hasExpired = ({ expiresAt }: { expiresAt: string }): boolean =>
+    serverNow() >= Date.parse(expiresAt);
+  dropPeople((person) => person.token !== token && hasExpired(person));
+  if (isOnline()) void deliverLocks();
   if (!workplace) return;
-  if (isOnline()) await refreshWorkplace(sendAsUser);
-  else if (serverNow() >= Date.parse(workplace.identity.expiresAt))
-    await forgetSession(i18n.t('session.expired'));
+  if (hasExpired(workplace.identity) && !isOnline())
+    return forgetSession(i18n.t('session.expired'));
+  if (isDueToLock(workplace) && !hasExpired(workplace.identity)) return lock();
+  await Promise.all([saveActivity(), isOnline() && refreshWorkplace(sendAsUser)]);
 }
 
 function keepCheckingIn(): () => void {
@@ -54,7 +71,12 @@ function keepCheckingIn(): () => void {
 /** The background work of a running app. */
 export function useUpkeep(): void {
   useEffect(() => {
-    const stops = [watchConnection(), keepCacheSaved(reportProblem), keepCheckingIn()];
+    const stops = [
+      watchConnection(),
+      keepCacheSaved(reportProblem),
+      keepCheckingIn(),
+      otherTabs.onAnnounced((userId) => void yieldTo(userId).catch(reportProblem)),
+    ];
     return () => stops.forEach((stop) => stop());
   }, []);
 
@@ -69,5 +91,11 @@ export function useUpkeep(): void {
   useEffect(() => {
     if (shiftId) readShiftAhead(shiftId);
   }, [shiftId]);
-  useEffect(() => (merchantId ? runCounter(merchantId) : undefined), [merchantId]);
+  useEffect(() => {
+    const { workplace } = useSession.getState();
+    return userId && workplace ? runCounter(workplace) : undefined;
+  }, [userId]);
+  const pathname = usePathname();
+  const params = useGlobalSearchParams();
+  useEffect(() => noteAddress({ pathname, params }), [pathname, params]);
 }

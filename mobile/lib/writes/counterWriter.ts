@@ -15,10 +15,16 @@ import { createWriter, type Outcome, type Writer } from './writer';
 /** `earlier`: it answers a request that the clerk has since moved on from, maybe before a restart. */
 type OnBooked = (written: WriteResult, earlier: boolean) => void;
 
+/** Why a change was not made, with the server's code where it was the server that refused. */
+export interface NotMade {
+  message: string;
+  code?: string;
+}
+
 let running: { writer: Writer; onBooked: OnBooked } | null = null;
 
 /** Returns why the change was not made, if its screen is still there to say so. */
-function present(outcome: Outcome | null, awaited: boolean): string | null {
+function present(outcome: Outcome | null, awaited: boolean): NotMade | null {
   if (!outcome || outcome.kind === 'interrupted') return null;
   const earlier = outcome.earlier || !awaited || useWrites.getState().inBackground;
   useWrites.setState({ inBackground: false });
@@ -29,13 +35,15 @@ function present(outcome: Outcome | null, awaited: boolean): string | null {
   // A refusal means that something changed elsewhere: a balance, a limit, the shift.
   rereadAll();
   void refreshWorkplace(sendAsUser);
-  const reason = outcome.kind === 'refused' ? outcome.refusal.message : null;
+  const refusal = outcome.kind === 'refused' ? outcome.refusal : null;
   if (earlier) {
-    useWrites.setState({ news: [i18n.t('writes.earlierCameToNothing'), reason].join(' ').trim() });
+    useWrites.setState({
+      news: [i18n.t('writes.earlierCameToNothing'), refusal?.message].join(' ').trim(),
+    });
     return null;
   }
   acknowledge();
-  return reason ?? i18n.t('writes.cancelled');
+  return refusal ?? { message: i18n.t('writes.cancelled') };
 }
 
 /** Says that the clerk has seen the last outcome, so that a restart need not show it again. */
@@ -52,17 +60,17 @@ export function dismissNews(): void {
 export async function makeChange(
   change: Change<WriteResult>,
   isAwaited: () => boolean,
-): Promise<string | null> {
+): Promise<NotMade | null> {
   const own = running;
   if (!own) return null;
-  if (!isOnline()) return i18n.t('writes.offline');
+  if (!isOnline()) return { message: i18n.t('writes.offline') };
   useWrites.setState({ news: null });
   let outcome;
   try {
     outcome = await own.writer.submit(change);
   } catch (error) {
     reportProblem(error);
-    return i18n.t('writes.storageFailed');
+    return { message: i18n.t('writes.storageFailed') };
   }
   // If the session is over, the next one finds the request in the journal and tells its outcome.
   return running === own && useSession.getState().workplace ? present(outcome, isAwaited()) : null;

@@ -2,6 +2,7 @@ import { judgeChange, showMoney } from '@giftcards/rules';
 import fc from 'fast-check';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { usualAction } from '../../lib/counter/actions';
+import { fittedTo } from '../../lib/counter/amount';
 import { leftOf, paidOf, unpaid } from '../../lib/counter/bill';
 import { loadPresets, planLoad, planRedeem, redeemPreset } from '../../lib/counter/plans';
 import { cardsOf } from '../../lib/counter/stack';
@@ -35,7 +36,7 @@ class Shop extends Desk {
     const card = { ...this.cards.get(counter.card) };
     const on = { program, shiftId: 's', cardNumber: counter.card, card };
     const action = fixedAction(counter) ?? usualAction(card);
-    const [draft, bill] = [amountOf(counter), unpaid(counter.bill)];
+    const [draft, bill] = [fittedTo(card.balance, amountOf(counter)), unpaid(counter.bill)];
     if (action === 'loyalty') return null;
     return action === 'redeem'
       ? { action, presets: [redeemPreset(on, draft, bill)], plan: planRedeem(on, draft, bill) }
@@ -75,7 +76,9 @@ class Shop extends Desk {
     expect(offer.label.endsWith(money(amount))).toBe(true);
     expect(offer.detail.endsWith(cardNumber.slice(-4))).toBe(true);
     const card = this.cards.get(cardNumber);
-    const entered = Math.round(Number(this.amount) * 100);
+    const chosen = Math.round(Number(this.amount) * 100);
+    // Full balance names no bill, so nothing is left over from it.
+    const entered = this.counter.amount?.isBalance ? Math.min(chosen, card.balance) : chosen;
     expect(amount).toBe(type === 'redeem' ? Math.min(entered, card.balance) : entered);
     card.balance += judgeChange(program, card, { type, amount }).value.balanceDelta;
     card.state = 'active';
@@ -207,8 +210,15 @@ const PLAY = {
     const { presets = [], action } = shop.pane ?? {};
     const preset = presets[at % presets.length];
     if (!preset || preset.disabled) return;
-    const typedBill = action === 'redeem' && !unpaid(shop.counter.bill) && Number(shop.amount);
-    shop.tap({ type: 'amount', edit: { type: 'choose', cents: preset.cents } });
+    const typedBill =
+      action === 'redeem' &&
+      !unpaid(shop.counter.bill) &&
+      !shop.counter.amount?.isBalance &&
+      Number(shop.amount);
+    shop.tap({
+      type: 'amount',
+      edit: { type: 'choose', cents: preset.cents, isBalance: preset.isBalance },
+    });
     if (typedBill && typedBill < 100_000) expect(Number(shop.amount)).toBe(typedBill);
   },
   pick: (shop, action) =>

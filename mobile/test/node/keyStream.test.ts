@@ -152,15 +152,23 @@ test.each([
   expect([...new Set(seen.map(({ entry }) => entry.digits).filter(Boolean))]).toEqual(expected);
 });
 
-test('a tap in a stall waits for the rest of the scan', () => {
-  const desk = withAmount().keys('60', 5).wait(500);
+test.each([1, 2, 12])('a tap in a stall after %i digits waits for the rest of the scan', (cut) => {
+  const desk = withAmount().keys(B.slice(0, cut), 5).wait(500);
   const cardsAtTap = [];
   desk.stream.afterKeys(() => cardsAtTap.push(desk.counter.card));
   desk
     .wait(1000)
-    .keys(`${B.slice(2)}\r`, 5)
+    .keys(`${B.slice(cut)}\r`, 5)
     .wait(1);
   expect(cardsAtTap).toEqual([B]);
+});
+
+test.each([
+  [5, 'reader'],
+  [40, 'reader'],
+  [150, 'typed'],
+])('a card at %i ms a key counts as entered by %s', (msPerKey, via) => {
+  expect(new Desk().keys(`${A}\r`, msPerKey).counter.via).toBe(via);
 });
 
 test('Enter after an amount only points at the button', () => {

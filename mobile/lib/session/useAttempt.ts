@@ -1,24 +1,23 @@
-import { foldCode, type SignInRequest } from '@giftcards/rules';
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import type { Failure } from '../api/http';
+import type { Answer, Failure } from '../api/http';
 import { reportProblem } from '../crash';
 import { i18n } from '../i18n';
-import { signIn } from './session';
+
+const { t } = i18n;
 
 interface Setback {
   message: string;
-  /** Whose attempt it was: one person's wait does not hold up the next. */
-  login: string;
+  subject: string;
   retryAt: number | null;
 }
 
-export interface SignInAttempt {
-  /** Resolves to whether the person is now signed in. */
-  submit: () => Promise<boolean>;
+export interface Attempt {
+  /** Resolves to whether it succeeded. */
+  run: (work: () => Promise<Answer<unknown>>) => Promise<boolean>;
   busy: boolean;
   throttled: boolean;
   problem: string | null;
+  /** A new object for each failure, so that a repeated one can shake again. */
   failure: object | null;
 }
 
@@ -30,17 +29,19 @@ function showWait(seconds: number): string {
 function explain(failure: Failure): string {
   if (failure.kind === 'refused') return failure.refusal.message;
   const { status } = failure;
-  if (status === undefined) return i18n.t('signIn.unreachable');
-  return status === 429 ? i18n.t('signIn.busy') : i18n.t('signIn.serverFailed', { status });
+  if (status === undefined) return t('signIn.unreachable');
+  return status === 429 ? t('signIn.busy') : t('signIn.serverFailed', { status });
 }
 
-export function useSignInAttempt(credentials: Omit<SignInRequest, 'deviceId'>): SignInAttempt {
-  const { t } = useTranslation();
+/**
+ * One call at a time, with why it failed and any wait counted down. A failure holds only for its
+ * `subject`, so that one person's wait does not hold up the next.
+ */
+export function useAttempt(subject = ''): Attempt {
   const [busy, setBusy] = useState(false);
   const inHand = useRef(false);
   const [failure, setFailure] = useState<Setback | null>(null);
   const [now, setNow] = useState(0);
-  const login = `${foldCode(credentials.merchantCode)} ${foldCode(credentials.userCode)}`;
 
   const retryAt = failure?.retryAt ?? null;
   useEffect(() => {
@@ -50,21 +51,21 @@ export function useSignInAttempt(credentials: Omit<SignInRequest, 'deviceId'>): 
     return () => clearInterval(timer);
   }, [retryAt]);
 
-  const own = failure?.login === login ? failure : null;
+  const own = failure?.subject === subject ? failure : null;
   const wait = own?.retryAt ? showWait(Math.ceil((own.retryAt - now) / 1000)) : null;
 
-  async function submit(): Promise<boolean> {
+  async function run(work: () => Promise<Answer<unknown>>): Promise<boolean> {
     if (inHand.current || wait !== null) return false;
     inHand.current = true;
     setBusy(true);
-    const answer = await signIn(credentials).catch((error: unknown) => void reportProblem(error));
+    const answer = await work().catch((error: unknown) => void reportProblem(error));
     inHand.current = false;
     setBusy(false);
     if (answer?.kind === 'ok') return true;
     const answeredAt = Date.now();
     setNow(answeredAt);
     setFailure({
-      login,
+      subject,
       message: answer ? explain(answer) : t('signIn.storageFailed'),
       retryAt: answer?.retryAfterSeconds ? answeredAt + answer.retryAfterSeconds * 1000 : null,
     });
@@ -72,5 +73,5 @@ export function useSignInAttempt(credentials: Omit<SignInRequest, 'deviceId'>): 
   }
 
   const problem = wait === null ? (own?.message ?? null) : t('signIn.throttled', { wait });
-  return { submit, busy, throttled: wait !== null, problem, failure };
+  return { run, busy, throttled: wait !== null, problem, failure };
 }
