@@ -14,9 +14,13 @@ const world = useWorld();
 const { card } = world;
 
 /** Each request's balance after it, or its refusal's code. */
-async function together(requests: [till: Pick<Tablet, 'token' | 'shiftId'>, fields: object][]) {
+async function together(
+  requests: [till: Pick<Tablet, 'token' | 'shiftId'>, fields: object][],
+  beforePosting = async (): Promise<unknown> => null,
+) {
   const ledger = ledgerOn(world.server);
   const callers = await Promise.all(requests.map(([{ token }]) => ledger.identifyCaller(token)));
+  await beforePosting();
   return Promise.all(
     requests.map(([{ shiftId }, fields], at) =>
       postTransaction(ledger, callers[at]!, {
@@ -86,6 +90,30 @@ test('copies of one request in one group are booked once', async () => {
     ]),
   ).toEqual([1000, 1000]);
   expect(await till.history()).toHaveLength(1);
+});
+
+test('a repeat in a group does not answer for the others, who still share a commit', async () => {
+  const till = await world.onShift();
+  const { clientRef } = await ok(till.sell(card(0), 1000));
+  expect(
+    await together([
+      [till, on(card(1), 'sell', 600)],
+      [till, { ...on(card(0), 'redeem', 100), clientRef }],
+      [till, on(card(2), 'sell', 700)],
+    ]),
+  ).toEqual([600, 1000, 700]);
+  expect(await commitsOf(card(1), card(2))).toBe(1);
+});
+
+test('a shift that closed after its session was read refuses only its own', async () => {
+  const [closing, other] = [await world.onShift('manager1'), await world.onShift()];
+  const requests: Parameters<typeof together>[0] = [
+    [closing, on(card(0), 'sell', 600)],
+    [other, on(card(0), 'sell', 700)],
+    [other, on(card(1), 'sell', 800)],
+  ];
+  expect(await together(requests, () => ok(closing.close()))).toEqual(['no_open_shift', 700, 800]);
+  expect(await commitsOf(card(0), card(1))).toBe(1);
 });
 
 test('merchants that share a commit do not touch each other', async () => {

@@ -60,6 +60,21 @@ test('with more cards held than there are connections, other cards and merchants
   expect(countCodes(await Promise.all(held))).toEqual({ ok: 40 });
 });
 
+test('a write that has waited for a card lands before whoever came after it', async () => {
+  const till = await world.onShift();
+  await ok(till.sell(card(0), 1000));
+  const { redeem, later } = await whileHeld([card(0)], async () => {
+    const redeem = till.redeem(card(0), 100);
+    await untilWaiting(1);
+    const rival = sql`select balance from cards where number = ${card(0)} for update`;
+    const later = rival.execute(world.server.database);
+    await untilWaiting(2);
+    return { redeem, later };
+  });
+  expect((await later).rows).toEqual([{ balance: 900 }]);
+  await ok(redeem);
+});
+
 test('a batch with one held card sells none until it can sell all', async () => {
   const till = await world.onShift();
   const { batch } = await whileHeld([card(1)], async () => {
