@@ -64,6 +64,18 @@ test('changes to one card are judged in turn, each on what the last one left', a
   expect(await commitsOf(card(0))).toBe(1);
 });
 
+test('a card stays activated as of its sale, whatever follows in that commit or a later one', async () => {
+  const till = await world.onShift();
+  await together([
+    [till, on(card(0), 'sell', 1000)],
+    [till, on(card(0), 'redeem', 1)],
+  ]);
+  world.server.advanceClock(60_000);
+  await ok(till.load(card(0), 500));
+  const { activatedAt, recent } = await till.card(card(0));
+  expect(activatedAt).toBe(recent[2]!.createdAt);
+});
+
 test('a void sees what its own group does to the card', async () => {
   const till = await world.onShift();
   const sales = [await ok(till.sell(card(0), 1000)), await ok(till.sell(card(1), 1000))];
