@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { LOOPBACK_PINS } from '../../src/operator/demo/demoProgram';
 import { ok, Tablet, tabletOnShift } from '../support/tablet';
 import { useCommandLine } from './commandLine';
 
@@ -6,6 +7,10 @@ function printedLogin(out: string, userCode: string) {
   const [, merchantCode, password] = new RegExp(`(\\S+) +${userCode} +(\\S+)`).exec(out)!;
   return { merchantCode, userCode, password };
 }
+
+const printedPin = (out: string, userCode: string) => ({
+  pin: new RegExp(`${userCode} +\\S+ +(\\S+)`).exec(out)![1]!,
+});
 
 const printedCard = (out: string, now: string) =>
   /\d+/.exec(out.split('\n').find((line) => line.endsWith(now))!)![0];
@@ -25,9 +30,15 @@ describe('giftcards demo', { timeout: 120_000 }, () => {
     expect((await ok(tablet.get(`/accounts?phone=${phone}`))).accounts).toMatchObject([
       { cards: [{}, {}] },
     ]);
+    expect((await tablet.shift()).tabletName).toBe('Till 1');
+    await ok(tablet.unlock(printedPin(out, 'clerk1')));
+    const approval = { userCode: 'manager1', ...printedPin(out, 'manager1') };
+    await ok(tablet.close(undefined, { posGiftSales: 2500, posGiftRedeems: 1000, approval }));
+    await ok(tablet.setPin('482913', 'demo-clerk'));
     expect((await first.stop('SIGINT')).status).toBe(0);
 
     const second = await startServer(['demo']);
+    expect(printedPin(second.seen.out, 'clerk1').pin).toBe('(changed)');
     expect(second.seen.out).toContain('$40.00, 42 points');
     expect(printedCard(second.seen.out, 'not sold yet')).not.toBe(printedCard(out, 'not sold yet'));
     expect((await run(['verify', '--data', 'giftcards-data/demo'])).out).toContain(
@@ -47,6 +58,9 @@ describe('giftcards demo', { timeout: 120_000 }, () => {
 
     const second = await startServer(['demo', '--lan']);
     expect(printedLogin(second.seen.out, 'clerk1')).toEqual(login);
-    await ok(new Tablet(second.url).signIn(login));
+    const tablet = new Tablet(second.url);
+    await ok(tablet.signIn(login));
+    await ok(tablet.unlock(printedPin(first.seen.out, 'clerk1')));
+    expect(printedPin(second.seen.out, 'clerk1').pin).not.toBe(LOOPBACK_PINS.clerk1);
   });
 });

@@ -65,7 +65,9 @@ test('a manager sees who is signed in, and when the tablet was last seen', async
   await till.get('/stores');
   await vi.waitFor(async () => expect((await seen()).hoursAgo).toBe(0), 30_000);
   world.server.advanceClock(HOUR + MINUTE);
-  expect((await seen()).signedIn).toEqual([]);
+  expect(await seen()).toEqual({ hoursAgo: 1, signedIn: [] });
+  await world.handOver(till, 'clerk1');
+  expect((await seen()).hoursAgo).toBe(0);
 });
 
 test('signing a lost tablet out ends its sessions, locked ones too, and no others', async () => {

@@ -1,5 +1,6 @@
 // The fixture is a backup that release 1.0.0 wrote, and the answers that its server gave.
 import { readFileSync } from 'node:fs';
+import type { IdentityReply, ShiftPageReply } from '@giftcards/rules';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { verifyLedger } from '../../src/operator/verify/verifyLedger';
@@ -42,6 +43,23 @@ test('cards, shifts, batches, history and the session read as they did', async (
     expect(await ask(path), path).toMatchObject({ status: 200, body });
   }
   expect(await differences()).toEqual([]);
+});
+
+test('the tablets get names, the shifts their lines by person, and the sign-ins are events', async () => {
+  const till = Object.assign(new Tablet(server.url), { token: released.token });
+  const { tablet, stores, hasPin } = await ok(till.get<IdentityReply>('/auth/session'));
+  const open = await till.shift(released.shiftId);
+  expect([hasPin, open.tabletId, open.tabletName]).toEqual([false, tablet!.id, tablet!.name]);
+  const pages = stores.map(({ id }) => ok(till.get<ShiftPageReply>(`/shifts?storeId=${id}`)));
+  const shifts = (await Promise.all(pages)).flatMap((page) => page.shifts);
+  expect(new Set(shifts.map(({ state }) => state)).size).toBe(2);
+  for (const { tabletName, byUser, totals } of shifts) {
+    expect(tabletName).toMatch(/^Till \d$/);
+    const sold = byUser!.reduce((sum, { sales }) => sum + sales.amount, 0);
+    expect(sold).toBe(totals.sell.amount + totals.load.amount);
+  }
+  const events = await server.database.selectFrom('events').select('kind').execute();
+  expect(events).toContainEqual({ kind: 'signed_in' });
 });
 
 test('a repeat from before the upgrade gets its first answer', async () => {

@@ -35,7 +35,8 @@ with uses as (
 )
 insert into tablets (merchant_id, device_id, name, store_id, last_seen_at)
 select merchant_id, device_id,
-  'Till ' || row_number() over (partition by merchant_id, store_id order by first_used, device_id),
+  'Till ' || row_number() over (partition by merchant_id, store_id order by first_used, device_id)
+    + case when store_id is null then count(store_id) over (partition by merchant_id) else 0 end,
   store_id, last_used
 from known;
 
@@ -43,10 +44,17 @@ create type entry_method as enum ('camera', 'reader', 'typed', 'phone');
 alter table entries add entry_method entry_method;
 alter table batches add entry_method entry_method, add approved_by uuid, add approved_by_name text;
 
--- These are set by the close. Without its own lines by person, a shift's are summed on reading.
+-- These are set by the close.
 alter table shifts add tablet_name text, add person_tallies jsonb,
   add approved_by uuid, add approved_by_name text, disable trigger closed_is_final;
-update shifts set tablet_name = tablets.name from tablets
+update shifts set tablet_name = tablets.name, person_tallies = (
+  select coalesce(jsonb_agg(tally), '[]') from (
+    select type, user_id as "userId", user_name as "userName", null as "approverId",
+      null as "approverName", count(*), sum(amount) as amount,
+      count(*) filter (where line = 1) as operations
+    from entries where merchant_id = shifts.merchant_id and shift_id = shifts.id group by 1, 2, 3
+  ) tally)
+from tablets
 where state = 'closed'
   and (tablets.merchant_id, tablets.device_id) = (shifts.merchant_id, shifts.device_id);
 alter table shifts enable trigger closed_is_final;

@@ -24,7 +24,13 @@ export async function startSession(
     .execute();
   await transaction
     .insertInto('sessions')
-    .values({ ...owner, token_hash: tokenHash, created_at: now, expires_at: expiresAt })
+    .values({
+      ...owner,
+      token_hash: tokenHash,
+      created_at: now,
+      seen_at: now,
+      expires_at: expiresAt,
+    })
     .execute();
   await transaction
     .insertInto('known_tablets')

@@ -62,13 +62,18 @@ export function findTablet(
     .executeTakeFirst();
 }
 
-/** Names a tablet at its first sign-in. */
+/** Notes a sign-in on a tablet, and names the tablet if it is new. */
 export async function enrolTablet(
   transaction: Database,
   owner: SessionOwner,
   now: Date,
 ): Promise<void> {
-  if (await findTablet(transaction, owner)) return;
+  const { numUpdatedRows } = await transaction
+    .updateTable('tablets')
+    .set({ last_seen_at: now })
+    .where((where) => where.and({ merchant_id: owner.merchantId, device_id: owner.deviceId }))
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows > 0) return;
   const isTaken = await namesTaken(transaction, owner, await storeIdsOf(transaction, owner));
   await transaction
     .insertInto('tablets')
