@@ -218,7 +218,7 @@ test('12. Reconcile a shift', async ({ counter, merchant }) => {
   await expect(counter.slip).toContainText('Variance−$5.00');
   await expect.poll(() => counter.printed).toHaveLength(1);
   expect(counter.printed[0]).toContain(
-    '<p class="line flagged"><span>Variance</span> <span>−$5.00</span>',
+    '<p class="line flagged figure"><span>Variance</span> <span>−$5.00</span>',
   );
   expect(counter.printed[0]).not.toContain('Reprint');
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { WriteResult, Change } from '../api/calls';
 import { useOnline } from '../api/connection';
 import { UNNOTICED_MS } from '../theme/motion';
-import { askManager, withdrawQuestion } from './approval';
+import { askManager, useApproval, withdrawQuestion } from './approval';
 import { makeChange, type NotMade } from './counterWriter';
 import { isInDoubt, useWrites } from './writeState';
 
@@ -50,6 +50,7 @@ export function useChange(): ChangeControl {
   const { t } = useTranslation();
   const online = useOnline();
   const inDoubt = useWrites(isInDoubt);
+  const isAsking = useApproval(({ asked }) => asked !== null);
   const [busy, setBusy] = useState(false);
   const [refusal, setRefusal] = useState<string | null>(null);
   const screen = useRef({ mounted: false, submitting: false });
@@ -76,5 +77,5 @@ export function useChange(): ChangeControl {
   }
 
   const blocked = !online ? t('writes.offline') : inDoubt ? t('writes.checking') : null;
-  return { submit, busy, blocked, refusal };
+  return { submit, busy: busy && !isAsking, blocked, refusal };
 }
