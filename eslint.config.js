@@ -56,6 +56,18 @@ export default defineConfig(
     },
   },
   { files: ['mobile/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
+  {
+    files: ['mobile/components/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "JSXElement > JSXExpressionContainer > Literal[value=' ']",
+          message: 'A tablet cannot draw a space outside a Text.',
+        },
+      ],
+    },
+  },
   // Metro, Babel and Jest load their settings as CommonJS, and Metro finds assets by `require`.
   { files: ['mobile/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {

@@ -122,3 +122,22 @@ test('a clerk closes the shift with an approval that names the variance', async 
   await expect.poll(() => counter.printed).toHaveLength(1);
   await expect(counter.page.getByRole('banner')).toContainText('Demo Clerk');
 });
+
+test('a wrong PIN on a bad connection is sent once', async ({
+  counter,
+  merchant,
+  otherTill,
+  server,
+}) => {
+  await ok(otherTill.post('/auth/pin', { password: merchant.password, pin: PIN }));
+  await withTerms(server, merchant, { clerkDailyLimit: 1000 });
+  await counter.start();
+  await counter.openCard(merchant.card(0));
+  await counter.tap('$25');
+  await counter.tap(/^Confirm/);
+  await counter.sees('Ask a manager');
+  server.fault({ method: 'POST', path: '/transactions', times: Infinity }, { kind: 'dropReply' });
+  await counter.approve('902817');
+  await counter.sees('That did not go through');
+  expect(changesSeen(server).filter(({ body }) => 'approval' in (body as object))).toHaveLength(1);
+});

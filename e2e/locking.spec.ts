@@ -207,3 +207,42 @@ test('a manager names a tablet, and signs a lost one out', async ({
   await counter.sees('Patio · Demo Clerk');
   await lost.page.close();
 });
+
+test('a lock that was put off while offline comes with the connection', async ({
+  counter,
+  server,
+  page,
+}) => {
+  await page.clock.install();
+  await counter.start();
+  server.setReachable(false);
+  await counter.sees('Offline');
+  await page.clock.fastForward(20 * MINUTE);
+  await counter.keys('1');
+  server.setReachable(true);
+  await counter.isLocked();
+});
+
+test('a password left on the sign-in screen is forgotten, and a swipe into one spends no attempt', async ({
+  counter,
+  merchant,
+  server,
+  page,
+}) => {
+  await page.clock.install();
+  await counter.visit();
+  const password = counter.field('Password');
+  await password.fill(merchant.password);
+  await page.clock.fastForward(2 * MINUTE);
+  await expect(password).toHaveValue('');
+
+  await counter.field('Merchant code').fill(merchant.code);
+  await counter.field('User ID').fill('clerk1');
+  await password.focus();
+  for (const keys of [`till;${merchant.card(0)}=49?`, merchant.card(0), '441943854983']) {
+    await counter.scan(keys, { delay: 90 });
+    await expect(password).toHaveValue('');
+    await page.waitForTimeout(600);
+  }
+  expect(server.requests.filter(({ method }) => method === 'POST')).toEqual([]);
+});

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Notice, Panel } from '@/components/ui';
+import { useTimesLeftAlone } from '@/lib/platform/activity';
 import { usePeople } from '@/lib/session/people';
 import { useSession } from '@/lib/session/workplace';
 import { palette, useFormFactor } from '@/lib/theme';
@@ -12,6 +13,8 @@ import { useHasUnsettled } from '@/lib/writes/useHasUnsettled';
 import { PeopleList } from './PeopleList';
 import { SignInForm } from './SignInForm';
 import { UnlockPane } from './UnlockPane';
+
+const FORGET_AFTER_MS = 60_000;
 
 function Brand({ wide }: { wide: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -35,7 +38,7 @@ function Brand({ wide }: { wide: boolean }): ReactElement {
 }
 
 /** Also the lock screen: the people signed in on this tablet then stand where the brand does. */
-export function SignInScreen(): ReactElement {
+function WaysIn(): ReactElement {
   const { t } = useTranslation();
   const { wide } = useFormFactor();
   const { top, bottom } = useSafeAreaInsets();
@@ -80,4 +83,9 @@ export function SignInScreen(): ReactElement {
       )}
     </KeyboardAvoidingView>
   );
+}
+
+/** A password or PIN that someone walked away from is not left for the next person. */
+export function SignInScreen(): ReactElement {
+  return <WaysIn key={useTimesLeftAlone(FORGET_AFTER_MS)} />;
 }

@@ -65,7 +65,6 @@ export function HomeTiles(): ReactElement {
   const gap = tight ? 'gap-2' : 'gap-4';
   return (
     <Scroller>
-      {' '}
       <View role="navigation" className={`grow ${gap}`}>
         {[0, 2, 4, 6].map((start) => (
           <View key={start} className={`grow flex-row ${gap}`}>

@@ -43,7 +43,6 @@ export function TitleBar({ title, landing = false, onBack }: TitleBarProps): Rea
       <View className={`${side} flex-row gap-2`}>
         {landing ? (
           <>
-            {' '}
             <RoundButton
               icon={Settings}
               label={t('common.settings')}

@@ -32,7 +32,7 @@ export function TextField({ label, error, trailing, ...input }: Props): ReactEle
           blurOnSubmit={false}
           className="min-h-14 min-w-0 flex-1 px-4 font-plain text-body text-ink web:outline-none"
           onFocus={() => setFocused(true)}
-          onKeyPress={noteActivity}
+          onChange={noteActivity}
           onBlur={() => setFocused(false)}
           {...input}
         />

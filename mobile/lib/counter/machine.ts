@@ -130,6 +130,14 @@ function booked(counter: Counter, { written, earlier }: Omit<Result, 'cards'>): 
   return { ...nextGuest({ ...counter, stack }, 'home'), bill, result: { written, earlier, cards } };
 }
 
+/** A card that was waiting to pay must not meet a bill that someone else has paid or begun since. */
+function resumed(now: Counter, parked: Counter): Counter {
+  if (now.card !== null) return now;
+  const next = { ...parked, bill: now.bill };
+  const billMoved = JSON.stringify(unpaid(parked.bill)) !== JSON.stringify(unpaid(now.bill));
+  return billMoved && (fixedAction(parked) ?? 'redeem') === 'redeem' ? nextGuest(next) : next;
+}
+
 /** The counter after an event. It is pure: whatever must be read, sent or stored happens outside. */
 export function step(before: Counter, event: CounterEvent, prefixes: readonly string[]): Counter {
   const counter = { ...before, notice: null };
@@ -209,7 +217,7 @@ export function step(before: Counter, event: CounterEvent, prefixes: readonly st
     case 'signedOut':
       return { ...NOBODY, desk: counter.desk };
     case 'resumed':
-      return { ...event.counter, bill: before.bill };
+      return resumed(before, event.counter);
     case 'billRestored':
       return { ...before, bill: event.bill };
   }

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useEffect, useState } from 'react';
 
 const STORAGE_KEY = 'activeAt';
 
@@ -13,6 +14,21 @@ export function noteActivity(): void {
 
 export function idleMs(): number {
   return Math.max(Date.now() - last.date, performance.now() - last.timer);
+}
+
+/** How many times the tablet has since been left alone for this long. */
+export function useTimesLeftAlone(forMs: number): number {
+  const [times, setTimes] = useState(0);
+  useEffect(() => {
+    let wasAlone = idleMs() >= forMs;
+    const timer = setInterval(() => {
+      const isAlone = idleMs() >= forMs;
+      if (isAlone && !wasAlone) setTimes((before) => before + 1);
+      wasAlone = isAlone;
+    }, 1000);
+    return () => clearInterval(timer);
+  }, [forMs]);
+  return times;
 }
 
 export async function saveActivity(): Promise<void> {

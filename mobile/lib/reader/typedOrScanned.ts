@@ -1,9 +1,9 @@
 import { readCardInput } from '@giftcards/rules';
 import { isProductCode } from './codes';
 
-/** Whether `text` starts a magnetic stripe's track, good or failed. No password looks like one. */
-export function holdsStripe(text: string): boolean {
-  return /^(%B|;)\d{12}|^[%;]E\?[;+]/i.test(text);
+/** Whether `text` has the start of a magnetic stripe's track, good or failed. No password looks like one. */
+function holdsStripe(text: string): boolean {
+  return /(%B|;)\d{12}|[%;]E\?[;+]/i.test(text);
 }
 
 /** Whether `text` holds a card of any issuer. */
@@ -21,8 +21,9 @@ export interface Delivery {
 }
 
 /** Whether keys in a password were a stripe or a barcode. A password of digits can still be typed. */
-export function holdsScannedCard(text: string, { fast }: Delivery): boolean {
-  return holdsStripe(text) || (fast && /^\d{12}/.test(text));
+export function holdsScannedCard(text: string, { fast, entered }: Delivery): boolean {
+  const isBarcode = /^\d{12}/.test(text) && (fast || (entered && isProductCode(text)));
+  return isBarcode || holdsCard(text);
 }
 
 /**

@@ -23,10 +23,14 @@ import { runCounter } from './runCounter';
 
 onlineManager.setEventListener(onOnlineChange);
 
+/** The session that has sat idle too long. A touch while its lock is put off does not undo that. */
+let overdueToken: string | null = null;
+
 /** Only the server can let anyone back in, and a change in doubt needs someone to see its outcome. */
-function isDueToLock({ program }: Workplace): boolean {
+function isDueToLock({ program }: Workplace, token: string | null): boolean {
   const limitMs = (program.idleLockMinutes ?? 0) * 60_000;
-  return limitMs > 0 && idleMs() >= limitMs && isOnline() && useWrites.getState().phase === 'idle';
+  if (limitMs > 0 && idleMs() >= limitMs) overdueToken = token;
+  return overdueToken === token && isOnline() && useWrites.getState().phase === 'idle';
 }
 
 /** Notices idleness and expiry, and what changed elsewhere: a role, a limit, the shift. */
@@ -39,7 +43,7 @@ async function checkIn(): Promise<void> {
   if (!workplace) return;
   if (hasExpired(workplace.identity) && !isOnline())
     return forgetSession(i18n.t('session.expired'));
-  if (isDueToLock(workplace) && !hasExpired(workplace.identity)) return lock();
+  if (isDueToLock(workplace, token) && !hasExpired(workplace.identity)) return lock();
   await Promise.all([saveActivity(), isOnline() && refreshWorkplace(sendAsUser)]);
 }
 
@@ -93,6 +97,7 @@ export function useUpkeep(): void {
   }, [shiftId]);
   useEffect(() => {
     const { workplace } = useSession.getState();
+    overdueToken = null;
     return userId && workplace ? runCounter(workplace) : undefined;
   }, [userId]);
   const pathname = usePathname();

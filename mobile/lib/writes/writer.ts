@@ -78,6 +78,8 @@ export function createWriter(parts: WriterParts): Writer {
     const giveUpAt = performance.now() + resendForMs;
     const first = resultOf(await send(call));
     if (first) return first;
+    // Each copy of a wrong PIN would spend another of the manager's tries.
+    if ('approval' in change.body) return settle(clientRef);
 
     onPhase('checking');
     for (await pause(); !signal.aborted && performance.now() < giveUpAt; await pause()) {

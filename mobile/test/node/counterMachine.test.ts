@@ -247,3 +247,21 @@ test('whatever a clerk does, the card, the amount and the bill are the ones that
   expect(reached.bookings).toBeGreaterThan(2000);
   expect(reached.splitBills).toBeGreaterThan(1000);
 });
+
+test('a parked card does not meet a bill that has changed, and a parked sale is kept', () => {
+  const billOf = (total) => ({
+    total,
+    payments: [{ id: 't', last4: '0018', amount: 1000, voided: false }],
+  });
+  function cardOnResuming(parked, bill) {
+    const desk = new Desk();
+    desk.send(
+      { type: 'billRestored', bill },
+      { type: 'resumed', counter: { ...NOBODY, card: CARDS[1], ...parked } },
+    );
+    return desk.counter.card;
+  }
+  expect(cardOnResuming({ bill: billOf(4000) }, billOf(4000))).toBe(CARDS[1]);
+  expect(cardOnResuming({ bill: billOf(4000) }, billOf(15_000))).toBeNull();
+  expect(cardOnResuming({ desk: 'sell' }, billOf(15_000))).toBe(CARDS[1]);
+});
