@@ -218,7 +218,8 @@ test('an inactive store says so before anything is entered', async ({
   merchant,
   server,
 }) => {
-  await counter.start();
+  // Someone with no active store at all cannot even open a card.
+  await counter.start('manager1');
   merchant.program.stores[0]!.active = false;
   await server.apply(merchant.program);
   await counter.sees('Downtown is not active');
