@@ -33,8 +33,10 @@ with uses as (
     (array_agg(store_id order by store_id is null, used_at desc))[1] as store_id
   from uses group by 1, 2
 )
-insert into tablets (merchant_id, device_id, name, store_id, last_seen_at)
-select merchant_id, device_id,
+-- Nothing here is random, so that every copy of one ledger upgrades alike.
+insert into tablets (merchant_id, id, device_id, name, store_id, last_seen_at)
+select merchant_id,
+  encode(substr(sha256(convert_to(merchant_id || device_id, 'UTF8')), 1, 16), 'hex')::uuid, device_id,
   'Till ' || row_number() over (partition by merchant_id, store_id order by first_used, device_id)
     + case when store_id is null then count(store_id) over (partition by merchant_id) else 0 end,
   store_id, last_used
@@ -48,7 +50,7 @@ alter table batches add entry_method entry_method, add approved_by uuid, add app
 alter table shifts add tablet_name text, add person_tallies jsonb,
   add approved_by uuid, add approved_by_name text, disable trigger closed_is_final;
 update shifts set tablet_name = tablets.name, person_tallies = (
-  select coalesce(jsonb_agg(tally), '[]') from (
+  select coalesce(jsonb_agg(tally order by type, "userId", "userName"), '[]') from (
     select type, user_id as "userId", user_name as "userName", null as "approverId",
       null as "approverName", count(*), sum(amount) as amount,
       count(*) filter (where line = 1) as operations
