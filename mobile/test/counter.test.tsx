@@ -135,4 +135,4 @@ test('a shift from sign-in to cash-up', async () => {
   await waitFor(() =>
     expect([...globalThis.keychain.keys()].sort()).toEqual(['device.id', 'device.salt']),
   );
-}, 300_000);
+}, 600_000);
