@@ -1,7 +1,7 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PillButton } from '@/components/ui';
+import { TitlePill } from '@/components/ui';
 import { useWorkplace } from '@/lib/session/workplace';
 import { PinSheet } from './PinSheet';
 
@@ -13,7 +13,7 @@ export function PinOffer({ compact }: { compact: boolean }): ReactElement {
   return (
     <>
       {!hasPin && (
-        <PillButton
+        <TitlePill
           compact={compact}
           icon={KeyRound}
           label={t('pin.set')}

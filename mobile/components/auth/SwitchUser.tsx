@@ -2,7 +2,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, PillButton, Sheet } from '@/components/ui';
+import { ActionButton, TitlePill, Sheet } from '@/components/ui';
 import { useOnline } from '@/lib/api/connection';
 import { lock } from '@/lib/session/session';
 
@@ -13,7 +13,7 @@ export function SwitchUser({ compact }: { compact: boolean }): ReactElement {
   const [asking, setAsking] = useState(false);
   return (
     <>
-      <PillButton
+      <TitlePill
         compact={compact}
         icon={UsersRound}
         label={t('common.switchUser')}

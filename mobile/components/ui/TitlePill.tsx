@@ -13,7 +13,7 @@ interface Props {
   compact: boolean;
 }
 
-export function PillButton({ compact, ...button }: Props): ReactElement {
+export function TitlePill({ compact, ...button }: Props): ReactElement {
   const { icon: Icon, label, onPress } = button;
   if (compact) return <RoundButton {...button} />;
   return (
