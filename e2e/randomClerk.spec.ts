@@ -19,7 +19,9 @@ for (let seed = FIRST_SEED; seed < FIRST_SEED + RUNS; seed++) {
     const clerk = new RandomClerk(seed, counter, server, otherTill);
     await clerk.start();
     try {
-      for (let step = 0; step < STEPS; step++) await clerk.step();
+      // A run that has booked nothing has shown nothing, so it goes on.
+      const stepsWanted = () => (clerk.books.rowCount > 0 ? STEPS : 3 * STEPS);
+      for (let step = 0; step < stepsWanted(); step++) await clerk.step();
     } catch (error) {
       console.log(`Seed ${seed} ended with:\n  ${clerk.log.slice(-15).join('\n  ')}`);
       throw error;
