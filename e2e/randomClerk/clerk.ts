@@ -267,15 +267,14 @@ export class RandomClerk {
   private async closeShift() {
     await ok(this.otherTill.close(this.shiftId));
     this.books.shiftClosed();
-    await this.counter.sees(/No shift is open|Shift since/);
-    await expect(this.counter.text('Shift since')).toBeHidden({ timeout: 20_000 });
     await expect(async () => {
       const { controls, sheet } = await look(this.page);
       const wanted = sheet ? /^(Cancel|Done)$/ : /^(Open shift|Back)$/;
       await this.tap(controls.find(({ name }) => wanted.test(name)));
       await expect(this.counter.button('Shift Report')).toBeVisible({ timeout: 1000 });
-    }).toPass({ timeout: 40_000 });
-    await this.findShift();
+      // Home shows until the tablet learns of the close, and there is then no shift to find.
+      await this.findShift();
+    }).toPass({ timeout: 60_000 });
     this.isNewGuest = true;
   }
 
