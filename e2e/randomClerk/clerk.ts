@@ -160,8 +160,9 @@ export class RandomClerk {
       const saidSo = /scan was not taken/.test(after.alerts) || after.title === 'Shift';
       expect(saidSo || isAnswered(after), `an answer in ${JSON.stringify(after)}`).toBe(true);
       // What is left of a bill stands in for an amount, and another tablet can change it.
-      // So does a full balance, which shrinks to fit the next card.
-      if (before.amount && after.amount && before.bill === after.bill && !after.tookBalance)
+      // So does a full balance, which is fitted to each card in turn.
+      const fitsBalance = before.tookBalance || after.tookBalance;
+      if (before.amount && after.amount && before.bill === after.bill && !fitsBalance)
         expect(after.amount, 'the amount after a scan').toBe(before.amount);
     }).toPass(PATIENCE);
   }
