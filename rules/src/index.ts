@@ -1,5 +1,6 @@
 export * from './cardInput';
 export * from './cardNumber';
+export * from './cardNumbering';
 export * from './cardRange';
 export * from './clerkLimits';
 export * from './money';

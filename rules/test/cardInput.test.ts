@@ -4,6 +4,7 @@ import {
   checkDigitFor,
   groupCardDigits,
   MAX_CARD_INPUT_LENGTH,
+  overlapsBankCards,
   passesLuhn,
   readCardInput,
 } from '../src';
@@ -196,6 +197,79 @@ test('any text gives a refusal or a number with the prefix and its check digit',
     }),
     { ...RUNS, numRuns: 5000 },
   );
+});
+
+describe('with earlier formats', () => {
+  const FORMATS = [
+    { prefix: '41', digits: 10 },
+    { prefix: '7700', digits: 11 },
+    { prefix: '603571', digits: 12 },
+    { prefix: '777701', digits: 16 },
+    { prefix: '9', digits: 23 },
+    { prefix: '008', digits: 24 },
+  ];
+  const read = (text) => readCardInput(text, PREFIXES, FORMATS);
+  const earlierCard = fc.oneof(
+    ...FORMATS.map((format) =>
+      digits(format.digits - format.prefix.length).map((rest) => format.prefix + rest),
+    ),
+  );
+  const anyCard = fc.oneof(
+    { arbitrary: earlierCard, weight: 4 },
+    { arbitrary: ourCard, weight: 1 },
+  );
+  const ways = [
+    ...Object.values(BARCODES),
+    ...Object.values(SWIPES).map((swipe) => (card) => swipe(card, '4912101000000')),
+    (card) => SWIPES['track 2'](card, '4912'),
+  ];
+
+  test.each(Object.entries(LAYOUTS))('a card is read on the %s layout', (_, keys) => {
+    fc.assert(
+      fc.property(anyCard, fc.constantFrom(...ways), (number, way) => {
+        expect(read(onLayout(way(number), keys))).toEqual({ number });
+      }),
+      RUNS,
+    );
+  });
+
+  test('a card is read in groups, under a label and in an address', () => {
+    fc.assert(
+      fc.property(anyCard, (number) => {
+        expect(read(groupCardDigits(number))).toEqual({ number });
+        expect(read(`Card no: ${number}, PIN 1234`)).toEqual({ number });
+        expect(read(`https://example.com/?tel=2025550143&card=${number}`)).toEqual({ number });
+      }),
+      RUNS,
+    );
+  });
+
+  test('a bank card yields nothing, though its start and its data look like cards', () => {
+    const swipes = fc.constantFrom(...Object.values(SWIPES));
+    const layouts = fc.constantFrom(...Object.values(LAYOUTS));
+    fc.assert(
+      fc.property(cardOf('41'), earlierCard, swipes, layouts, (bank, data, swipe, keys) => {
+        expect(read(onLayout(swipe(bank, data), keys))).toHaveProperty('refuse');
+        expect(read(groupCardDigits(bank))).toEqual({ refuse: 'not_in_program' });
+      }),
+      RUNS,
+    );
+  });
+
+  test.each([
+    ['a digit short', '7700123456', 'length'],
+    ['a digit over, at the length of a current card', '77770112345678901', 'length'],
+    ['a current card with a slip', '6035719651679445', 'check_digit'],
+    ['two cards', '4100000001\r4100000002', 'ambiguous'],
+  ])('%s is refused', (_, text, refuse) => {
+    expect(read(text)).toEqual({ refuse });
+  });
+
+  test('a format is too wide if it has a bank card’s start and length, and names no issuer', () => {
+    const wide = ['4', '5', '60', '6011', '37'].map((prefix) => ({ prefix, digits: 16 }));
+    const narrow = [...FORMATS, { prefix: '6006', digits: 19 }, { prefix: '451234', digits: 16 }];
+    expect([...wide, ...narrow].filter(overlapsBankCards)).toEqual(wide);
+  });
 });
 
 test('input past the limit is refused unread', () => {

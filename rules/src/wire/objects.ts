@@ -69,6 +69,10 @@ export const productSchema = z.object({ id, merchantId: id, sku: z.string(), nam
 
 export const programSchema = merchantSchema.extend({
   cardPrefixes: z.array(z.string()),
+  earlierFormats: added(
+    z.array(z.object({ prefix: z.string(), digits: z.int() })),
+    'The cards of an earlier processor, which may have no check digit.',
+  ),
   idleLockMinutes: added(
     z.int(),
     'A tablet locks after so long without a touch or scan. 0: never.',
