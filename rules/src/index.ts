@@ -7,6 +7,8 @@ export * from './money';
 export { loadLimitObstacle } from './operations/cardRules';
 export type * from './operations/facts';
 export * from './operations/judge';
+export { judgeRefundable } from './operations/refundRules';
+export { replacedObstacle, replacementObstacle } from './operations/replaceRules';
 export * from './operations/table';
 export { tidyReason, voidDeadline, type Voider, type VoidTarget } from './operations/voidRules';
 export * from './personTotals';

@@ -30,6 +30,7 @@ export const REFUSAL_STATUS = {
   void_blocked_by_later_activity: 409,
   request_cancelled: 409,
   figures_changed: 409,
+  refund_not_allowed: 409,
   too_large: 413,
   too_many_attempts: 429,
 } as const;
@@ -66,6 +67,17 @@ export const CARD_NOT_IN_PROGRAM: Refusal = {
 export const CARD_FROZEN: Refusal = {
   code: 'card_frozen',
   message: 'Card frozen – contact program administrator',
+};
+
+export function frozenRefusal(card: { replacedByLast4?: string | null }): Refusal {
+  if (!card.replacedByLast4) return CARD_FROZEN;
+  const message = `This card was replaced by the card ending ${card.replacedByLast4}.`;
+  return { code: 'card_frozen', message };
+}
+
+export const NEEDS_APPROVAL: Refusal = {
+  code: 'approval_required',
+  message: 'A manager must approve this.',
 };
 
 export const MANAGERS_ONLY: Refusal = { code: 'forbidden', message: 'Only a manager can do this.' };

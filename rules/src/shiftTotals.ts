@@ -18,8 +18,9 @@ export function totalShift(rows: Iterable<TallyRow>): ShiftTotals {
     const type = row.type === 'void' ? row.voidsType : row.type;
     if (!type) throw new Error('A void must name the type that it undoes');
     const tally = (row.type === 'void' ? undone : booked)[type];
-    tally.count += row.count;
-    tally.amount += row.amount;
+    const entriesEach = OPERATIONS[type].transfers ? 2 : 1;
+    tally.count += row.count / entriesEach;
+    tally.amount += row.amount / entriesEach;
     if (row.type === 'void') undone.count += row.count;
 
     const change = balanceChangeOf(row);

@@ -138,7 +138,7 @@ test('a gift-only card takes money, and a loyalty-only card points', () => {
       (type) => cardObstacle(standing({ kind }), type)?.code !== 'wrong_card_kind',
     );
   for (const type of ['sell', 'load', 'redeem']) expect(takers('gift')).toContain(type);
-  expect(takers('loyalty')).toEqual(['visit', 'rewardRedeem']);
+  expect(takers('loyalty')).toEqual(['visit', 'rewardRedeem', 'replace']);
 });
 
 describe('a void', () => {
@@ -223,7 +223,7 @@ test.each([
   [
     'manager',
     [
-      'forbidden: Only a manager can do this.',
+      'approval_required: A manager must approve this.',
       'ok',
       'forbidden: This can be done only at a counter.',
     ],

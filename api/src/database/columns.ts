@@ -18,7 +18,8 @@ export type Generated<T> =
 
 export type MerchantStatus = 'active' | 'suspended';
 
-export type OperationType = 'load' | 'redeem' | 'rewardRedeem' | 'sell' | 'visit' | 'void';
+export type OperationType =
+  'cashOut' | 'load' | 'redeem' | 'refund' | 'replace' | 'rewardRedeem' | 'sell' | 'visit' | 'void';
 
 export type ShiftState = 'closed' | 'open';
 
@@ -53,9 +54,11 @@ export interface Cards {
   balance: Generated<number>;
   frozen: Generated<boolean>;
   kind: CardKind;
+  link_pinned: Generated<boolean>;
   merchant_id: string;
   number: string;
   points: Generated<number>;
+  replaced_by: string | null;
   revision: Generated<number>;
   state: Generated<CardState>;
 }
@@ -79,6 +82,7 @@ export interface Entries {
   points_after: number;
   points_delta: number;
   reason: string | null;
+  refunds_txn_id: string | null;
   revision: number;
   seq: Generated<number>;
   shift_id: string | null;
@@ -149,6 +153,7 @@ export interface Merchants {
   min_load: number;
   name: string;
   points_per_dollar: number;
+  receipt_footer: string | null;
   status: Generated<MerchantStatus>;
   void_window_minutes: number;
 }
@@ -250,6 +255,8 @@ export interface StoredResults {
 
 export interface Stores {
   active: Generated<boolean>;
+  address: string | null;
+  cash_out_limit: Generated<number>;
   code: string;
   id: Generated<string>;
   merchant_id: string;

@@ -20,5 +20,7 @@ export type EventKind =
   | 'tablet_signed_out'
   | 'program_applied'
   | 'password_reset'
+  | 'phone_linked'
+  | 'phone_unlinked'
   | 'card_frozen'
   | 'card_unfrozen';

@@ -6,6 +6,7 @@ import { SIGN_IN_SCHEMA } from './migrations/0003-sign-in';
 import { LOYALTY_SCHEMA } from './migrations/0004-loyalty';
 import { ENTRIES_SCHEMA } from './migrations/0005-entries';
 import { STAFF_SCHEMA } from './migrations/0006-staff';
+import { AFTER_SALE_SCHEMA } from './migrations/0007-after-sale';
 
 function script(text: string): Migration {
   return { up: async (database) => void (await sql.raw(text).execute(database)) };
@@ -19,6 +20,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0004-loyalty': script(LOYALTY_SCHEMA),
   '0005-entries': script(ENTRIES_SCHEMA),
   '0006-staff': script(STAFF_SCHEMA),
+  '0007-after-sale': script(AFTER_SALE_SCHEMA),
 };
 
 export function latestMigration(): string {

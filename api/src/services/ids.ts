@@ -7,12 +7,16 @@ export function asId(text: string): string | null {
   return UUID.test(text) ? text : null;
 }
 
-/** A version 7 UUID. Its leading time keeps new ledger rows together in the index. */
+/**
+ * A version 7 UUID. Its leading time keeps new ledger rows together in the index. Its reference
+ * begins with one byte of that time, so the same index finds it among a 256th of the ids.
+ */
 export function timeOrderedId(now: Date): string {
-  return v7({ msecs: now.getTime() });
+  const id = v7({ msecs: now.getTime() });
+  return id.slice(0, -8) + id.slice(4, 6) + id.slice(-6);
 }
 
-/** The random end of an id, short enough to read out from a receipt. */
+/** The end of an id, short enough to read out from a receipt. */
 export function referenceOf(id: string): string {
   return id.slice(-8).toUpperCase();
 }

@@ -129,6 +129,7 @@ test.each<[string, () => string, RegExp]>([
 /** Rows, and columns of rows, that nothing else in the database bears witness to. */
 const UNWITNESSED: Record<string, string> = {
   'cards.frozen': 'true',
+  'cards.link_pinned': 'true',
   'cards.activated_at': 'true',
   'shifts.seq': 'true',
   'entries.seq': 'true',

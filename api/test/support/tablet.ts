@@ -104,6 +104,11 @@ export class Tablet {
     this.book({ type: 'rewardRedeem', cardNumber, rewardId });
   void = ({ id }: { id: string }, fields = {}) =>
     this.book({ type: 'void', voidsTxnId: id, reason: 'Entered in error', ...fields });
+  refund = ({ id }: { id: string }, amount: number, fields = {}) =>
+    this.book({ type: 'refund', refundsTxnId: id, amount, reason: 'Returned', ...fields });
+  cashOut = this.onCard('cashOut');
+  replace = (cardNumber: string, newCardNumber: string, fields = {}) =>
+    this.book({ type: 'replace', cardNumber, newCardNumber, reason: 'Lost', ...fields });
   batch = (cardNumbers: string[], amountEach: number, fields = {}) =>
     this.write<Batch>('/batches', { cardNumbers, amountEach, ...fields });
   voidBatch = ({ id }: { id: string }, fields = {}) =>

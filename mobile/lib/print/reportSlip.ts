@@ -1,5 +1,4 @@
 import {
-  isOperationType,
   reconcileShift,
   showMoney,
   tallySchema,
@@ -18,11 +17,13 @@ import { typeLabel, voidLabel } from './typeLabels';
 
 const { t } = i18n;
 
-/** The tallies among these figures, by type: the table's, and any that a newer server has used. */
+const ALWAYS_LISTED = ['sell', 'load', 'redeem', 'visit', 'rewardRedeem'];
+
+/** The tallies among these figures, by type: the everyday ones, and any other that was used. */
 function talliesIn(figures: object): [type: string, Tally][] {
   return Object.entries(figures).flatMap(([type, figure]) => {
     const { data: tally } = tallySchema.safeParse(figure);
-    return tally && (isOperationType(type) || tally.count > 0) ? [[type, tally]] : [];
+    return tally && (ALWAYS_LISTED.includes(type) || tally.count > 0) ? [[type, tally]] : [];
   });
 }
 

@@ -4,7 +4,7 @@ import { i18n } from '../i18n';
 
 const { t } = i18n;
 
-/** "cashOut" is "cash out". */
+/** "dormancyFee" is "dormancy fee". */
 const spelled = (type: string): string => type.replace(/[A-Z]/g, ' $&').toLowerCase();
 const capitalized = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 const isCardOperation = (type: string): type is CardOperation =>

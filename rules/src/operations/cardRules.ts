@@ -1,7 +1,7 @@
 // The rules of the operations that change one card, named by its number.
 import { showMoney } from '../money';
 import { pointsEarned, showPoints } from '../points';
-import { allow, CARD_FROZEN, deny, missing, type Refusal, type Verdict } from '../refusals';
+import { allow, deny, frozenRefusal, missing, type Refusal, type Verdict } from '../refusals';
 import type { CardStanding, Catalog, EntryDetails, ProgramTerms } from './facts';
 
 /** How much a rule allows. Its row of the table says which way each figure moves the card. */
@@ -21,7 +21,7 @@ export interface CardDemands {
 }
 
 export function unmetDemand(card: CardStanding, demands: CardDemands): Refusal | null {
-  if (card.state === 'frozen') return CARD_FROZEN;
+  if (card.state === 'frozen') return frozenRefusal(card);
   if (demands.balance !== 0 && card.kind === 'loyalty') {
     return { code: 'wrong_card_kind', message: 'This is a loyalty card. It cannot hold money.' };
   }
@@ -43,7 +43,7 @@ export function loadLimitObstacle(terms: ProgramTerms, amount: number): Refusal 
   return { code: 'amount_out_of_range', message: `Enter an amount from ${min} to ${max}.` };
 }
 
-function denyZero({ currency }: ProgramTerms): Verdict<never> {
+export function denyZero({ currency }: ProgramTerms): Verdict<never> {
   const message = `Enter an amount above ${showMoney(0, currency)}.`;
   return deny({ code: 'amount_out_of_range', message });
 }
@@ -74,6 +74,30 @@ export function judgeRedeem(
     return allow({ amount, ...(amountDue != null && { details: { amountDue } }) });
   const left = balance === 0 ? 'no money left' : `only ${showMoney(balance, terms.currency)}`;
   return deny({ code: 'insufficient_balance', message: `This card has ${left}.` });
+}
+
+/** `amount` is the balance that the clerk saw, which must still hold. */
+export function judgeCashOut(
+  { amount }: { amount: number },
+  { balance }: CardStanding,
+  { currency }: ProgramTerms,
+): Verdict<Figures> {
+  if (amount !== balance) {
+    const message = `This card now holds ${showMoney(balance, currency)}.`;
+    return deny({ code: 'figures_changed', message });
+  }
+  if (balance > 0) return allow({ amount });
+  return deny({ code: 'insufficient_balance', message: 'This card has no money left.' });
+}
+
+export function cashOutLimitObstacle(
+  amount: number,
+  { cashOutLimit = 0 }: Catalog,
+  { currency }: ProgramTerms,
+): Refusal | null {
+  if (amount <= cashOutLimit) return null;
+  const above = cashOutLimit > 0 ? ` above ${showMoney(cashOutLimit, currency)}` : '';
+  return { code: 'approval_required', message: `A manager must approve a cash-out${above}.` };
 }
 
 export function judgeVisit(

@@ -6,6 +6,11 @@ export interface CardStanding {
   state: CardState;
   balance: number;
   points: number;
+  /** The guest account of its phone number. */
+  accountId?: string | null;
+  /** How many entries it has. Only the server knows. */
+  revision?: number;
+  replacedByLast4?: string | null;
 }
 
 export interface ProgramTerms {
@@ -31,6 +36,8 @@ export interface EntryDetails {
   rewardName?: string;
   fromEarlierShift?: boolean;
   otherShift?: ShiftOpening;
+  replacedByLast4?: string;
+  replacesLast4?: string;
 }
 
 /** An earlier entry that an operation refers to, with what has happened to it since. */
@@ -38,6 +45,8 @@ export interface Original {
   id: string;
   type: string;
   cardNumber: string;
+  /** The same card, or the last of those that replaced it. */
+  currentCardNumber: string;
   amount: number;
   balanceDelta: number;
   pointsDelta: number;
@@ -46,19 +55,22 @@ export interface Original {
   shiftId: string | null;
   createdAt: string;
   voidedBy: string | null;
+  /** The sum of its refunds that are not voided. */
+  refunded: number;
   /** Its shift, while that is open. */
   openShift: ShiftOpening | null;
   /** Its card has a later entry that is neither a void nor voided. */
   laterActivityStands: boolean;
 }
 
-/** What the program says of the reward or the products that a request names. */
+/** What the program says of the reward, the products or the store that a request concerns. */
 export interface Catalog {
   reward?: { id?: string; name?: string; pointCost: number; active: boolean } | null;
   productNames?: ReadonlyMap<string, string>;
+  cashOutLimit?: number;
 }
 
-/** The part of the ledger that a request names. An original brings its card. */
+/** The part of the ledger that a request names. An original brings its card, and any that replaced it. */
 export interface Subjects {
   cardNumbers: string[];
   originalIds: string[];
@@ -90,6 +102,11 @@ export interface EntryDraft extends CardEffect {
   details?: EntryDetails;
   reason?: string;
   voids?: Pick<Original, 'id' | 'type'>;
+  refundsId?: string;
+  /** The card that takes its place. It is then frozen for good. */
+  replacedBy?: string;
+  /** A new phone link for the card, or null to remove its own. */
+  accountId?: string | null;
   /** Another open shift of the same store, to take the entry in place of the poster's. */
   shiftId?: string;
 }

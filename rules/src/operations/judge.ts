@@ -1,6 +1,6 @@
 // The ways into the table: the server judges whole operations, and the app asks ahead of a tap.
 import type { z } from 'zod';
-import { deny, MANAGERS_ONLY, type Refusal, type Verdict } from '../refusals';
+import { deny, NEEDS_APPROVAL, type Refusal, type Verdict } from '../refusals';
 import { unmetDemand } from './cardRules';
 import type { CardEffect, CardStanding, Catalog, EntryDraft, Facts } from './facts';
 import type { Original, ProgramTerms, Subjects } from './facts';
@@ -23,14 +23,19 @@ export function judgeOperation(
   request: OperationRequest & Catalog,
   facts: Facts,
 ): Verdict<EntryDraft[]> {
-  const { postedBy, judge } = rowOf(request.type);
+  const { postedBy, clerkObstacle, judge } = rowOf(request.type);
   const isOperators = postedBy === 'operator';
   if (isOperators !== (facts.role === 'operator')) {
     const place = isOperators ? 'by the program administrator' : 'at a counter';
     return deny({ code: 'forbidden', message: `This can be done only ${place}.` });
   }
-  if (postedBy === 'manager' && facts.role === 'clerk') return deny(MANAGERS_ONLY);
-  return judge({ ...request }, facts);
+  // The rule answers first, so that no manager is fetched for what would be refused.
+  const verdict = judge({ ...request }, facts);
+  if (!verdict.ok || facts.role !== 'clerk') return verdict;
+  const amount = verdict.value[0]?.amount ?? 0;
+  const obstacle =
+    postedBy === 'manager' ? NEEDS_APPROVAL : clerkObstacle?.(amount, request, facts.terms);
+  return obstacle ? deny(obstacle) : verdict;
 }
 
 /** An operation on a card in hand, with what its rule reads. */
@@ -87,6 +92,8 @@ export function movesPoints(transaction: {
   balanceDelta?: number;
 }): boolean {
   const type = transaction.voidsType ?? transaction.type;
-  if (!isOperationType(type)) return transaction.pointsDelta !== 0 && !transaction.balanceDelta;
+  if (!isOperationType(type) || OPERATIONS[type].transfers) {
+    return transaction.pointsDelta !== 0 && !transaction.balanceDelta;
+  }
   return OPERATIONS[type].points !== 0;
 }

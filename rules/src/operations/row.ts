@@ -1,6 +1,6 @@
 // The shape of a row of the table of operations.
 import type { z } from 'zod';
-import { allow, CARD_NOT_IN_PROGRAM, deny, type Verdict } from '../refusals';
+import { allow, CARD_NOT_IN_PROGRAM, deny, type Refusal, type Verdict } from '../refusals';
 import { cardNumberField, type Role } from '../wire/fields';
 import { unmetDemand, type CardDemands, type Figures } from './cardRules';
 import type { CardEffect, CardStanding, Catalog, EntryDraft, Facts } from './facts';
@@ -12,11 +12,15 @@ export type RequestOf<Fields extends z.ZodRawShape> = z.infer<z.ZodObject<Fields
 interface Outline<Fields> extends Omit<CardDemands, 'needs'> {
   /** The least rights that can post it. The operator's types are never posted at a counter. */
   postedBy: Role | 'operator';
+  /** Why a clerk needs an approval for this amount; null if they do not. */
+  clerkObstacle?(amount: number, catalog: Catalog, terms: ProgramTerms): Refusal | null;
   /** The request's fields, beside `clientRef`, `shiftId` and `type`. */
   fields: Fields;
   /** The shift's net that takes its change of balance, and its column in the sales report. */
   register: { net: 'netSales' | 'netRedeems'; column: string } | null;
   voiding: Voiding;
+  /** It is two entries that count as one: the first takes from a card what the second gives another. */
+  transfers?: true;
 }
 
 export interface OperationRow<Fields extends z.ZodRawShape> extends Outline<Fields> {

@@ -1,6 +1,9 @@
 import { amountField as amount, asShown, idField, reasonField } from '../wire/fields';
-import { visitItemsField, wholeNumber } from '../wire/fields';
+import { cardNumberField, visitItemsField, wholeNumber } from '../wire/fields';
+import { cashOutLimitObstacle, judgeCashOut } from './cardRules';
 import { judgeLoad, judgeRedeem, judgeReward, judgeVisit } from './cardRules';
+import { judgeRefund } from './refundRules';
+import { judgeReplace } from './replaceRules';
 import { onOneCard, row, type RequestOf } from './row';
 import { judgeVoid, type Voiding } from './voidRules';
 
@@ -55,6 +58,41 @@ export const OPERATIONS = {
     points: -1,
     register: null,
     voiding: 'reverse',
+  }),
+  refund: row({
+    postedBy: 'manager',
+    fields: { refundsTxnId: idField, amount, reason: reasonField },
+    subjects: ({ refundsTxnId }) => ({ cardNumbers: [], originalIds: [refundsTxnId] }),
+    judge: judgeRefund,
+    balance: 1,
+    points: 0,
+    register: { net: 'netRedeems', column: 'refunds' },
+    voiding: 'reverse',
+  }),
+  cashOut: onOneCard({
+    postedBy: 'clerk',
+    clerkObstacle: cashOutLimitObstacle,
+    fields: { amount },
+    needs: 'active',
+    rule: judgeCashOut,
+    balance: -1,
+    points: 0,
+    register: { net: 'netRedeems', column: 'cash_outs' },
+    voiding: 'reverse',
+  }),
+  replace: row({
+    postedBy: 'manager',
+    fields: { cardNumber: cardNumberField, newCardNumber: cardNumberField, reason: reasonField },
+    subjects: ({ cardNumber, newCardNumber }) => ({
+      cardNumbers: [cardNumber, newCardNumber],
+      originalIds: [],
+    }),
+    judge: judgeReplace,
+    balance: 0,
+    points: 0,
+    register: null,
+    voiding: 'never',
+    transfers: true,
   }),
   // It has no effect of its own: it takes back its original's, from the card and from the totals.
   void: row({

@@ -1,6 +1,6 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { scrubProse } from '../privacy';
-import { allow, CARD_FROZEN, deny, missing, type Refusal, type Verdict } from '../refusals';
+import { allow, deny, frozenRefusal, missing, type Refusal, type Verdict } from '../refusals';
 import type { CardEffect, CardStanding, EntryDraft, Facts, Original } from './facts';
 
 /**
@@ -59,11 +59,14 @@ export function reverse(
   voiding: Voiding,
   card: CardStanding,
 ): Verdict<CardEffect> {
-  if (card.state === 'frozen') return deny(CARD_FROZEN);
+  if (card.state === 'frozen') return deny(frozenRefusal(card));
   const blocked = (message: string): Verdict<never> =>
     deny({ code: 'void_blocked_by_later_activity', message });
   if (voiding === 'deactivate' && original.laterActivityStands) {
     return blocked('This card has been used since it was sold. Void the later transactions first.');
+  }
+  if (original.refunded > 0) {
+    return blocked('Some of this has been refunded. Void the refund first, or refund the rest.');
   }
   if (card.balance < original.balanceDelta) {
     return blocked('Some of this money has been spent. Void the later redemptions first.');

@@ -36,6 +36,7 @@ export const merchantSchema = z.object({
   maxBalance: cents,
   voidWindowMinutes: z.int(),
   pointsPerDollar: z.number(),
+  receiptFooter: added(z.string().nullable(), 'Printed at the foot of receipts.'),
 });
 
 export const storeSchema = z.object({
@@ -45,6 +46,8 @@ export const storeSchema = z.object({
   name: z.string(),
   timezone: z.string(),
   active: z.boolean(),
+  address: added(z.string().nullable(), 'Printed on receipts.'),
+  cashOutLimit: added(cents, 'The largest balance that a clerk may cash out unapproved.'),
 });
 
 export const staffUserSchema = z.object({
@@ -135,6 +138,10 @@ export const transactionSchema = z.object({
       .nullable(),
     'The void that `voidedBy` names.',
   ),
+  refundsTxnId: added(id.nullable(), 'The redeem that a refund gives back.'),
+  refundsReference: added(z.string().nullable(), "That redeem's reference."),
+  replacedByLast4: added(z.string(), "On the old card's side of a replacement: the new card."),
+  replacesLast4: added(z.string(), "On the new card's side of a replacement: the old card."),
   reason: z.string().nullable(),
   rewardId: added(id.nullable(), 'The reward that was given, or given back.'),
   rewardName: z.string().nullable(),
@@ -152,6 +159,11 @@ export const cardSchema = z.object({
   points: z.int(),
   accountId: id.nullable(),
   activatedAt: time.nullable(),
+  replacedByLast4: added(
+    z.string().nullable(),
+    'The card that replaced it. It is frozen for good.',
+  ),
+  phoneLast4: added(z.string().nullable(), 'The phone number that it is linked to.'),
 });
 
 export const guestAccountSchema = z.object({
@@ -176,7 +188,7 @@ export const shiftTotalsSchema = z.looseObject({
 export const personTotalsSchema = z.object({
   userName: z.string(),
   sales: tallySchema.describe('Sells and loads as booked, before voids.'),
-  redemptions: tallySchema.describe('As booked, before voids.'),
+  redemptions: tallySchema.describe('Redeems and cash-outs as booked, before voids.'),
   voids: z.int().describe('How many voids they booked.'),
   approvals: z.int().describe("How many of the shift's transactions and batches they approved."),
 });

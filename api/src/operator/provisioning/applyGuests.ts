@@ -10,7 +10,8 @@ function listedAndStored(merchantId: string, batch: GuestBatch): RawBuilder<unkn
   // `limit` keeps the planner on the index, which it would leave in a table that is still filling.
   return sql`(
     select phone, "cardNumbers", id,
-      array(select number from cards where merchant_id = ${merchantId} and account_id = id) as held
+      array(select number from cards
+        where merchant_id = ${merchantId} and account_id = id and not link_pinned) as held
     from json_to_recordset(${batch}::text::json) listed (phone text, "cardNumbers" text[] collate "C")
     left join lateral (
       select id from guest_accounts where merchant_id = ${merchantId} and phone = listed.phone limit 1
@@ -63,11 +64,13 @@ export async function applyGuests(
   if (added > 0) changes.push(`Added ${counted(added, 'guest')}`);
 }
 
+/** A link that was made, moved or removed anywhere but in the program file stays as it is. */
 export async function linkCards({ database, merchantId, changes }: Applying): Promise<void> {
   const { rows } = await sql<{ verb: string; count: number }>`
     with linked as (
       update cards set account_id = link.account_id from card_links link
-      where merchant_id = ${merchantId} and cards.number = link.number returning link.account_id
+      where merchant_id = ${merchantId} and cards.number = link.number and not link_pinned
+      returning link.account_id
     )
     select case when account_id is null then 'Unlinked' else 'Linked' end as verb, count(*)
     from linked group by 1 order by 1`.execute(database);

@@ -29,6 +29,7 @@ export async function setFrozen(
       .set({ frozen })
       .where('number', '=', number)
       .where('frozen', '<>', frozen)
+      .where('replaced_by', 'is', null)
       .returning('merchant_id as merchantId')
       .executeTakeFirst();
     const kind = frozen ? 'card_frozen' : 'card_unfrozen';
@@ -39,11 +40,16 @@ export async function setFrozen(
   const card = await database
     .selectFrom('cards')
     .innerJoin('merchants', 'merchants.id', 'cards.merchant_id')
-    .select(['code as merchantCode', 'currency', 'state', 'balance', 'points'])
+    .select(['code as merchantCode', 'currency', 'state', 'balance', 'points', 'replaced_by'])
     .where('number', '=', number)
     .executeTakeFirst();
   if (!card) throw neverIssued(number);
-  return { ...card, changed };
+  const { replaced_by: replacedBy, ...standing } = card;
+  if (replacedBy && !frozen) {
+    const [old, fresh] = [number, replacedBy].map((each) => maskCard(each.slice(-4)));
+    throw new OperatorError(`The card ${old} was replaced by ${fresh}, and stays frozen for good.`);
+  }
+  return { ...standing, changed };
 }
 
 /** How many cards its range holds from `number` on, itself included. */

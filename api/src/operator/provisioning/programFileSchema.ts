@@ -25,6 +25,7 @@ const MAX_PRODUCTS = 100_000;
 const MAX_GUEST_CARDS = 100;
 const MAX_RANGES = 1000;
 const MAX_NAME_LENGTH = 100;
+const MAX_RECEIPT_TEXT = 300;
 const MAX_POINT_COST = 1_000_000_000;
 const MINUTES_IN_A_YEAR = 525_600;
 const MAX_IDLE_MINUTES = 720;
@@ -104,6 +105,14 @@ const code = textField(MAX_CODE_LENGTH).trim();
 const name = textField(MAX_NAME_LENGTH).overwrite((text) =>
   text.normalize().replace(/\s+/g, ' ').trim(),
 );
+/** Lines for a receipt. Null removes them. */
+const receiptText = z
+  .string('must be text')
+  .overwrite((text) => text.normalize().replace(/\r\n/g, '\n').trim())
+  .min(1, 'must not be blank; null removes it')
+  .max(MAX_RECEIPT_TEXT, `must be at most ${MAX_RECEIPT_TEXT} characters`)
+  .refine((text) => !/(?!\n)[\p{Cc}\p{Cs}]/u.test(text), 'must not contain control characters')
+  .nullish();
 const cents = wholeNumber(1, MAX_AMOUNT, ' of cents');
 /** Left out, a switch keeps its stored value, so that no omission enables anyone. */
 const flag = z.boolean('must be true or false').optional();
@@ -144,9 +153,13 @@ const merchant = entry({
   lookupLimit: wholeNumber(1, MAX_LOOKUP_LIMIT).optional(),
   clerkDailyLimit: wholeNumber(0, MAX_POS_TOTAL, ' of cents').nullish(),
   approvalWithoutCardAbove: wholeNumber(0, MAX_AMOUNT, ' of cents').nullish(),
+  receiptFooter: receiptText,
 });
 
 const timezone = code.refine(isTimeZone, 'is not a known time zone, such as America/Chicago');
+
+const cashOutLimit = wholeNumber(0, MAX_AMOUNT, ' of cents').optional();
+const store = entry({ code, name, timezone, active: flag, address: receiptText, cashOutLimit });
 
 const phone = z
   .string('must be a phone number in quotes')
@@ -158,7 +171,7 @@ export const guestSchema = entry({ phone, cardNumbers: listOf(cardNumberText, MA
 
 export const programFileSchema = entry({
   merchant,
-  stores: listOf(entry({ code, name, timezone, active: flag }), MAX_ENTRIES).default([]),
+  stores: listOf(store, MAX_ENTRIES).default([]),
   staff: listOf(
     entry({
       userCode: code,

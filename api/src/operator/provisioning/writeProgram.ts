@@ -35,6 +35,7 @@ function columnsOf(merchant: ProgramFile['merchant']): MerchantColumns {
     lookup_limit: merchant.lookupLimit,
     clerk_daily_limit: merchant.clerkDailyLimit,
     approval_without_card_above: merchant.approvalWithoutCardAbove,
+    receipt_footer: merchant.receiptFooter,
   };
 }
 
@@ -119,7 +120,11 @@ export function writeProgram(
     await linkCards(onCards);
 
     await updateMerchant(applying, stored, wanted);
-    const storeIds = await applyEntries(applying, 'stores', program.stores);
+    const stores = program.stores.map(({ cashOutLimit, ...rest }) => ({
+      ...rest,
+      cash_out_limit: cashOutLimit,
+    }));
+    const storeIds = await applyEntries(applying, 'stores', stores);
     await applyStaff(applying, program.staff, storeIds);
     const rewards = program.rewards.map(({ pointCost, ...rest }) => ({
       ...rest,

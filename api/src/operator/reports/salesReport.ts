@@ -38,15 +38,13 @@ function figuresOf(totals: ShiftTotals): Record<string, number | Money> {
   ]);
 }
 
+/** Spreadsheets refer to these by their place, so the columns of any other type come after them. */
+const FIRST_COLUMNS = `row date store store_name timezone currency
+  sales_count sales loads_count loads redemptions_count redemptions
+  voids_count voided_sales voided_loads voided_redemptions liability_change outstanding_liability`;
+
 const COLUMNS = [
-  'row',
-  'date',
-  'store',
-  'store_name',
-  'timezone',
-  'currency',
-  ...Object.keys(figuresOf(totalShift([]))),
-  'outstanding_liability',
+  ...new Set([...FIRST_COLUMNS.split(/\s+/), ...Object.keys(figuresOf(totalShift([])))]),
 ];
 
 /** CSV: the liability before `from`, a row for each store and day, and the liability after `to`. */

@@ -13,14 +13,18 @@ function effect(value: Parameters<typeof byType>[1]): string {
   return `(${byType('type', value)} - coalesce(${byType('voids_type', value)}, 0))`;
 }
 
-const BALANCE_CHANGE = `amount * ${effect((row) => row.balance)}`;
+/** A transfer takes from the card of its first line, and gives to that of its second. */
+const TRANSFER = byType('type', (row) => (row.transfers ? 'line * 2 - 3' : 0));
+
+const BALANCE_CHANGE = `amount * (${effect((row) => row.balance)} + ${TRANSFER})`;
 const ACTIVATIONS = effect((row) => Number('needs' in row && row.needs === 'inactive'));
 
 export const CARDS = brokenRules(
   ['c.merchant_id', 'c.number', 'null'],
   `cards c left join (
     select card_number, count(*), sum(${BALANCE_CHANGE}) as balance, sum(points_delta) as points,
-      sum(${ACTIVATIONS}) as sales
+      sum(${ACTIVATIONS}) as sales, bool_or(${TRANSFER} = 1) as took_over,
+      bool_or(${TRANSFER} = -1) as gave_way
     from entries group by 1
   ) e on e.card_number = c.number`,
   [
@@ -30,9 +34,10 @@ export const CARDS = brokenRules(
     agrees(
       'state',
       'c.state::text',
-      `case coalesce(e.sales, 0) + (c.kind = 'loyalty')::int
+      `case coalesce(e.sales, 0) + (c.kind = 'loyalty' or e.took_over is true)::int
         when 0 then 'inactive' when 1 then 'active' else 'sold ' || e.sales || ' times' end`,
     ),
+    agrees('being replaced', '(c.replaced_by is not null)', '(e.gave_way is true)'),
   ],
 );
 
@@ -40,7 +45,8 @@ export const ENTRIES = brokenRules(
   ['merchant_id', 'card_number', `'transaction ' || id`],
   `(
     select merchant_id, id, card_number, revision, balance_delta, points_delta, balance_after,
-      points_after, ${BALANCE_CHANGE} as change, ${effect((row) => row.points)} as points_direction,
+      points_after, ${BALANCE_CHANGE} as change,
+      ${effect((row) => row.points)} + ${TRANSFER} as points_direction,
       lag(revision, 1, 0) over on_card + 1 as place,
       lag(balance_after, 1, 0) over on_card as balance_before,
       lag(points_after, 1, 0) over on_card as points_before

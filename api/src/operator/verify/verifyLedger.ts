@@ -2,6 +2,7 @@ import { maskCard } from '@giftcards/rules';
 import { sql } from 'kysely';
 import { pagesOf } from '../snapshot';
 import type { TaskContext } from '../taskContext';
+import { REFUNDS, REPLACEMENTS } from './afterSaleRules';
 import type { Finding } from './findings';
 import { CARDS, ENTRIES, PLACES, VOIDS } from './ledgerRules';
 import { CARD_COUNTS, missingCards } from './rangeChecks';
@@ -49,7 +50,7 @@ export async function checkLedger(
   const checks = {
     references: schema.references.map(danglingReferences),
     cards: [missingCards, CARD_COUNTS, CARDS],
-    transactions: [ENTRIES, VOIDS, PLACES],
+    transactions: [ENTRIES, VOIDS, REFUNDS, REPLACEMENTS, PLACES],
     'stored results': [REQUESTS, BATCHES],
     shifts: [SHIFTS, wrongTotals],
   };

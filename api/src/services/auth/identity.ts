@@ -17,6 +17,7 @@ export function listOwnStores(
       join.on('stores.merchant_id', '=', merchantId).onRef('stores.id', '=', 'own.store_id'),
     )
     .select(['id', 'stores.merchant_id as merchantId', 'code', 'name', 'timezone', 'active'])
+    .select(['address', 'cash_out_limit as cashOutLimit'])
     .where('own.merchant_id', '=', merchantId)
     .where('own.user_id', '=', userId)
     .orderBy('name')

@@ -18,7 +18,9 @@ interface CardKey {
 }
 
 const CARD_ROW = `c.number, c.merchant_id as "merchantId", c.kind, ${CARD_STATE} as state,
-  c.balance, c.points, c.account_id as "accountId", c.activated_at as "activatedAt"`;
+  c.balance, c.points, c.account_id as "accountId", c.activated_at as "activatedAt",
+  right(c.replaced_by, 4) as "replacedByLast4", (select right(phone, 4) from guest_accounts
+    where merchant_id = c.merchant_id and id = c.account_id) as "phoneLast4"`;
 
 const readCard = statement<CardKey, CardRow>(
   `select ${CARD_ROW} from cards c where c.merchant_id = $merchantId and c.number = $number`,
@@ -49,9 +51,11 @@ const readAccountCards = statement<
   order by c.number`);
 
 function toCard(row: CardRow): Card {
-  const { number, merchantId, kind, state, balance, points, accountId } = row;
+  const { number, merchantId, kind, state, balance, points } = row;
+  const { accountId, phoneLast4, replacedByLast4 } = row;
   const activatedAt = row.activatedAt?.toISOString() ?? null;
-  return { number, merchantId, kind, state, balance, points, accountId, activatedAt };
+  const standing = { kind, state, balance, points, activatedAt, replacedByLast4 };
+  return { number, merchantId, ...standing, accountId, phoneLast4 };
 }
 
 /** Another store's row lacks the two fields that would reach that store's tablet or request. */

@@ -14,6 +14,10 @@ export interface CardUpdate extends Pick<
   version: string;
   /** Set if this commit activates it. */
   activated_at?: Date;
+  replaced_by?: string;
+  /** Set, with `account_id`, if this commit changes its phone link. */
+  link_pinned?: boolean;
+  account_id?: string | null;
 }
 
 /** All that some operations write. It lands whole or not at all. */
@@ -37,7 +41,7 @@ type AsJson = Record<keyof Commit, string>;
 const SHIFTS = 'json_to_recordset($shifts) as wanted (merchant_id uuid, id uuid)';
 const CARDS = `json_to_recordset($cards) as wanted (merchant_id uuid, number text collate "C",
   version xid, state card_state, balance bigint, points bigint, revision bigint,
-  activated_at timestamptz)`;
+  activated_at timestamptz, replaced_by text, link_pinned boolean, account_id uuid)`;
 // "Not closed" keeps the planner on a shift's key, where "open" tempts it to scan every open shift.
 const THE_SHIFT = `shifts where merchant_id = wanted.merchant_id and id = wanted.id
   and state <> 'closed'`;
@@ -61,7 +65,11 @@ const writeAll = statement<AsJson, Obstacle>(`
   ), updated as (
     update cards set state = locked.state, balance = locked.balance, points = locked.points,
       revision = locked.revision, activated_at = case locked.state
-        when 'active' then coalesce(locked.activated_at, cards.activated_at) end
+        when 'active' then coalesce(locked.activated_at, cards.activated_at) end,
+      replaced_by = coalesce(locked.replaced_by, cards.replaced_by),
+      frozen = frozen or locked.replaced_by is not null,
+      link_pinned = coalesce(locked.link_pinned, cards.link_pinned),
+      account_id = case when locked.link_pinned is null then cards.account_id else locked.account_id end
     from locked where cards.ctid = locked.place and not exists (select from obstacles)
   ), entered as (
     insert into entries select numbered.*

@@ -50,9 +50,19 @@ function newEntry(
     batch_id: operation.batchId ?? null,
     voids_txn_id: draft.voids?.id ?? null,
     voids_type: (draft.voids?.type as CardOperation | undefined) ?? null,
+    refunds_txn_id: draft.refundsId ?? null,
     reason: draft.reason ?? null,
     details: draft.details ?? null,
   };
+}
+
+/** A card that goes back to stock sheds its guest's phone, which would find the next buyer's money. */
+function linkChange(
+  { accountId, stateAfter }: EntryDraft,
+  card: StoredCard,
+): Pick<CardUpdate, 'account_id' | 'link_pinned'> | undefined {
+  if (accountId !== undefined) return { account_id: accountId, link_pinned: true };
+  if (stateAfter === 'inactive' && card.linkPinned) return { account_id: null, link_pinned: false };
 }
 
 /** Judges each operation in turn, on the cards as the ones before it leave them. */
@@ -88,13 +98,15 @@ export async function draftCommit(
       revision: entry.revision,
     };
     const state = draft.stateAfter;
-    const activated_at = card.state === 'inactive' ? now : updates.get(number)?.activated_at;
     updates.set(number, {
+      ...updates.get(number),
       merchant_id: entry.merchant_id,
       number,
       version,
       state,
-      activated_at,
+      ...(card.state === 'inactive' && { activated_at: now }),
+      replaced_by: draft.replacedBy,
+      ...linkChange(draft, card),
       ...after,
     });
     view.cards.set(number, {
@@ -136,7 +148,7 @@ export async function draftCommit(
     const isCopy = commit.results.some((result) => result.client_ref === operation.clientRef);
     // What was read about an original is out of date once this commit has changed its card.
     const isStale = operation.subjects.originalIds.some((id) =>
-      updates.has(view.originals.get(id)?.cardNumber ?? ''),
+      updates.has(view.originals.get(id)?.currentCardNumber ?? ''),
     );
     if (isCopy || isStale) continue;
     try {

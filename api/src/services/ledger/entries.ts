@@ -61,6 +61,8 @@ export function toTransaction(entry: ShownEntry): Transaction {
       reason: voided.reason,
       createdAt: new Date(voided.createdAt).toISOString(),
     },
+    refundsTxnId: entry.refunds_txn_id,
+    refundsReference: entry.refunds_txn_id && referenceOf(entry.refunds_txn_id),
     reason: entry.reason,
     createdAt: entry.created_at.toISOString(),
     clientRef: entry.client_ref,

@@ -12,6 +12,7 @@ export interface StoredCard extends CardStanding {
   revision: number;
   /** PostgreSQL's `xmin`, which any change to the row changes. */
   version: string;
+  linkPinned: boolean;
 }
 
 /** A part of one merchant's ledger. */
@@ -24,7 +25,8 @@ export interface LedgerView {
 export const CARD_STATE = `case when c.frozen then 'frozen' else c.state::text end`;
 
 const CARD = `c.number, c.kind, ${CARD_STATE} as state, c.balance, c.points, c.revision,
-  c.xmin::text as version`;
+  c.account_id as "accountId", c.link_pinned as "linkPinned",
+  right(c.replaced_by, 4) as "replacedByLast4", c.xmin::text as version`;
 
 type CardRow = StoredCard & { merchant: string };
 
@@ -33,12 +35,15 @@ const readCards = statement<{ wanted: string }, CardRow>(`
   select merchant, card.* from json_to_recordset($wanted) as wanted (merchant uuid, key text),
   lateral (select ${CARD} from cards c where merchant_id = merchant and number = key limit 1) card`);
 
+// A row for the original's card, and one for each card that took the place of the last.
 const readOriginals = statement<{ wanted: string }, CardRow & { original: Original }>(`
   select merchant, card.*, json_build_object(
     'id', e.id, 'type', e.type, 'cardNumber', e.card_number, 'amount', e.amount,
     'balanceDelta', e.balance_delta, 'pointsDelta', e.points_delta, 'details', e.details,
     'storeId', e.store_id, 'shiftId', e.shift_id, 'createdAt', e.created_at,
     'voidedBy', ${voidOf('e')},
+    'refunded', (select coalesce(sum(amount), 0) from entries refund
+      where merchant_id = merchant and refunds_txn_id = e.id and ${voidOf('refund')} is null),
     'openShift', (
       select json_strip_nulls(json_build_object('userName', user_name, 'tabletName', ${ofShiftsTablet('name')},
         'openedAt', to_char(opened_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')))
@@ -51,7 +56,12 @@ const readOriginals = statement<{ wanted: string }, CardRow & { original: Origin
   from json_to_recordset($wanted) as wanted (merchant uuid, key uuid),
   lateral (select * from entries where merchant_id = merchant and id = key limit 1) e,
   lateral (
-    select ${CARD} from cards c where merchant_id = merchant and number = e.card_number limit 1
+    with recursive chain as (
+      (select xmin, * from cards where merchant_id = merchant and number = e.card_number limit 1)
+      union all select next.* from chain, lateral (
+        select xmin, * from cards where merchant_id = merchant and number = chain.replaced_by limit 1
+      ) next
+    ) select ${CARD} from chain c
   ) card`);
 
 const emptyView = (): LedgerView => ({ cards: new Map(), originals: new Map() });
@@ -81,8 +91,9 @@ export async function readViews(
   const originals = await read(readOriginals, ({ originalIds }) => originalIds.filter(asId));
   // Of a card that is read twice the older reading is kept, so a change in between stops the write.
   for (const card of [...originals, ...cards]) viewOf(card.merchant).cards.set(card.number, card);
-  for (const { merchant, original } of originals) {
-    viewOf(merchant).originals.set(original.id, original);
+  for (const { merchant, original, number, replacedByLast4 } of originals) {
+    if (replacedByLast4) continue;
+    viewOf(merchant).originals.set(original.id, { ...original, currentCardNumber: number });
   }
   return viewOf;
 }

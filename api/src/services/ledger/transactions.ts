@@ -11,6 +11,7 @@ const TELLING: RefusalCode[] = [
   'insufficient_balance',
   'insufficient_points',
   'max_balance_exceeded',
+  'figures_changed',
 ];
 
 /** Posts a user's request of any type in the table. */
@@ -19,7 +20,7 @@ export async function postTransaction(
   caller: Caller,
   request: TransactionRequest,
 ): Promise<Transaction> {
-  const catalog = await readCatalog(context.database, caller.merchantId, request);
+  const catalog = await readCatalog(context.database, caller, request);
   const withCatalog = { ...request, ...catalog };
   return postOverseen<Transaction>(context, caller, request, () => ({
     type: request.type,

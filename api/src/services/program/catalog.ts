@@ -1,6 +1,7 @@
 import type { Catalog, OperationRequest } from '@giftcards/rules';
 import type { Database } from '../../database/connection';
 import { statement } from '../../database/statement';
+import type { Actor } from '../actor';
 import { asId } from '../ids';
 
 const readReward = statement<
@@ -14,12 +15,19 @@ const readProducts = statement<{ merchantId: string; ids: string[] }, { id: stri
   'select id, name from products where merchant_id = $merchantId and id = any($ids::uuid[])',
 );
 
-/** Looks up the reward or the products that a request names. A withdrawn product keeps its name. */
+const readStore = statement<{ merchantId: string; id: string | null }, Catalog>(`
+  select cash_out_limit as "cashOutLimit" from stores where merchant_id = $merchantId and id = $id`);
+
+/** Looks up what the request's rule needs of the program. A withdrawn product keeps its name. */
 export async function readCatalog(
   database: Database,
-  merchantId: string,
+  { merchantId, shift }: Actor,
   request: OperationRequest,
 ): Promise<Catalog> {
+  if (request.type === 'cashOut') {
+    const [store = {}] = await readStore(database, { merchantId, id: shift?.storeId ?? null });
+    return store;
+  }
   if ('rewardId' in request) {
     const [reward] = await readReward(database, { merchantId, id: asId(request.rewardId) });
     return { reward };
