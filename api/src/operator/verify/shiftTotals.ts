@@ -1,7 +1,7 @@
 import { reconcileShift, totalShift, type PosFigures, type TallyRow } from '@giftcards/rules';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
-import { PERSON_TALLY } from '../../services/shifts/shiftReads';
+import { PERSON_TALLY } from '../../services/shifts/tallies';
 import { pagesOf } from '../snapshot';
 import type { Finding } from './findings';
 

@@ -9,10 +9,13 @@ import { ofShiftsTablet } from '../auth/tabletNames';
 import { asId } from '../ids';
 import { ROWS_PER_PAGE, toPage, unknownCursor } from '../paging';
 import { notFound, Refused } from '../refused';
+import { tallyOpenShift } from './tallies';
 
 type ShiftRow = Row<'shifts'> & { tablet_id: string | null };
 
-function toShift(row: ShiftRow): Shift {
+async function toShift(database: Database, row: ShiftRow): Promise<Shift> {
+  const { tallies, person_tallies } =
+    row.state === 'open' ? await tallyOpenShift(database, row) : row;
   return {
     id: row.id,
     storeId: row.store_id,
@@ -29,31 +32,10 @@ function toShift(row: ShiftRow): Shift {
     posGiftSales: row.pos_gift_sales,
     posGiftRedeems: row.pos_gift_redeems,
     variance: row.variance,
-    totals: totalShift(row.tallies ?? []),
-    byUser: totalByPerson(row.person_tallies ?? []),
+    totals: totalShift(tallies ?? []),
+    byUser: totalByPerson(person_tallies ?? []),
   };
 }
-
-// No write keeps running totals: an open shift's are summed here, and stored when it closes.
-const TALLIES = sql<Row<'shifts'>['tallies']>`coalesce(tallies, (
-  select jsonb_agg(tally) from (
-    select type, voids_type as "voidsType", count(*), sum(amount) as amount from entries
-    where merchant_id = shifts.merchant_id and shift_id = shifts.id group by 1, 2
-  ) tally))`;
-
-/** SQL to select a `PersonTallyRow` from entries, and what to group them by. */
-export const PERSON_TALLY = {
-  columns: `type, user_id as "userId", user_name as "userName", approved_by as "approverId",
-    approved_by_name as "approverName", count(*), sum(amount) as amount,
-    count(*) filter (where line = 1) as operations`,
-  groups: 'type, user_id, user_name, approved_by, approved_by_name',
-};
-
-const PERSON_TALLIES = sql.raw<Row<'shifts'>['person_tallies']>(`coalesce(person_tallies, (
-  select jsonb_agg(tally) from (
-    select ${PERSON_TALLY.columns} from entries
-    where merchant_id = shifts.merchant_id and shift_id = shifts.id group by ${PERSON_TALLY.groups}
-  ) tally))`);
 
 const TABLET_ID = sql.raw<string | null>(ofShiftsTablet('id'));
 const TABLET_NAME = sql.raw<string | null>(`coalesce(tablet_name, ${ofShiftsTablet('name')})`);
@@ -66,7 +48,6 @@ function shiftsOf(
   return database
     .selectFrom('shifts')
     .selectAll()
-    .select([TALLIES.as('tallies'), PERSON_TALLIES.as('person_tallies')])
     .select([TABLET_ID.as('tablet_id'), TABLET_NAME.as('tablet_name')])
     .where('merchant_id', '=', merchantId);
 }
@@ -81,8 +62,12 @@ export async function findShift(database: Database, caller: Caller, id: string):
   return row;
 }
 
-export function describeShift(database: Database, caller: Caller, id: string): Promise<Shift> {
-  return findShift(database, caller, id).then(toShift);
+export async function describeShift(
+  database: Database,
+  caller: Caller,
+  id: string,
+): Promise<Shift> {
+  return toShift(database, await findShift(database, caller, id));
 }
 
 export async function describeCurrentShift(
@@ -115,5 +100,5 @@ export async function listShifts(
     query = query.where(sql<boolean>`(state, seq) < (${last.state}, ${last.seq})`);
   }
   const { page, nextCursor } = toPage(await query.execute());
-  return { shifts: page.map(toShift), nextCursor };
+  return { shifts: await Promise.all(page.map((row) => toShift(database, row))), nextCursor };
 }

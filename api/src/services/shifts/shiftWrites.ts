@@ -12,6 +12,7 @@ import { asId } from '../ids';
 import { answerOnceAhead, writeOnce } from '../ledger/storedResults';
 import { orRefuse, Refused } from '../refused';
 import { describeShift, findShift } from './shiftReads';
+import { sumShift } from './tallies';
 
 async function alreadyOpen(database: Database, caller: Caller): Promise<Refused> {
   const store = await database
@@ -81,7 +82,7 @@ function close(
       const message = `The shift on ${shift.tablet_name ?? 'that tablet'} is already closed.`;
       throw new Refused({ code: 'shift_closed', message });
     }
-    const tallies = shift.tallies ?? [];
+    const { tallies, person_tallies } = await sumShift(transaction, shift);
     const figures = orRefuse(judgeClose(totalShift(tallies), request));
     const now = context.clock();
     await transaction
@@ -98,7 +99,7 @@ function close(
         pos_gift_redeems: figures.posGiftRedeems,
         variance: figures.variance,
         tallies: JSON.stringify(tallies),
-        person_tallies: JSON.stringify(shift.person_tallies ?? []),
+        person_tallies: JSON.stringify(person_tallies),
       })
       .where('merchant_id', '=', merchantId)
       .where('id', '=', id)
