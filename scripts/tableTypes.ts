@@ -14,8 +14,10 @@ const oneOf = (...values: string[]): string => values.map((value) => `'${value}'
 /** What the schema cannot say for itself. */
 const COLUMNS = {
   'batches.results': json('CardResult[]'),
+  'cards.imported_state': `${oneOf('inactive', 'active', 'frozen')} | null`,
   'entries.details': optionalJson('EntryDetails'),
-  'entries.voids_type': "Exclude<OperationType, 'void'> | null",
+  'entries.voids_type': 'CardOperation | null',
+  'merchants.earlier_formats': 'ColumnType<EarlierFormat[], string | undefined, string>',
   'shifts.person_tallies': optionalJson('PersonTallyRow[]'),
   'shifts.tallies': optionalJson('TallyRow[]'),
   'staff.role': 'Role',
@@ -36,7 +38,9 @@ export async function tableTypes(): Promise<string> {
     outFile: null,
     typeMapping: { int8: 'number', numeric: 'number', timestamptz: 'Date' },
     customImports: {
+      CardOperation: rules,
       CardResult: rules,
+      EarlierFormat: rules,
       EntryDetails: rules,
       Role: rules,
       TallyRow: rules,

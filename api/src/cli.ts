@@ -1,13 +1,15 @@
 #!/usr/bin/env node
 import { Command, CommanderError } from 'commander';
 import { version } from '../../package.json';
+import { adjustCommand } from './commands/adjust';
 import { applyCommand } from './commands/apply';
 import { backupCommand, moveCommand, restoreCommand } from './commands/backup';
 import { cardsCommand } from './commands/cards';
 import { demoCommand } from './commands/demo';
 import { freezeCommand, unfreezeCommand } from './commands/freeze';
+import { importCommand } from './commands/import';
 import { passwordCommand } from './commands/password';
-import { reportCommand } from './commands/report';
+import { exportCommand, reportCommand } from './commands/report';
 import { serveCommand } from './commands/serve';
 import { dataOption } from './commands/settings';
 import { onLostOutput, outputWritten } from './commands/terminal';
@@ -28,12 +30,15 @@ for (const command of [
   demoCommand,
   serveCommand,
   applyCommand,
+  importCommand,
   passwordCommand,
   freezeCommand,
   unfreezeCommand,
+  adjustCommand,
   verifyCommand,
   cardsCommand,
   reportCommand,
+  exportCommand,
   backupCommand,
   restoreCommand,
   moveCommand,

@@ -43,7 +43,11 @@ test.each(['HUF', 'IDR', 'COP'])(
 );
 
 test.each([
-  ['6035710000000018', '6035710000000019', 'cardRanges[0].first has a wrong check digit'],
+  [
+    '6035710000000018',
+    '6035710000000019',
+    'cardRanges[0].first has a wrong check digit: its last digit should be 8',
+  ],
   ['"6035711000000000018"', '6035711000000000018', 'cardRanges[1].first must be digits in quotes'],
   ['6035710000000018', '6035728409221365', 'cardRanges[0] runs from 6035728409221365'],
   ['6035710000000018', '6035719999999999', 'cardRanges[0] runs from 6035719999999999 to 603572'],

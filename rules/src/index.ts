@@ -7,6 +7,7 @@ export * from './money';
 export { loadLimitObstacle } from './operations/cardRules';
 export type * from './operations/facts';
 export * from './operations/judge';
+export { judgeOpening } from './operations/operatorRules';
 export { judgeRefundable } from './operations/refundRules';
 export { replacedObstacle, replacementObstacle } from './operations/replaceRules';
 export * from './operations/table';

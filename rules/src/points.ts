@@ -3,6 +3,8 @@ import { groupThousands } from './money';
 /** `pointsPerDollar` has at most this many decimals. */
 export const POINT_RATE_DECIMALS = 4;
 export const MAX_POINT_RATE = 10_000;
+/** The most that an import or an adjustment can give at once. */
+export const MAX_POINTS = 1_000_000_000;
 
 const RATE_SCALE = 10 ** POINT_RATE_DECIMALS;
 

@@ -1,11 +1,11 @@
 import { balanceChangeOf } from './operations/judge';
 import { byCardOperation, OPERATIONS } from './operations/table';
-import type { CardOperation, OperationType } from './operations/table';
+import type { CardOperation, CounterType } from './operations/table';
 import type { ShiftTotals, Tally } from './wire/objects';
 
 /** The count and sum of a shift's entries of one type. */
 export interface TallyRow extends Tally {
-  type: OperationType;
+  type: CounterType;
   voidsType: CardOperation | null;
 }
 

@@ -1,10 +1,10 @@
-import { pipeline } from 'node:stream/promises';
 import { stepCardNumber } from '@giftcards/rules';
 import { Command } from 'commander';
 import { counted } from '../operator/provisioning/applyEntries';
 import { OperatorError } from '../operator/operatorError';
 import { MAX_RANGE_CARDS } from '../operator/provisioning/programFileSchema';
 import { cardNumberArgument, numberFrom, run } from './settings';
+import { pour } from './terminal';
 
 const CARDS_PER_WRITE = 10_000;
 /** An expiry of December 2049, then the service code of a private card, which no bank takes. */
@@ -31,12 +31,7 @@ async function cards(
   const { count = issued } = options;
   if (count > issued)
     throw new OperatorError(`The range has only ${counted(issued, 'card')} from this one on.`);
-  await pipeline(cardMakerCsv(number, count), process.stdout, { end: false }).catch(
-    (error: NodeJS.ErrnoException) => {
-      // `onLostOutput` has already heard of a failed write.
-      if (error.syscall !== 'write') throw error;
-    },
-  );
+  await pour(cardMakerCsv(number, count));
 }
 
 export const cardsCommand = new Command('cards')

@@ -1,5 +1,5 @@
 import { resolve } from 'node:path';
-import { wholeNumber } from '@giftcards/rules';
+import { readAmount, wholeNumber } from '@giftcards/rules';
 import { InvalidArgumentError, Option, type Command } from 'commander';
 import { z } from 'zod';
 import { nameOf, type DatabaseLocation } from '../operator/openDatabase';
@@ -22,9 +22,16 @@ export function numberFrom(min: number, max: number): (text: string) => number {
   return checkedBy(
     z
       .string()
-      .transform((text) => (/^\d+$/.test(text) ? Number(text) : NaN))
+      .transform((text) => (/^[+-]?\d+$/.test(text) ? Number(text) : NaN))
       .pipe(wholeNumber(min, max)),
   );
+}
+
+/** In cents. */
+export function signedAmount(text: string): number {
+  const reading = readAmount(text.replace(/^\+(?!-)/, ''), { signed: true });
+  if ('cents' in reading) return reading.cents;
+  throw new InvalidArgumentError('It must be an amount with at most two decimals, as 12.50.');
 }
 
 /** Checked here because commander would print a refused number in full. */

@@ -1,3 +1,5 @@
+import { pipeline } from 'node:stream/promises';
+
 const PROGRESS_EVERY_MS = 1000;
 
 let lastProgress = { subject: '', at: 0 };
@@ -12,6 +14,14 @@ export function sayForSure(lines: string[]): Promise<void> {
   return new Promise((resolve, reject) =>
     process.stdout.write(`${lines.join('\n')}\n`, (error) => (error ? reject(error) : resolve())),
   );
+}
+
+/** For a long result, which is made no faster than it is read. */
+export async function pour(text: Iterable<string> | AsyncIterable<string>): Promise<void> {
+  await pipeline(text, process.stdout, { end: false }).catch((error: NodeJS.ErrnoException) => {
+    // `onLostOutput` has already heard of a failed write.
+    if (error.syscall !== 'write') throw error;
+  });
 }
 
 /** Unheard, a failed write would crash the command or, through `console.log`, pass for success. */

@@ -1,6 +1,14 @@
 // Written by `npm run db:types`, from the migrations.
 import type { EventKind } from './eventKinds';
-import type { CardResult, EntryDetails, PersonTallyRow, Role, TallyRow } from '@giftcards/rules';
+import type {
+  CardOperation,
+  CardResult,
+  EarlierFormat,
+  EntryDetails,
+  PersonTallyRow,
+  Role,
+  TallyRow,
+} from '@giftcards/rules';
 import type { ColumnType } from 'kysely';
 
 export type BatchState = 'done' | 'partial';
@@ -19,7 +27,17 @@ export type Generated<T> =
 export type MerchantStatus = 'active' | 'suspended';
 
 export type OperationType =
-  'cashOut' | 'load' | 'redeem' | 'refund' | 'replace' | 'rewardRedeem' | 'sell' | 'visit' | 'void';
+  | 'adjust'
+  | 'cashOut'
+  | 'load'
+  | 'opening'
+  | 'redeem'
+  | 'refund'
+  | 'replace'
+  | 'rewardRedeem'
+  | 'sell'
+  | 'visit'
+  | 'void';
 
 export type ShiftState = 'closed' | 'open';
 
@@ -53,6 +71,7 @@ export interface Cards {
   activated_at: Date | null;
   balance: Generated<number>;
   frozen: Generated<boolean>;
+  imported_state: 'inactive' | 'active' | 'frozen' | null;
   kind: CardKind;
   link_pinned: Generated<boolean>;
   merchant_id: string;
@@ -91,7 +110,7 @@ export interface Entries {
   user_id: string | null;
   user_name: string;
   voids_txn_id: string | null;
-  voids_type: Exclude<OperationType, 'void'> | null;
+  voids_type: CardOperation | null;
 }
 
 export interface Events {
@@ -145,6 +164,7 @@ export interface Merchants {
   code: string;
   code_key: string;
   currency: string;
+  earlier_formats: ColumnType<EarlierFormat[], string | undefined, string>;
   id: Generated<string>;
   idle_lock_minutes: Generated<number>;
   lookup_limit: Generated<number>;
@@ -155,6 +175,7 @@ export interface Merchants {
   points_per_dollar: number;
   receipt_footer: string | null;
   status: Generated<MerchantStatus>;
+  timezone: string | null;
   void_window_minutes: number;
 }
 
@@ -202,6 +223,7 @@ export interface Shifts {
   device_id: string;
   id: Generated<string>;
   merchant_id: string;
+  note: string | null;
   opened_at: Date;
   person_tallies: ColumnType<PersonTallyRow[] | null, string | null | undefined, string | null>;
   pos_gift_redeems: number | null;

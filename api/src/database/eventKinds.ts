@@ -22,5 +22,7 @@ export type EventKind =
   | 'password_reset'
   | 'phone_linked'
   | 'phone_unlinked'
+  | 'cards_imported'
+  | 'card_adjusted'
   | 'card_frozen'
   | 'card_unfrozen';

@@ -7,6 +7,7 @@ import { LOYALTY_SCHEMA } from './migrations/0004-loyalty';
 import { ENTRIES_SCHEMA } from './migrations/0005-entries';
 import { STAFF_SCHEMA } from './migrations/0006-staff';
 import { AFTER_SALE_SCHEMA } from './migrations/0007-after-sale';
+import { BOOKS_SCHEMA } from './migrations/0008-books';
 
 function script(text: string): Migration {
   return { up: async (database) => void (await sql.raw(text).execute(database)) };
@@ -21,6 +22,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0005-entries': script(ENTRIES_SCHEMA),
   '0006-staff': script(STAFF_SCHEMA),
   '0007-after-sale': script(AFTER_SALE_SCHEMA),
+  '0008-books': script(BOOKS_SCHEMA),
 };
 
 export function latestMigration(): string {

@@ -136,10 +136,10 @@ describe.each(DATABASES)(
       const { out } = await giftcards('report', code, '--from', '2027-03-09', '--to', '2027-03-10');
       expect(out).toMatch(/^\ufeffrow,date,/);
       expect(out.trim().split('\n').slice(1)).toEqual([
-        'opening,2027-03-09,,,,USD,,,,,,,,,,,,100.00,,,,,,',
-        'day,2027-03-09,harbor,Harbor,America/Los_Angeles,USD,1,25.00,1,15.00,0,0.00,1,0.00,15.00,0.00,25.00,,0,0.00,0,0.00,0.00,0.00',
-        'day,2027-03-10,downtown,"\'=HYPERLINK(""x""), Downtown",America/Chicago,USD,0,0.00,0,0.00,1,19.99,0,0.00,0.00,0.00,-19.99,,0,0.00,0,0.00,0.00,0.00',
-        'closing,2027-03-10,,,,USD,,,,,,,,,,,,105.01,,,,,,',
+        'opening,2027-03-09,,,,USD,,,,,,,,,,,,100.00,,,,,,,,,,',
+        'day,2027-03-09,harbor,Harbor,America/Los_Angeles,USD,1,25.00,1,15.00,0,0.00,1,0.00,15.00,0.00,25.00,,0,0.00,0,0.00,0.00,0.00,0,0.00,0,0.00',
+        'day,2027-03-10,downtown,"\'=HYPERLINK(""x""), Downtown",America/Chicago,USD,0,0.00,0,0.00,1,19.99,0,0.00,0.00,0.00,-19.99,,0,0.00,0,0.00,0.00,0.00,0,0.00,0,0.00',
+        'closing,2027-03-10,,,,USD,,,,,,,,,,,,105.01,,,,,,,,,,',
       ]);
       expect(
         (await giftcards('report', code, '--from', '2027-02-30', '--to', '2027-03-01')).status,

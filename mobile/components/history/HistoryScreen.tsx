@@ -1,4 +1,4 @@
-import { OPERATION_TYPES, type HistoryRow, type TransactionType } from '@giftcards/rules';
+import { COUNTER_TYPES, type HistoryRow, type TransactionType } from '@giftcards/rules';
 import { FlashList } from '@shopify/flash-list';
 import History from 'lucide-react-native/icons/history';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -22,7 +22,7 @@ function ShiftHistory({ shiftId }: { shiftId: string }): ReactElement {
   const [type, setType] = useState<TransactionType | null>(null);
   const [chosen, setChosen] = useState<HistoryRow | null>(null);
   const read = useHistory(shiftId, type);
-  const options = OPERATION_TYPES.map((value) => ({
+  const options = COUNTER_TYPES.map((value) => ({
     value,
     label: t(`types.plural.${value}`),
   }));

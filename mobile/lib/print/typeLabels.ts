@@ -1,5 +1,5 @@
 // A type of the table that lacks a string fails the build. A newer server's type is spelled out.
-import { isOperationType, type CardOperation } from '@giftcards/rules';
+import { isCounterType, isOperationType, type CardOperation } from '@giftcards/rules';
 import { i18n } from '../i18n';
 
 const { t } = i18n;
@@ -8,11 +8,11 @@ const { t } = i18n;
 const spelled = (type: string): string => type.replace(/[A-Z]/g, ' $&').toLowerCase();
 const capitalized = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 const isCardOperation = (type: string): type is CardOperation =>
-  isOperationType(type) && type !== 'void';
+  isCounterType(type) && type !== 'void';
 
 export function typeLabel(type: string, { plural = false } = {}): string {
   if (!isOperationType(type)) return capitalized(spelled(type));
-  return plural ? t(`types.plural.${type}`) : t(`types.${type}`);
+  return plural && isCounterType(type) ? t(`types.plural.${type}`) : t(`types.${type}`);
 }
 
 export function voidLabel(type: string, { plural = false } = {}): string {

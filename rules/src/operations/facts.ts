@@ -11,6 +11,8 @@ export interface CardStanding {
   /** How many entries it has. Only the server knows. */
   revision?: number;
   replacedByLast4?: string | null;
+  /** Inactive, which `state` hides while it is frozen. Only the server knows. */
+  unsold?: boolean;
 }
 
 export interface ProgramTerms {

@@ -5,7 +5,7 @@ import { unmetDemand } from './cardRules';
 import type { CardEffect, CardStanding, Catalog, EntryDraft, Facts } from './facts';
 import type { Original, ProgramTerms, Subjects } from './facts';
 import type { CardRow, OperationRow } from './row';
-import { isOperationType, OPERATIONS, voidingOf } from './table';
+import { isCounterType, isOperationType, OPERATIONS, voidingOf } from './table';
 import type { OperationRequest, OperationType } from './table';
 import { reverse, voiderObstacle, type Voider, type VoidTarget } from './voidRules';
 
@@ -92,7 +92,7 @@ export function movesPoints(transaction: {
   balanceDelta?: number;
 }): boolean {
   const type = transaction.voidsType ?? transaction.type;
-  if (!isOperationType(type) || OPERATIONS[type].transfers) {
+  if (!isCounterType(type) || OPERATIONS[type].transfers) {
     return transaction.pointsDelta !== 0 && !transaction.balanceDelta;
   }
   return OPERATIONS[type].points !== 0;

@@ -21,6 +21,8 @@ interface Outline<Fields> extends Omit<CardDemands, 'needs'> {
   voiding: Voiding;
   /** It is two entries that count as one: the first takes from a card what the second gives another. */
   transfers?: true;
+  /** It can also move the balance and the points the other way. Only its entry says which. */
+  signed?: true;
 }
 
 export interface OperationRow<Fields extends z.ZodRawShape> extends Outline<Fields> {

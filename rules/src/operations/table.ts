@@ -2,6 +2,7 @@ import { amountField as amount, asShown, idField, reasonField } from '../wire/fi
 import { cardNumberField, visitItemsField, wholeNumber } from '../wire/fields';
 import { cashOutLimitObstacle, judgeCashOut } from './cardRules';
 import { judgeLoad, judgeRedeem, judgeReward, judgeVisit } from './cardRules';
+import { OPERATOR_OPERATIONS } from './operatorRules';
 import { judgeRefund } from './refundRules';
 import { judgeReplace } from './replaceRules';
 import { onOneCard, row, type RequestOf } from './row';
@@ -105,23 +106,32 @@ export const OPERATIONS = {
     register: null,
     voiding: 'never',
   }),
+  ...OPERATOR_OPERATIONS,
 };
 
 export type OperationType = keyof typeof OPERATIONS;
 
-/** The types that have an effect of their own. */
-export type CardOperation = Exclude<OperationType, 'void'>;
+/** The types that a shift can hold. */
+export type CounterType = Exclude<OperationType, keyof typeof OPERATOR_OPERATIONS>;
+
+/** Those of them that have an effect of their own. */
+export type CardOperation = Exclude<CounterType, 'void'>;
 
 export type OperationRequest = {
   [Type in OperationType]: { type: Type } & RequestOf<(typeof OPERATIONS)[Type]['fields']>;
 }[OperationType];
 
 export const OPERATION_TYPES = Object.keys(OPERATIONS) as OperationType[];
-export const CARD_OPERATIONS = OPERATION_TYPES.filter((type) => type !== 'void');
+export const COUNTER_TYPES = OPERATION_TYPES.filter(isCounterType);
+export const CARD_OPERATIONS = COUNTER_TYPES.filter((type) => type !== 'void');
 
 /** A newer server can send a type that this release does not know. */
 export function isOperationType(type: string): type is OperationType {
   return Object.hasOwn(OPERATIONS, type);
+}
+
+export function isCounterType(type: string): type is CounterType {
+  return isOperationType(type) && OPERATIONS[type].postedBy !== 'operator';
 }
 
 export function voidingOf(type: string): Voiding {

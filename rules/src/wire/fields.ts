@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_CARD_DIGITS, MIN_CARD_DIGITS } from '../cardNumber';
+import { MAX_EARLIER_DIGITS, MIN_EARLIER_DIGITS } from '../cardNumbering';
 import { MAX_AMOUNT } from '../money';
 import { PIN_LENGTH } from '../pin';
 
@@ -35,8 +35,8 @@ export const clientRefField = z.guid('must be a UUID');
 export const cardNumberField = z
   .string('must be text')
   .regex(
-    new RegExp(`^\\d{${MIN_CARD_DIGITS},${MAX_CARD_DIGITS}}$`),
-    `must be ${MIN_CARD_DIGITS} to ${MAX_CARD_DIGITS} digits`,
+    new RegExp(`^\\d{${MIN_EARLIER_DIGITS},${MAX_EARLIER_DIGITS}}$`),
+    `must be ${MIN_EARLIER_DIGITS} to ${MAX_EARLIER_DIGITS} digits`,
   );
 export const passwordField = z
   .string('must be text')

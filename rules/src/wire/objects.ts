@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { byCardOperation, CARD_OPERATIONS, OPERATION_TYPES } from '../operations/table';
+import {
+  byCardOperation,
+  CARD_OPERATIONS,
+  COUNTER_TYPES,
+  OPERATION_TYPES,
+} from '../operations/table';
 import { REFUSAL_STATUS } from '../refusals';
 import { cardKindSchema, cardStateSchema, entryMethodSchema, roleSchema } from './fields';
 
@@ -20,7 +25,7 @@ export function added<Schema extends z.ZodType>(
   return schema.optional().describe(description);
 }
 
-export const transactionTypeSchema = z.enum(OPERATION_TYPES);
+export const transactionTypeSchema = z.enum(COUNTER_TYPES);
 const refusalCodeSchema = openEnum(Object.keys(REFUSAL_STATUS));
 
 export const refusalSchema = z.object({ code: refusalCodeSchema, message: z.string() });
@@ -36,6 +41,10 @@ export const merchantSchema = z.object({
   maxBalance: cents,
   voidWindowMinutes: z.int(),
   pointsPerDollar: z.number(),
+  earlierFormats: added(
+    z.array(z.object({ prefix: z.string(), digits: z.int() })),
+    'The cards of an earlier processor, which may have no check digit.',
+  ),
   receiptFooter: added(z.string().nullable(), 'Printed at the foot of receipts.'),
 });
 
@@ -72,10 +81,6 @@ export const productSchema = z.object({ id, merchantId: id, sku: z.string(), nam
 
 export const programSchema = merchantSchema.extend({
   cardPrefixes: z.array(z.string()),
-  earlierFormats: added(
-    z.array(z.object({ prefix: z.string(), digits: z.int() })),
-    'The cards of an earlier processor, which may have no check digit.',
-  ),
   idleLockMinutes: added(
     z.int(),
     'A tablet locks after so long without a touch or scan. 0: never.',

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { MAX_BATCH_CARDS } from '../cardRange';
 import { MAX_POS_TOTAL } from '../money';
-import { OPERATION_TYPES, OPERATIONS, type OperationRequest } from '../operations/table';
+import { COUNTER_TYPES, OPERATIONS, type OperationRequest } from '../operations/table';
 import { amountField, asShown, cardNumberField, clientRefField, idField } from './fields';
 import { MAX_CODE_LENGTH, passwordField, reasonField, textField, wholeNumber } from './fields';
 import { entryMethodSchema, MAX_TABLET_NAME_LENGTH, newPasswordField, pinField } from './fields';
@@ -57,8 +57,7 @@ export type TransactionRequest = OperationRequest & {
   entry?: EntryMethod | null;
 };
 
-const counterTypes = OPERATION_TYPES.filter((type) => OPERATIONS[type].postedBy !== 'operator');
-const counterRequests = counterTypes.map((type): z.ZodObject => {
+const counterRequests = COUNTER_TYPES.map((type): z.ZodObject => {
   const { fields } = OPERATIONS[type];
   const namesCard = 'cardNumber' in fields;
   return z.object({ ...onShift, type: z.literal(type), ...fields, ...(namesCard && { entry }) });
@@ -67,7 +66,7 @@ const counterRequests = counterTypes.map((type): z.ZodObject => {
 export const transactionRequest = z.discriminatedUnion(
   'type',
   counterRequests as [z.ZodObject],
-  `must be one of ${counterTypes.join(', ')}`,
+  `must be one of ${COUNTER_TYPES.join(', ')}`,
 ) as z.ZodType as z.ZodType<TransactionRequest>;
 
 export const batchPreviewRequest = z.object({

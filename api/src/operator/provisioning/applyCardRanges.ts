@@ -70,6 +70,23 @@ async function refuseIfUsed(
   throw new ProgramRefused([{ path: ['cardRanges', at, 'kind'], message }]);
 }
 
+/** An imported card is in no range, so only the cards themselves show the clash. */
+async function refuseIfTaken(
+  { database, merchantId }: Merchant,
+  span: CardSpan,
+  at: number,
+): Promise<void> {
+  const { rows } = await sql<{ code: string }>`
+    select code from cards join merchants on id = merchant_id
+    where merchant_id <> ${merchantId} and ${isCardOf(span)} limit 1`.execute(database);
+  refuseIfAny(
+    rows.map(({ code }) => ({
+      path: ['cardRanges', at],
+      message: `overlaps cards that ${code} imported`,
+    })),
+  );
+}
+
 /** The cards must be locked, or a sale could land between the check and the change. */
 export async function changeKind(applying: Applying, change: KindChange): Promise<void> {
   const { database, merchantId, changes } = applying;
@@ -86,21 +103,28 @@ async function issueCards(
   { first, count, kind }: WantedRange,
   alreadyIssued: number,
 ): Promise<void> {
+  let added = 0;
   for (let done = alreadyIssued; done < count; done += CARDS_PER_STATEMENT) {
     if (done > alreadyIssued) {
       onProgress(`Issuing cards: ${groupThousands(String(done))} of ${counted(count, 'card')}`);
     }
     const length = Math.min(CARDS_PER_STATEMENT, count - done);
     const numbers = Array.from({ length }, (_, step) => stepCardNumber(first, done + step));
-    await sql`
+    const { numAffectedRows } = await sql`
       insert into cards (merchant_id, number, kind, state, activated_at)
-      select ${merchantId}, string_to_table(${numbers.join()}, ','), ${issuedAs(kind)}
-    `.execute(database);
+      select ${merchantId}, number, ${issuedAs(kind)} from (
+        select string_to_table(${numbers.join()}, ',') collate "C" as number
+        except all select number from cards
+        where ${isCardOf({ first: numbers[0] ?? '', last: numbers.at(-1) ?? '' })}
+      ) unissued order by number`.execute(database);
+    added += Number(numAffectedRows);
   }
   // The planner's figures would otherwise describe a far smaller table.
   if (count - alreadyIssued > CARDS_PER_STATEMENT) await sql`analyze cards`.execute(database);
   const span = `${stepCardNumber(first, alreadyIssued)} to ${stepCardNumber(first, count - 1)}`;
-  changes.push(`Added ${counted(count - alreadyIssued, 'card')} of kind "${kind}", ${span}`);
+  const imported = count - alreadyIssued - added;
+  const kept = imported > 0 ? `, beside ${counted(imported, 'imported card')} left unchanged` : '';
+  changes.push(`Added ${counted(added, 'card')} of kind "${kind}", ${span}${kept}`);
 }
 
 /** Refuses ranges that the database rules out. Returns the stored range, if any, of each listed. */
@@ -123,6 +147,7 @@ export async function checkCardRanges(
     if (stored && stored.kind !== wanted.kind) {
       await refuseIfUsed(merchant, { stored, kind: wanted.kind, at });
     }
+    if (wanted.count > (stored?.card_count ?? 0)) await refuseIfTaken(merchant, spanOf(wanted), at);
     matches.push(stored);
   }
   return matches;

@@ -1,7 +1,19 @@
 // In the server's order, so that the two cannot deadlock: shifts by id, then cards by number.
 import { sql } from 'kysely';
+import type { Database } from '../../database/connection';
+import { waitingFor } from '../lockWaits';
+import type { OnProgress } from '../taskContext';
 import { isCardOf, type KindChange } from './applyCardRanges';
 import type { Applying } from './applyEntries';
+
+/** One `apply` or `import` at a time, so that two merchants cannot both take a number. */
+export async function holdCardNumbers(
+  transaction: Database,
+  onProgress: OnProgress,
+): Promise<void> {
+  const turn = sql`lock table card_ranges in exclusive mode`.execute(transaction);
+  await waitingFor(onProgress, 'another apply or import to finish', turn);
+}
 
 /** Waits for the merchant's bookings in hand, and holds off any other: each needs an open shift. */
 export async function holdOffBookings({ database, merchantId }: Applying): Promise<void> {

@@ -1,4 +1,4 @@
-import { foldCode } from '@giftcards/rules';
+import { foldCode, passesLuhn } from '@giftcards/rules';
 import type { Database } from '../../database/connection';
 import { hashPassword } from '../../services/auth/passwords';
 import { refuseIfAny, type Problem } from '../operatorError';
@@ -28,7 +28,8 @@ async function refuseUnknownCards(
     const outsideTheFile = new Map<string, Problem['path']>();
     for (const { cardNumbers } of JSON.parse(batch) as ProgramFile['guests']) {
       for (const [nth, first] of cardNumbers.entries()) {
-        if (spans.some((span) => spansOverlap(span, { first, last: first }))) continue;
+        const isInRange = spans.some((span) => spansOverlap(span, { first, last: first }));
+        if (isInRange && passesLuhn(first)) continue;
         outsideTheFile.set(first, ['guests', at, 'cardNumbers', nth]);
       }
       at++;
@@ -46,7 +47,7 @@ async function refuseUnknownCards(
  */
 export async function applyChecked(
   run: RunTask,
-  program: Program,
+  program: Program & { dryRun?: boolean },
   showPasswords: (logins: Login[]) => Promise<void>,
 ): Promise<AppliedProgram> {
   const { guests: listed, ...settings } = program;
@@ -68,7 +69,7 @@ export async function applyChecked(
       return { ...user, firstHash: await hashPassword(password) };
     }),
   );
-  if (generated.length > 0) await showPasswords(generated);
+  if (generated.length > 0 && !program.dryRun) await showPasswords(generated);
   return { changes: await run('writeProgram', { ...program, staff, guests }), staffLeftOut };
 }
 

@@ -1,11 +1,14 @@
-import { maskCard } from '@giftcards/rules';
+import { maskCard, MAX_CARD_DIGITS, MIN_CARD_DIGITS, passesLuhn } from '@giftcards/rules';
 import { sql } from 'kysely';
 import { recordEvent } from '../../services/events';
 import { changeRow } from '../lockWaits';
 import { OperatorError } from '../operatorError';
 import type { TaskContext } from '../taskContext';
 
-function neverIssued(number: string): OperatorError {
+export function neverIssued(number: string): OperatorError {
+  const hasCheckDigit = number.length >= MIN_CARD_DIGITS && number.length <= MAX_CARD_DIGITS;
+  if (hasCheckDigit && !passesLuhn(number))
+    return new OperatorError('The card number has a wrong check digit.');
   return new OperatorError(`No merchant has the card ${maskCard(number.slice(-4))}.`);
 }
 
@@ -64,6 +67,6 @@ export async function cardsFrom(
     .where('last_number', '>=', number)
     .where(sql`length(first_number)`, '=', number.length)
     .executeTakeFirst();
-  if (!range) throw neverIssued(number);
+  if (!range || !passesLuhn(number)) throw neverIssued(number);
   return Number(BigInt(range.last.slice(0, -1)) - BigInt(number.slice(0, -1))) + 1;
 }

@@ -4,6 +4,7 @@ import type { Database } from '../../database/connection';
 import { refuseIfAny, type Problem } from '../operatorError';
 import type { TaskContext } from '../taskContext';
 import { checkCardRanges } from './applyCardRanges';
+import { formatClashes } from './importedCards';
 import type { ProgramSettings } from './programFileChecks';
 import { refuseIfCurrencyUsed } from './writeProgram';
 
@@ -32,12 +33,16 @@ function* unknownStores(
 }
 
 /** Tablets know more names than the database does, which works out the days of a report. */
-async function unknownZones(database: Database, { stores }: ProgramSettings): Promise<Problem[]> {
+async function unknownZones(
+  database: Database,
+  { merchant, stores }: ProgramSettings,
+): Promise<Problem[]> {
   const problems: Problem[] = [];
-  for (const zone of new Set(stores.map((store) => store.timezone))) {
+  for (const zone of new Set([merchant, ...stores].flatMap(({ timezone }) => timezone ?? []))) {
     await sql`select now() at time zone ${zone}::text`.execute(database).catch((error) => {
       if (error.code !== '22023') throw error;
-      const path = ['stores', stores.findIndex((store) => store.timezone === zone), 'timezone'];
+      const at = stores.findIndex((store) => store.timezone === zone);
+      const path = [...(at < 0 ? ['merchant'] : ['stores', at]), 'timezone'];
       problems.push({ path, message: 'is not a time zone that the database knows' });
     });
   }
@@ -78,6 +83,7 @@ export async function planProgram(
   refuseIfAny(
     unknownStores(program, await stores.execute()),
     await unknownZones(database, program),
+    await formatClashes(database, stored, program.merchant),
   );
 
   const users = await database

@@ -1,4 +1,4 @@
-import { foldCode, stepCardNumber } from '@giftcards/rules';
+import { foldCode, inEarlierFormat, passesLuhn, stepCardNumber } from '@giftcards/rules';
 import type { z } from 'zod';
 import { refuseIfAny, type Problem } from '../operatorError';
 import { inBatches } from './applyEntries';
@@ -72,7 +72,10 @@ function repeats<Field extends string>(
 }
 
 /** Adds the guests to `batches` as it goes, so that they are never all held twice. */
-function* guestProblems(guests: unknown[], batches: GuestBatch[]): Generator<Problem> {
+function* guestProblems(
+  { merchant, guests }: ProgramFile,
+  batches: GuestBatch[],
+): Generator<Problem> {
   const repeat = repeatFinder();
   let at = 0;
   for (const batch of inBatches(guests)) {
@@ -84,6 +87,10 @@ function* guestProblems(guests: unknown[], batches: GuestBatch[]): Generator<Pro
       if (!data) continue;
       yield* repeat(data.phone, [...place, 'phone']);
       yield* data.cardNumbers.flatMap((card, nth) => repeat(card, [...place, 'cardNumbers', nth]));
+      for (const [nth, card] of data.cardNumbers.entries()) {
+        if (passesLuhn(card) || inEarlierFormat(card, merchant)) continue;
+        yield { path: [...place, 'cardNumbers', nth], message: 'has a wrong check digit' };
+      }
       checked.push(data);
     }
     batches.push(JSON.stringify(checked));
@@ -116,7 +123,7 @@ export function checkProgram(draft: unknown): Program {
     repeats('rewards', program.rewards, 'code'),
     repeats('products', program.products, 'sku'),
     rangeProblems(program),
-    guestProblems(program.guests, guests),
+    guestProblems(program, guests),
   );
   return { ...program, guests };
 }

@@ -1,14 +1,19 @@
 import {
   cardKindSchema,
+  cardNumberField,
+  checkDigitFor,
   groupThousands,
   MAX_AMOUNT,
   MAX_CARD_DIGITS,
   MAX_CODE_LENGTH,
+  MAX_EARLIER_DIGITS,
   MAX_POINT_RATE,
   MAX_POS_TOTAL,
   merchantSchema,
   MIN_CARD_DIGITS,
+  MIN_EARLIER_DIGITS,
   newPasswordField,
+  overlapsBankCards,
   passesLuhn,
   POINT_RATE_DECIMALS,
   readPhone,
@@ -22,7 +27,7 @@ import { MAX_PROBLEMS_SHOWN } from '../operatorError';
 export const MAX_RANGE_CARDS = 5_000_000;
 const MAX_ENTRIES = 10_000;
 const MAX_PRODUCTS = 100_000;
-const MAX_GUEST_CARDS = 100;
+export const MAX_GUEST_CARDS = 100;
 const MAX_RANGES = 1000;
 const MAX_NAME_LENGTH = 100;
 const MAX_RECEIPT_TEXT = 300;
@@ -118,12 +123,30 @@ const cents = wholeNumber(1, MAX_AMOUNT, ' of cents');
 const flag = z.boolean('must be true or false').optional();
 const digits = z.string('must be digits in quotes').overwrite((text) => text.replace(/[\s-]/g, ''));
 
-export const cardNumberText = digits
+/** Of any card, so perhaps in an earlier format. */
+export const cardNumberText = digits.pipe(cardNumberField);
+
+const firstOfRange = digits
   .regex(new RegExp(`^\\d{${MIN_CARD_DIGITS},${MAX_CARD_DIGITS}}$`), {
     error: `must be ${MIN_CARD_DIGITS} to ${MAX_CARD_DIGITS} digits`,
     abort: true,
   })
-  .refine(passesLuhn, 'has a wrong check digit');
+  .refine(passesLuhn, {
+    error: ({ input }) =>
+      `has a wrong check digit: its last digit should be ${checkDigitFor(String(input).slice(0, -1))}`,
+  });
+
+const earlierFormat = entry({
+  prefix: digits.regex(/^\d{1,15}$/, { error: 'must be 1 to 15 digits', abort: true }),
+  digits: wholeNumber(MIN_EARLIER_DIGITS, MAX_EARLIER_DIGITS),
+})
+  .refine((format) => format.prefix.length < format.digits, 'has a prefix as long as its numbers')
+  .refine(
+    (format) => !overlapsBankCards(format),
+    "would take in guests' bank cards; give at least 6 digits of prefix",
+  );
+
+const timezone = code.refine(isTimeZone, 'is not a known time zone, such as America/Chicago');
 
 const rateRule = `must be a number from 0 to ${MAX_POINT_RATE}, with at most ${POINT_RATE_DECIMALS} decimals`;
 
@@ -149,14 +172,14 @@ const merchant = entry({
     (prefixes) => prefixes.length > 0,
     'must hold at least one prefix',
   ),
+  earlierFormats: listOf(earlierFormat, MAX_RANGES).optional(),
+  timezone: timezone.optional(),
   idleLockMinutes: wholeNumber(0, MAX_IDLE_MINUTES, ' of minutes').optional(),
   lookupLimit: wholeNumber(1, MAX_LOOKUP_LIMIT).optional(),
   clerkDailyLimit: wholeNumber(0, MAX_POS_TOTAL, ' of cents').nullish(),
   approvalWithoutCardAbove: wholeNumber(0, MAX_AMOUNT, ' of cents').nullish(),
   receiptFooter: receiptText,
 });
-
-const timezone = code.refine(isTimeZone, 'is not a known time zone, such as America/Chicago');
 
 const cashOutLimit = wholeNumber(0, MAX_AMOUNT, ' of cents').optional();
 const store = entry({ code, name, timezone, active: flag, address: receiptText, cashOutLimit });
@@ -185,7 +208,7 @@ export const programFileSchema = entry({
   ).default([]),
   cardRanges: listOf(
     entry({
-      first: cardNumberText,
+      first: firstOfRange,
       count: wholeNumber(1, MAX_RANGE_CARDS),
       kind: oneOf(cardKindSchema),
     }),

@@ -6,10 +6,11 @@ import { recordEvent } from '../../services/events';
 import { applyCardRanges, changeKind } from './applyCardRanges';
 import { applyEntries, differences, type Applying } from './applyEntries';
 import { applyGuests, linkCards } from './applyGuests';
-import { holdOffBookings, lockChangingCards } from './applyLocks';
+import { holdCardNumbers, holdOffBookings, lockChangingCards } from './applyLocks';
 import { applyStaff, type StaffEntry } from './applyStaff';
+import { strandedCards } from './importedCards';
 import { waitingFor } from '../lockWaits';
-import { ProgramRefused } from '../operatorError';
+import { ProgramRefused, refuseIfAny } from '../operatorError';
 import type { TaskContext } from '../taskContext';
 import type { Program } from './programFileChecks';
 import type { ProgramFile } from './programFileSchema';
@@ -31,6 +32,8 @@ function columnsOf(merchant: ProgramFile['merchant']): MerchantColumns {
     void_window_minutes: merchant.voidWindowMinutes,
     points_per_dollar: merchant.pointsPerDollar,
     card_prefixes: merchant.cardPrefixes,
+    earlier_formats: JSON.stringify(merchant.earlierFormats),
+    timezone: merchant.timezone,
     idle_lock_minutes: merchant.idleLockMinutes,
     lookup_limit: merchant.lookupLimit,
     clerk_daily_limit: merchant.clerkDailyLimit,
@@ -59,7 +62,13 @@ async function updateMerchant(
   stored: Row<'merchants'>,
   wanted: MerchantColumns,
 ): Promise<void> {
-  const changed = differences(stored, wanted);
+  // As the file would give them, since the database keeps a format's fields in its own order.
+  const formats = stored.earlier_formats.map(({ prefix, digits }) => ({ prefix, digits }));
+  const listed: unknown = wanted.earlier_formats && JSON.parse(wanted.earlier_formats);
+  const changed = differences(
+    { ...stored, earlier_formats: formats },
+    { ...wanted, earlier_formats: listed },
+  );
   if (!changed) return;
   await database.updateTable('merchants').set(wanted).where('id', '=', stored.id).execute();
   changes.push(`Changed merchant ${wanted.code}: ${changed}`);
@@ -94,21 +103,25 @@ function recordChanges({ database, merchantId }: Applying, changes: string[]): P
  */
 export function writeProgram(
   { database: outer, onProgress }: TaskContext,
-  program: Omit<Program, 'staff'> & { staff: StaffEntry[] },
+  program: Omit<Program, 'staff'> & { staff: StaffEntry[]; dryRun?: boolean },
 ): Promise<string[]> {
   return outer.transaction().execute(async (database) => {
-    // One apply at a time, so that two merchants cannot both take a range.
-    const turn = sql`lock table card_ranges in exclusive mode`.execute(database);
-    await waitingFor(onProgress, 'another apply to finish', turn);
+    // A dry run does the very same and takes it back, so it cannot say anything else.
+    if (program.dryRun) await sql`savepoint unchanged`.execute(database);
+    await holdCardNumbers(database, onProgress);
     const changes: string[] = [];
     const wanted = columnsOf(program.merchant);
-    const stored = await findOrAddMerchant(database, wanted, changes);
+    const firstZone = program.stores[0]?.timezone;
+    const atFirst = { ...wanted, timezone: wanted.timezone ?? firstZone };
+    const stored = await findOrAddMerchant(database, atFirst, changes);
+    wanted.timezone ??= stored.timezone ?? firstZone;
     const applying = { database, merchantId: stored.id, changes, onProgress };
     const onCards: Applying = { ...applying, changes: [] };
     const currencyChanges = stored.currency !== wanted.currency;
 
     // The long work comes first, and locks nothing that a tablet needs.
     const kindChanges = await applyCardRanges(onCards, program);
+    refuseIfAny(await strandedCards(database, stored, program.merchant));
     await applyGuests(onCards, program.guests);
 
     if (currencyChanges) {
@@ -134,6 +147,7 @@ export function writeProgram(
     await applyEntries(applying, 'products', program.products);
     const all = [...changes, ...onCards.changes];
     if (all.length > 0) await recordChanges(applying, all);
+    if (program.dryRun) await sql`rollback to unchanged`.execute(database);
     return all;
   });
 }

@@ -29,6 +29,9 @@ type RelayEvent =
 const CUT_SHORT =
   'The server stopped before it answered. The command was done wholly or not at all; run it again.';
 
+/** The server went while it had the task. */
+export class RelayCutShort extends OperatorError {}
+
 /** The server had gone before it was asked, so it is safe to try again. */
 export class RelayGone extends OperatorError {}
 
@@ -114,5 +117,5 @@ export async function relayTask<Name extends TaskName>(
   if (gone) throw new RelayGone('The server that held the data folder is not answering.');
   if (last && 'done' in last) return last.output as TaskOutput<Name>;
   if (last && 'problems' in last) throw new ProgramRefused(last.problems);
-  throw new OperatorError(last && 'failure' in last ? last.failure : CUT_SHORT);
+  throw last && 'failure' in last ? new OperatorError(last.failure) : new RelayCutShort(CUT_SHORT);
 }

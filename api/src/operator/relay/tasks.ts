@@ -1,3 +1,6 @@
+import { adjustCard } from '../adjustCard';
+import { bookOpenings } from '../import/bookOpenings';
+import { checkOpenings, importTerms } from '../import/checkOpenings';
 import { cardsFrom, setFrozen } from '../provisioning/issuedCards';
 import { changedGuests } from '../provisioning/applyGuests';
 import { planProgram, unknownCards } from '../provisioning/planProgram';
@@ -10,8 +13,12 @@ import type { TaskContext } from '../taskContext';
  * the server that holds an embedded database.
  */
 const TASKS = {
+  adjustCard,
+  bookOpenings,
   cardsFrom,
   changedGuests,
+  checkOpenings,
+  importTerms,
   planProgram,
   unknownCards,
   replacePassword,

@@ -16,7 +16,10 @@ function effect(value: Parameters<typeof byType>[1]): string {
 /** A transfer takes from the card of its first line, and gives to that of its second. */
 const TRANSFER = byType('type', (row) => (row.transfers ? 'line * 2 - 3' : 0));
 
-const BALANCE_CHANGE = `amount * (${effect((row) => row.balance)} + ${TRANSFER})`;
+const IS_SIGNED = byType('type', (row) => row.signed === true);
+
+const BALANCE_CHANGE = `amount * (${effect((row) => row.balance)} + ${TRANSFER})
+  * case when ${IS_SIGNED} and balance_delta < 0 then -1 else 1 end`;
 const ACTIVATIONS = effect((row) => Number('needs' in row && row.needs === 'inactive'));
 
 export const CARDS = brokenRules(
@@ -24,7 +27,7 @@ export const CARDS = brokenRules(
   `cards c left join (
     select card_number, count(*), sum(${BALANCE_CHANGE}) as balance, sum(points_delta) as points,
       sum(${ACTIVATIONS}) as sales, bool_or(${TRANSFER} = 1) as took_over,
-      bool_or(${TRANSFER} = -1) as gave_way
+      bool_or(${TRANSFER} = -1) as gave_way, bool_or(type::text = 'opening') as opened
     from entries group by 1
   ) e on e.card_number = c.number`,
   [
@@ -34,8 +37,13 @@ export const CARDS = brokenRules(
     agrees(
       'state',
       'c.state::text',
-      `case coalesce(e.sales, 0) + (c.kind = 'loyalty' or e.took_over is true)::int
+      `case coalesce(e.sales, 0) + (c.kind = 'loyalty' or e.took_over is true or e.opened is true)::int
         when 0 then 'inactive' when 1 then 'active' else 'sold ' || e.sales || ' times' end`,
+    ),
+    agrees(
+      'having an opening balance',
+      `(c.imported_state <> 'inactive') is true`,
+      '(e.opened is true)',
     ),
     agrees('being replaced', '(c.replaced_by is not null)', '(e.gave_way is true)'),
   ],
@@ -47,6 +55,8 @@ export const ENTRIES = brokenRules(
     select merchant_id, id, card_number, revision, balance_delta, points_delta, balance_after,
       points_after, ${BALANCE_CHANGE} as change,
       ${effect((row) => row.points)} + ${TRANSFER} as points_direction,
+      ${IS_SIGNED} as is_signed, type::text, shift_id,
+      ${byType('type', (row) => row.postedBy === 'operator')} as is_operators,
       lag(revision, 1, 0) over on_card + 1 as place,
       lag(balance_after, 1, 0) over on_card as balance_before,
       lag(points_after, 1, 0) over on_card as points_before
@@ -57,7 +67,12 @@ export const ENTRIES = brokenRules(
     agrees('the change in cents', 'balance_delta', 'change', 'its amount'),
     agrees('the balance after it', 'balance_after', 'balance_before + change'),
     agrees('the points after it', 'points_after', 'points_before + points_delta'),
-    wrongIf('sign(points_delta) not in (0, points_direction)', 'its type cannot move points so'),
+    wrongIf(
+      'not is_signed and sign(points_delta) not in (0, points_direction)',
+      'its type cannot move points so',
+    ),
+    wrongIf(`type = 'opening' and revision > 1`, 'it opens a card that was already in use'),
+    wrongIf('is_operators and shift_id is not null', "it is the operator's, yet is on a shift"),
   ],
 );
 

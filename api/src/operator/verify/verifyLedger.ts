@@ -5,7 +5,7 @@ import type { TaskContext } from '../taskContext';
 import { REFUNDS, REPLACEMENTS } from './afterSaleRules';
 import type { Finding } from './findings';
 import { CARDS, ENTRIES, PLACES, VOIDS } from './ledgerRules';
-import { CARD_COUNTS, missingCards } from './rangeChecks';
+import { wrongRanges } from './rangeChecks';
 import { BATCHES, REQUESTS, SHIFTS } from './resultRules';
 import { danglingReferences, expectedSchema, missingGuards } from './schemaChecks';
 import { wrongTotals } from './shiftTotals';
@@ -49,7 +49,7 @@ export async function checkLedger(
   (await missingGuards(database, schema)).forEach(note);
   const checks = {
     references: schema.references.map(danglingReferences),
-    cards: [missingCards, CARD_COUNTS, CARDS],
+    cards: [wrongRanges, CARDS],
     transactions: [ENTRIES, VOIDS, REFUNDS, REPLACEMENTS, PLACES],
     'stored results': [REQUESTS, BATCHES],
     shifts: [SHIFTS, wrongTotals],

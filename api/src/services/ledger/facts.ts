@@ -26,7 +26,8 @@ export const CARD_STATE = `case when c.frozen then 'frozen' else c.state::text e
 
 const CARD = `c.number, c.kind, ${CARD_STATE} as state, c.balance, c.points, c.revision,
   c.account_id as "accountId", c.link_pinned as "linkPinned",
-  right(c.replaced_by, 4) as "replacedByLast4", c.xmin::text as version`;
+  right(c.replaced_by, 4) as "replacedByLast4", c.state = 'inactive' as unsold,
+  c.xmin::text as version`;
 
 type CardRow = StoredCard & { merchant: string };
 

@@ -1,4 +1,4 @@
-import { judgeOperation, OPERATION_TYPES, type HistoryRow } from '@giftcards/rules';
+import { COUNTER_TYPES, judgeOperation, type HistoryRow } from '@giftcards/rules';
 import type { TransactionPageQuery, TransactionPageReply } from '@giftcards/rules';
 import type { OperationType, TransactionReply } from '@giftcards/rules';
 import type { Database } from '../../database/connection';
@@ -91,7 +91,7 @@ export async function listTransactions(
   const before = cursor
     ? await placeOf(database, merchantId, shiftId, cursor)
     : Number.MAX_SAFE_INTEGER;
-  const types = type ? [type] : OPERATION_TYPES;
+  const types = type ? [type] : COUNTER_TYPES;
   const read = batches === 'folded' ? readFoldedPage : readPage;
   const rows = await read(database, { merchantId, shiftId, types, before });
   const { page, nextCursor } = toPage(rows);

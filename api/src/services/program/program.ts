@@ -12,6 +12,7 @@ const MERCHANT_FIELDS = [
   'max_balance as maxBalance',
   'void_window_minutes as voidWindowMinutes',
   'points_per_dollar as pointsPerDollar',
+  'earlier_formats as earlierFormats',
   'receipt_footer as receiptFooter',
 ] as const;
 
