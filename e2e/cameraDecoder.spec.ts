@@ -13,7 +13,7 @@ test.beforeAll(() => loadZxing({ wasmBinary: zxingBinary('reader') }));
 
 async function cardsIn(levels: Uint8Array) {
   const data = new Uint8ClampedArray(Uint32Array.from(levels, (level) => level * 0x010101).buffer);
-  const codes = await decodeFrame({ ...FRAME, data }, PREFIXES, 'thorough');
+  const codes = await decodeFrame({ ...FRAME, data }, { cardPrefixes: PREFIXES }, 'thorough');
   return codes.flatMap(({ text }) => {
     const reading = readCardInput(text, PREFIXES);
     return 'number' in reading ? [reading.number] : [];

@@ -1,5 +1,6 @@
 // By file, which keeps the rest of the rules and zod out of the worker's bundle.
-import { readCardInput } from '@giftcards/rules/cardInput';
+import { readCardOf } from '@giftcards/rules/cardInput';
+import type { Numbering } from '@giftcards/rules';
 import type { SeenCode } from './seenCode';
 import { AS_IT_IS, readPatch, RETOUCHED } from './gridCodes';
 import { readBlurredLines, readSharpLines } from './linearCodes';
@@ -47,10 +48,10 @@ async function* attempts(
  */
 export async function decodeFrame(
   frame: ColourPicture,
-  prefixes: readonly string[],
+  numbering: Numbering,
   effort: Effort,
 ): Promise<SeenCode[]> {
-  const isCard = ({ text }: SeenCode): boolean => 'number' in readCardInput(text, prefixes);
+  const isCard = ({ text }: SeenCode): boolean => 'number' in readCardOf(text, numbering);
   const found = new Map<string, SeenCode>();
   for await (const codes of attempts(frame, isCard, effort)) {
     for (const code of codes) found.set(code.text, code);

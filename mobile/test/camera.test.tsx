@@ -3,10 +3,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { openSettings } from 'expo-linking';
-import { AppState, Platform, ScrollView } from 'react-native';
+import { AppState, Dimensions, Platform, ScrollView } from 'react-native';
 import { useCameraAccess, Viewfinder } from '@/components/camera';
 import { useFacing } from '@/lib/camera/facing';
 import '@/lib/i18n';
+import { keyStream } from '@/lib/reader/keyStream';
 
 const mockDevice = { permission: {}, answer: {}, isFocused: true, play: jest.fn() };
 
@@ -56,11 +57,12 @@ function scanEvent(text, type) {
     : { type, data: text, ...position };
 }
 
+const NUMBERING = { cardPrefixes: ['603571'], earlierFormats: [{ prefix: '77', digits: 10 }] };
 const onCard = jest.fn();
 const onTypeInstead = jest.fn();
 const appListeners = new Set<(state) => void>();
 const viewfinder = (props = {}) => (
-  <Viewfinder prefixes={['603571']} onCard={onCard} onTypeInstead={onTypeInstead} {...props} />
+  <Viewfinder numbering={NUMBERING} onCard={onCard} onTypeInstead={onTypeInstead} {...props} />
 );
 const camera = () => screen.UNSAFE_queryByType('NativeCamera');
 const wait = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
@@ -105,7 +107,36 @@ beforeEach(() => {
   };
 });
 
+test('the camera is off under a sheet', async () => {
+  await open();
+  let release;
+  act(() => void (release = keyStream.claim({ current: { covers: true } })));
+  expect(camera()).toBeNull();
+  await act(async () => release());
+  expect(camera()).not.toBeNull();
+});
+
+test('an iPad that shares its screen says why the picture may be black', async () => {
+  const whole = Dimensions.get('screen');
+  const resize = (width) =>
+    act(() => Dimensions.set({ screen: whole, window: { ...whole, width } }));
+  const notices = () => screen.queryAllByText('The camera needs the whole screen').length;
+  await open();
+  resize(whole.width / 2);
+  expect(notices()).toBe(Platform.OS === 'ios' ? 1 : 0);
+  resize(whole.width);
+  expect(notices()).toBe(0);
+});
+
 describe('reading', () => {
+  test('a card in an earlier format is read twice, even from a code that checks itself', async () => {
+    await open();
+    await show('7700000001');
+    expect(cardsTaken()).toEqual([]);
+    await show('7700000001');
+    expect(cardsTaken()).toEqual(['7700000001']);
+  });
+
   test('the camera looks for card symbologies only, with its focus free', async () => {
     await open();
     expect([...camera().props.barcodeScannerSettings.barcodeTypes].sort().join()).toBe(

@@ -1,5 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native';
-import { holdsScan } from '@/lib/reader/typedOrScanned';
+import { keyStream } from '@/lib/reader/keyStream';
+import { holdsCard, holdsScan } from '@/lib/reader/typedOrScanned';
 import { useScanProofText } from '@/lib/reader/useScanProofText';
 
 beforeEach(() => void jest.useFakeTimers());
@@ -25,4 +26,18 @@ test.each([
     act(() => (key === '\n' ? onEnter() : onChangeText(value + key)));
   }
   expect(result.current.value).toBe(`Note: ${kept}`);
+});
+
+test.each([
+  ['drops a scanned', 5, ''],
+  ['keeps a typed', 150, '7700000001'],
+])('a field for codes %s number in an earlier format', (_, msPerKey, kept) => {
+  const earlierFormats = [{ prefix: '77', digits: 10 }];
+  keyStream.state.setState({ numbering: { cardPrefixes: [], earlierFormats } });
+  const { result } = renderHook(() => useScanProofText('', holdsCard));
+  for (const key of '7700000001') {
+    jest.advanceTimersByTime(msPerKey);
+    act(() => result.current.onChangeText(result.current.value + key));
+  }
+  expect(result.current.value).toBe(kept);
 });

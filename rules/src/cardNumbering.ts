@@ -48,7 +48,7 @@ const BANK_PREFIXES = '22 23 24 25 26 27 30 34 35 36 37 38 4 51 52 53 54 55 6011
 );
 const SHORTEST_BANK_CARD = 14;
 /** So many digits name one issuer. */
-const ISSUER_DIGITS = 6;
+export const ISSUER_DIGITS = 6;
 
 export function startsLikeBankCard(digits: string): boolean {
   return BANK_PREFIXES.some((prefix) => agrees(digits, prefix));

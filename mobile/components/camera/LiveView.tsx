@@ -1,3 +1,4 @@
+import type { Numbering } from '@giftcards/rules';
 import type { CameraType } from 'expo-camera';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
@@ -17,19 +18,19 @@ import { SightingCaption } from './SightingCaption';
 const TALLEST_PICTURE = 3 / 4;
 
 interface Props {
-  prefixes: readonly string[];
+  numbering: Numbering;
   facing: CameraType;
   continuous: boolean;
   onCard: (number: string) => void;
   onFault: (fault: CameraFault) => void;
 }
 
-export function LiveView({ prefixes, facing, continuous, onCard, onFault }: Props): ReactElement {
+export function LiveView({ numbering, facing, continuous, onCard, onFault }: Props): ReactElement {
   const { t } = useTranslation();
   const [abilities, setAbilities] = useState<CameraAbilities | null>(null);
   const [torch, setTorch] = useState(false);
   const [maxHeight, setMaxHeight] = useState<number>();
-  const { sighting, start, see, takeAgain } = useCardWatch({ prefixes, continuous }, onCard);
+  const { sighting, start, see, takeAgain } = useCardWatch({ numbering, continuous }, onCard);
 
   return (
     <View className="flex-1 gap-2 bg-ink p-3">
@@ -43,7 +44,7 @@ export function LiveView({ prefixes, facing, continuous, onCard, onFault }: Prop
           <CameraFeed
             facing={facing}
             torch={torch}
-            prefixes={prefixes}
+            numbering={numbering}
             onLooking={(found) => {
               start();
               setAbilities(found);

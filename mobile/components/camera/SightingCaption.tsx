@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton, AppText, Notice } from '@/components/ui';
 import type { Sighting } from '@/lib/camera/cardWatch';
+import { useSharesScreen } from '@/lib/camera/useSharesScreen';
 
 interface Props {
   sighting: Sighting | null;
@@ -15,6 +16,9 @@ interface Props {
 
 function Words({ sighting, starting, continuous, onTakeAgain }: Props): ReactElement {
   const { t } = useTranslation();
+  const sharesScreen = useSharesScreen();
+  if (sighting === null && sharesScreen)
+    return <Notice tone="caution" text={t('camera.shared')} advice={t('camera.sharedAdvice')} />;
   if (sighting === null) {
     const aim = continuous ? 'camera.aimEach' : 'camera.aim';
     return (

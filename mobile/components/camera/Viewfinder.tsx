@@ -1,3 +1,4 @@
+import type { Numbering } from '@giftcards/rules';
 import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -5,11 +6,12 @@ import { useFacing } from '@/lib/camera/facing';
 import type { CameraFault } from '@/lib/camera/feed';
 import { useCameraAccess } from '@/lib/camera/useCameraAccess';
 import { useIsForeground } from '@/lib/camera/useIsForeground';
+import { useKeysAre } from '@/lib/reader/useKeyTarget';
 import { CameraProblem } from './CameraProblem';
 import { LiveView } from './LiveView';
 
 interface Props {
-  prefixes: readonly string[];
+  numbering: Numbering;
   onCard: (number: string) => void;
   onTypeInstead: () => void;
   /** Takes card after card without a pause, and several at once. */
@@ -38,13 +40,14 @@ function CameraOrProblem({ onTypeInstead, continuous = false, ...rest }: Props):
   );
 }
 
-/** Reads cards with the camera, which it holds only while its screen is in front. */
+/** Reads cards with the camera, which it holds only while its screen is in front, under no sheet. */
 export function Viewfinder(props: Props): ReactElement {
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
+  const isCovered = useKeysAre('covered');
   return (
     <View className="flex-1 overflow-hidden rounded-2xl bg-canvas">
-      {isFocused && isForeground && <CameraOrProblem {...props} />}
+      {isFocused && isForeground && !isCovered && <CameraOrProblem {...props} />}
     </View>
   );
 }

@@ -36,7 +36,7 @@ interface Props {
 export function CardSearch({ nextCard }: Props): ReactElement {
   const { t } = useTranslation();
   const { tight, wide } = useFormFactor();
-  const { cardPrefixes } = useWorkplace().program;
+  const { program } = useWorkplace();
   const cameraFirst = usePreferences((preferences) => preferences.cameraFirst);
   const tab = useCounter(({ entry }) => entry.tab) ?? (cameraFirst ? 'camera' : 'number');
   const phone = useCounter(({ entry }) => entry.phone);
@@ -70,7 +70,7 @@ export function CardSearch({ nextCard }: Props): ReactElement {
       {tab === 'camera' ? (
         <View className={`grow ${wide || tight ? 'min-h-80' : 'min-h-[448px]'}`}>
           <Viewfinder
-            prefixes={cardPrefixes}
+            numbering={program}
             onCard={(number) => present(number, 'camera')}
             continuous={continuous}
             onTypeInstead={() => chooseTab('number')}

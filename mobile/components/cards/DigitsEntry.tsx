@@ -1,13 +1,18 @@
-import { MIN_CARD_DIGITS } from '@giftcards/rules';
 import { getStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Remark } from '@/components/counter/Remark';
 import { ActionButton, Keypad, Readout } from '@/components/ui';
-import { isWholePhone, showCardDraft, showPhoneDraft } from '@/lib/counter/cardEntry';
+import {
+  fitsACard,
+  isLongEnough,
+  isWholePhone,
+  showCardDraft,
+  showPhoneDraft,
+} from '@/lib/counter/cardEntry';
 import { COUNTER_KEYS, send, useCounter } from '@/lib/counter/store';
-import { couldBeOurs } from '@/lib/reader/codes';
 import { keyStream } from '@/lib/reader/keyStream';
+import { useKeysAre } from '@/lib/reader/useKeyTarget';
 import { useWorkplace } from '@/lib/session/workplace';
 
 type Sought = 'number' | 'phone';
@@ -21,26 +26,27 @@ const onDigit = (digit: string): void => send({ type: 'digit', digit });
 const clear = (): void => send({ type: 'digits', digits: '' });
 
 function useIsForeign(of: Sought): boolean {
-  const { cardPrefixes } = useWorkplace().program;
+  const { program } = useWorkplace();
   return useCounter(
-    ({ entry }) =>
-      of === 'number' && entry.digits !== '' && !couldBeOurs(entry.digits, cardPrefixes),
+    ({ entry }) => of === 'number' && entry.digits !== '' && !fitsACard(entry.digits, program),
   );
 }
 
 /** A card number or a phone number, as far as it has been keyed in. */
 export function DigitsPad({ of, label }: { of: Sought; label?: string }): ReactElement {
   const { t } = useTranslation();
-  const { cardPrefixes } = useWorkplace().program;
+  const { program } = useWorkplace();
   const digits = useCounter(({ entry }) => entry.digits);
-  const isRefused = useCounter(({ notice }) => notice !== null);
+  const isAgain = useCounter(({ entry }) => of === 'number' && entry.typedOnce !== null);
+  const isRefused = useCounter(({ notice }) => notice !== null && notice.kind !== 'again');
+  const isDoubted = useKeysAre('doubted');
   const isForeign = useIsForeign(of);
   const corner = t(of === 'number' ? 'keypad.paste' : 'keypad.clear');
   return (
     <>
       <Readout
-        label={label ?? t(`entry.label.${of}`)}
-        text={of === 'number' ? showCardDraft(digits, cardPrefixes) : showPhoneDraft(digits)}
+        label={isAgain ? t('entry.label.again') : (label ?? t(`entry.label.${of}`))}
+        text={of === 'number' ? showCardDraft(digits, program) : showPhoneDraft(digits, isDoubted)}
         ghost={digits === '' ? t(`entry.hint.${of}`) : ''}
         faulty={isRefused || isForeign}
       />
@@ -59,9 +65,9 @@ export function DigitsPad({ of, label }: { of: Sought; label?: string }): ReactE
 /** With `adds`, the card joins a list, whose own button is the screen's main one. */
 export function DigitsFooter({ of, adds }: { of: Sought; adds: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { name } = useWorkplace().program;
+  const { program } = useWorkplace();
   const isWhole = useCounter(({ entry: { digits } }) =>
-    of === 'number' ? digits.length >= MIN_CARD_DIGITS : isWholePhone(digits),
+    of === 'number' ? isLongEnough(digits, program) : isWholePhone(digits),
   );
   return (
     <>
@@ -70,7 +76,7 @@ export function DigitsFooter({ of, adds }: { of: Sought; adds: boolean }): React
           useIsForeign(of)
             ? {
                 text: t('cardInput.not_in_program'),
-                advice: t('cardAdvice.not_in_program', { name }),
+                advice: t('cardAdvice.not_in_program', { name: program.name }),
               }
             : { tone: 'neutral', text: t(`entry.advice.${of}`) }
         }

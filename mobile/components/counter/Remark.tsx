@@ -17,6 +17,12 @@ function wordsFor(notice: CounterNotice, name: string, isSeeking: boolean): Noti
       };
     case 'badPhone':
       return { text: t('entry.phoneInvalid') };
+    case 'again':
+      return {
+        tone: notice.differs ? 'danger' : 'accent',
+        text: t(notice.differs ? 'entry.differs' : 'entry.again'),
+        advice: t('entry.againAdvice'),
+      };
     case 'refused':
       return { text: notice.message, advice: t('writes.nothingChanged') };
     case 'held':

@@ -5,20 +5,27 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '@/components/shell/Page';
 import { AppText, FactLine, Notice, Pane, Placeholder } from '@/components/ui';
-import type { Scan } from '@/lib/reader/keyStream';
+import type { Scan } from '@/lib/reader/keyTarget';
 import { maskScan } from '@/lib/reader/maskScan';
+import { tipsFor, type ReaderTip } from '@/lib/reader/readerTips';
 import { useKeyTarget } from '@/lib/reader/useKeyTarget';
 import { useWorkplace } from '@/lib/session/workplace';
 
 /** A scan whose text is masked, with the length that it had. */
-type Trial = Scan & { length: number };
+type Trial = Scan & { length: number; tips: ReaderTip[] };
 
 export function ReaderTestScreen(): ReactElement {
   const { t } = useTranslation();
-  const { name } = useWorkplace().program;
+  const { program } = useWorkplace();
   const [trial, setTrial] = useState<Trial | null>(null);
   useKeyTarget({
-    onScan: (scan) => setTrial({ ...scan, text: maskScan(scan.text), length: scan.text.length }),
+    onScan: (scan) =>
+      setTrial({
+        ...scan,
+        text: maskScan(scan.text),
+        length: scan.text.length,
+        tips: tipsFor(scan, program),
+      }),
   });
   return (
     <Page title={t('readerTest.title')}>
@@ -52,8 +59,19 @@ export function ReaderTestScreen(): ReactElement {
             ) : (
               <Notice
                 text={t(`cardInput.${trial.reading.refuse}`)}
-                advice={t(`cardAdvice.${trial.reading.refuse}`, { name })}
+                advice={t(`cardAdvice.${trial.reading.refuse}`, { name: program.name })}
               />
+            )}
+            {trial.tips.map((tip) => (
+              <Notice
+                key={tip}
+                tone="caution"
+                text={t(`readerTest.tips.${tip}`)}
+                advice={t(`readerTest.reasons.${tip}`)}
+              />
+            ))}
+            {trial.tips.length === 0 && 'number' in trial.reading && (
+              <Notice tone="neutral" text={t('readerTest.fine')} />
             )}
           </>
         )}

@@ -14,7 +14,7 @@ const FILL = { position: 'absolute', inset: 0 } as const;
  */
 export function CameraFeed(props: CameraFeedProps): ReactElement {
   const frame = useRef<HTMLDivElement>(null);
-  const prefixes = useEffectEvent(() => props.prefixes);
+  const numbering = useEffectEvent(() => props.numbering);
   const reportCodes = useEffectEvent((codes: SeenCode[]) => props.onCodes(codes));
   const reportFault = useEffectEvent((fault: CameraFault) => props.onFault(fault));
   const reportLooking = useEffectEvent(props.onLooking);
@@ -25,7 +25,7 @@ export function CameraFeed(props: CameraFeedProps): ReactElement {
     if (!video) return;
     const release = superviseStream(() => reportFault('notStarted'));
     const stop = scanVideo(video, {
-      prefixes: () => prefixes(),
+      numbering: () => numbering(),
       onStarted: () => void abilitiesOf(video).then((abilities) => reportLooking(abilities)),
       onCodes: (codes) => reportCodes(codes),
       onBroken: () => reportFault('noDecoder'),

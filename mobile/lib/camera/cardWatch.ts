@@ -1,4 +1,4 @@
-import { readCardInput } from '@giftcards/rules';
+import { inEarlierFormat, readCardOf, type Numbering } from '@giftcards/rules';
 import type { SeenCode } from '@giftcards/decoder';
 import { InView } from './inView';
 
@@ -15,7 +15,7 @@ export type Sighting =
   | { kind: 'several' };
 
 export interface WatchTerms {
-  prefixes: readonly string[];
+  numbering: Numbering;
   continuous: boolean;
 }
 
@@ -55,9 +55,9 @@ export class CardWatch {
     return { kind: 'taken', number };
   }
 
-  see(codes: SeenCode[], { prefixes, continuous }: WatchTerms): Sighting[] {
+  see(codes: SeenCode[], { numbering, continuous }: WatchTerms): Sighting[] {
     this.start();
-    const { fresh, lingering, hasForeignCard } = this.sort(codes, prefixes);
+    const { fresh, lingering, hasForeignCard } = this.sort(codes, numbering);
     if (!continuous && performance.now() - this.lastTakenAt < TAKEN_FOR_MS) return [];
     if (!continuous && fresh.size > 1) return [{ kind: 'several' }];
 
@@ -71,12 +71,13 @@ export class CardWatch {
     return [{ kind: 'lingering', number: only }];
   }
 
-  private sort(codes: SeenCode[], prefixes: readonly string[]): Frame {
+  private sort(codes: SeenCode[], numbering: Numbering): Frame {
     const frame: Frame = { fresh: new Map(), lingering: new Set(), hasForeignCard: false };
     for (const { text, symbology } of codes) {
-      const reading = readCardInput(text, prefixes);
+      const reading = readCardOf(text, numbering);
       const checksItself = SELF_CHECKING.test(symbology);
-      const isTrusted = checksItself || this.texts.has(text);
+      const isUnchecked = 'number' in reading && inEarlierFormat(reading.number, numbering);
+      const isTrusted = (checksItself && !isUnchecked) || this.texts.has(text);
       this.texts.see(text);
       if ('refuse' in reading) {
         frame.hasForeignCard ||= isTrusted && reading.refuse === 'not_in_program';

@@ -1,3 +1,4 @@
+import type { Numbering } from '@giftcards/rules';
 import type { DecoderReply, DecoderRequest } from './worker';
 import type { SeenCode } from '@giftcards/decoder';
 
@@ -44,7 +45,8 @@ export function startDecoder(): Promise<Worker> {
 
 export async function decodeInWorker(
   frame: VideoFrame,
-  prefixes: readonly string[],
+  { cardPrefixes, earlierFormats }: Numbering,
 ): Promise<SeenCode[]> {
-  return request(await startDecoder(), { frame, prefixes });
+  // Not the whole program, whose products would be copied for every frame.
+  return request(await startDecoder(), { frame, numbering: { cardPrefixes, earlierFormats } });
 }

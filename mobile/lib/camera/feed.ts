@@ -1,3 +1,4 @@
+import type { Numbering } from '@giftcards/rules';
 import type { CameraType } from 'expo-camera';
 import type { SeenCode } from '@giftcards/decoder';
 
@@ -12,7 +13,7 @@ export interface CameraAbilities {
 export interface CameraFeedProps {
   facing: CameraType;
   torch: boolean;
-  prefixes: readonly string[];
+  numbering: Numbering;
   /** Codes in view can be reported from now on. */
   onLooking: (abilities: CameraAbilities) => void;
   /** The codes of one frame. */

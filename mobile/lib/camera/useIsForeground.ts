@@ -6,7 +6,7 @@ function subscribe(onChange: () => void): () => void {
   return () => subscription.remove();
 }
 
-/** iOS is merely "inactive" under a system prompt or in Split View, and keeps the camera then. */
+/** iOS is merely "inactive" under a system prompt, and keeps the camera then. */
 export function useIsForeground(): boolean {
   return useSyncExternalStore(subscribe, () => AppState.currentState !== 'background');
 }

@@ -1,3 +1,4 @@
+import type { Numbering } from '@giftcards/rules';
 import { decodeInWorker, startDecoder } from './decoderClient';
 import type { SeenCode } from '@giftcards/decoder';
 
@@ -5,7 +6,7 @@ import type { SeenCode } from '@giftcards/decoder';
 const REST_MS = 50;
 
 interface Listener {
-  prefixes: () => readonly string[];
+  numbering: () => Numbering;
   onStarted: () => void;
   onCodes: (codes: SeenCode[]) => void;
   onBroken: () => void;
@@ -35,7 +36,7 @@ export function scanVideo(video: HTMLVideoElement, listener: Listener): () => vo
     for (let isFirst = true; !stopped(); isFirst = false) {
       const frame = await nextFrame(video);
       if (isFirst && !stopped()) listener.onStarted();
-      const codes = await decodeInWorker(frame, listener.prefixes());
+      const codes = await decodeInWorker(frame, listener.numbering());
       if (codes.length > 0 && !stopped()) listener.onCodes(codes);
       // A code that has just appeared may be waiting for its second reading.
       const isNew = codes.length > 0 && codes[0]?.text !== previous;

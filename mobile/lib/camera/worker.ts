@@ -1,7 +1,7 @@
+import type { Numbering } from '@giftcards/rules';
 import { decodeFrame, loadZxing, type SeenCode } from '@giftcards/decoder';
 
-export type DecoderRequest =
-  { wasmUrl: string } | { frame: VideoFrame; prefixes: readonly string[] };
+export type DecoderRequest = { wasmUrl: string } | { frame: VideoFrame; numbering: Numbering };
 export type DecoderReply = { codes: SeenCode[] } | { failure: string };
 
 /** Most frames hold no card, and a thorough search of each would drain the battery. */
@@ -23,7 +23,7 @@ function pixelsOf(frame: VideoFrame): ImageData {
 async function serve(request: DecoderRequest): Promise<SeenCode[]> {
   if ('frame' in request) {
     const effort = ++frames % THOROUGH_EVERY === 0 ? 'thorough' : 'quick';
-    return decodeFrame(pixelsOf(request.frame), request.prefixes, effort);
+    return decodeFrame(pixelsOf(request.frame), request.numbering, effort);
   }
   await loadZxing({ locateFile: () => request.wasmUrl });
   return [];

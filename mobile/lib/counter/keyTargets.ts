@@ -1,8 +1,8 @@
-import { MAX_CARD_DIGITS, MIN_CARD_DIGITS } from '@giftcards/rules';
+import { MIN_CARD_DIGITS, type Numbering } from '@giftcards/rules';
 import { isMachineFast, type Burst } from '../reader/bursts';
-import type { KeyField, KeyTarget, Scan } from '../reader/keyStream';
+import type { KeyField, KeyTarget, Scan } from '../reader/keyTarget';
 import type { AmountEdit } from './amount';
-import { isWholePhone, LONGEST_PHONE } from './cardEntry';
+import { isWholePhone, LONGEST_PHONE, longestCard } from './cardEntry';
 import type { CounterEvent } from './machine';
 import type { Counter } from './state';
 
@@ -26,6 +26,7 @@ export function amountField(
   const tooLong = new RegExp(`\\d{${wholeDigits + 1}}`);
   return {
     save,
+    showsAll: true,
     accepts: (keys) =>
       /^[-$]?[\d.,]{1,15}$|^[-$]$/.test(keys.text.trim()) &&
       !tooLong.test(keys.text) &&
@@ -40,8 +41,8 @@ export function amountField(
 
 const digitsOf = (text: string): string => text.replace(/\D/g, '');
 
-function couldBeCardNumber(keys: Burst): boolean {
-  const most = isMachineFast(keys) ? SCAN_DIGITS - 1 : MAX_CARD_DIGITS;
+function couldBeCardNumber(keys: Burst, numbering: Numbering): boolean {
+  const most = isMachineFast(keys) ? SCAN_DIGITS - 1 : longestCard(numbering);
   return keys.ending !== 'paste' && digitsOf(keys.text).length <= most;
 }
 
@@ -53,6 +54,7 @@ function couldBePhone({ text }: Burst): boolean {
 interface Machine {
   current: () => Counter;
   send: (event: CounterEvent) => void;
+  numbering: () => Numbering;
 }
 
 export type KeyTargets = Record<'amount' | 'number' | 'phone', KeyTarget & { field: KeyField }> & {
@@ -60,7 +62,7 @@ export type KeyTargets = Record<'amount' | 'number' | 'phone', KeyTarget & { fie
 };
 
 /** What each state of the counter does with keys. A scan means the same in all of them. */
-export function keyTargetsFor({ current, send }: Machine): KeyTargets {
+export function keyTargetsFor({ current, send, numbering }: Machine): KeyTargets {
   function onScan({ reading, text, byReader }: Scan): void {
     if ('number' in reading)
       send({ type: 'present', number: reading.number, via: byReader ? 'reader' : 'typed' });
@@ -74,13 +76,13 @@ export function keyTargetsFor({ current, send }: Machine): KeyTargets {
 
   /** `isWhole` says whether digits are a number of their own, and not more of the one in hand. */
   function search(
-    fits: KeyField['accepts'],
+    fits: (keys: Burst, numbering: Numbering) => boolean,
     isWhole: (digits: string) => boolean,
   ): KeyTargets['number'] {
     const field: KeyField = {
       takesCards: fits === couldBeCardNumber,
       save: saving('entry'),
-      accepts: (keys) => /^[\d\s().+-]+$/.test(keys.text) && fits(keys),
+      accepts: (keys) => /^[\d\s().+-]+$/.test(keys.text) && fits(keys, numbering()),
       write({ text }) {
         const digits = digitsOf(text);
         send({

@@ -1,14 +1,23 @@
 import {
-  MAX_CARD_DIGITS,
-  readCardInput,
+  inEarlierFormat,
+  readCardOf,
   readPhone,
   type CardInputRefusal,
   type EntryMethod,
+  type Numbering,
 } from '@giftcards/rules';
-import { couldBeOurs, isProductCode } from '../reader/codes';
+import { isProductCode } from '../reader/codes';
 import { editAmount, type AmountEdit } from './amount';
 import { billAfter, unpaid, withPaymentVoided, type Bill } from './bill';
-import { isWholePhone, LONGEST_PHONE, NO_ENTRY, type EntryTab } from './cardEntry';
+import {
+  cannotGoOn,
+  fitsACard,
+  isWholePhone,
+  LONGEST_PHONE,
+  longestCard,
+  NO_ENTRY,
+  type EntryTab,
+} from './cardEntry';
 import { cardsOf, editStack, NO_STACK, type StackEdit } from './stack';
 import {
   amountOf,
@@ -76,11 +85,24 @@ function present(counter: Counter, number: string, warned: boolean): Counter {
   }
   if (isLeavingStack(counter)) return counter;
   // The list of a phone's cards stays, in case the wrong one was picked from it.
-  const next = { ...counter, entry: { ...entry, digits: '' } };
+  const next = { ...counter, entry: { ...entry, digits: '', typedOnce: null } };
   // An action that the last card merely suggested is not this card's.
   const action = number === counter.card ? counter.action : fixedAction(counter);
   if (counter.desk !== 'bulk') return { ...next, card: number, action };
   return { ...next, stack: editStack(counter.stack, { type: 'present', number }) };
+}
+
+/** With no check digit, a slip is someone else's card, so a typed number must come twice alike. */
+function take(counter: Counter, number: string, warned: boolean, numbering: Numbering): Counter {
+  const { entry, via } = counter;
+  if (via !== 'typed' || entry.typedOnce === number || !inEarlierFormat(number, numbering))
+    return present(counter, number, warned);
+  return {
+    ...counter,
+    card: null,
+    entry: { ...entry, digits: '', typedOnce: number },
+    notice: { kind: 'again', differs: entry.typedOnce !== null },
+  };
 }
 
 function refuse(counter: Counter, refusal: CardInputRefusal, scanned: boolean): Counter {
@@ -89,7 +111,7 @@ function refuse(counter: Counter, refusal: CardInputRefusal, scanned: boolean): 
   return { ...counter, stack, notice: { kind: 'misread', refuse: refusal } };
 }
 
-function find(counter: Counter, byKey: boolean, prefixes: readonly string[]): Counter {
+function find(counter: Counter, byKey: boolean, numbering: Numbering): Counter {
   const { entry } = counter;
   if (entry.digits === '') return counter;
   if (entry.tab === 'phone') {
@@ -97,19 +119,21 @@ function find(counter: Counter, byKey: boolean, prefixes: readonly string[]): Co
     if (phone) return { ...counter, entry: { ...entry, digits: '', phone } };
     return { ...counter, notice: { kind: 'badPhone' } };
   }
-  const reading = readCardInput(entry.digits, prefixes);
-  if ('number' in reading) return present({ ...counter, via: 'typed' }, reading.number, false);
+  const reading = readCardOf(entry.digits, numbering);
+  if ('number' in reading)
+    return take({ ...counter, via: 'typed' }, reading.number, false, numbering);
   // A slow reader passes for a typist, but what it sends of another kind of code is no slip to mend.
   const isForeign = reading.refuse === 'not_in_program' || isProductCode(entry.digits);
-  const digits = byKey && isForeign && !couldBeOurs(entry.digits, prefixes) ? '' : entry.digits;
+  const digits = byKey && isForeign && !fitsACard(entry.digits, numbering) ? '' : entry.digits;
   return refuse({ ...counter, entry: { ...entry, digits } }, reading.refuse, byKey);
 }
 
-function withDigits(counter: Counter, digits: string): Counter {
+function withDigits(counter: Counter, digits: string, numbering: Numbering): Counter {
   const byPhone = counter.entry.tab === 'phone';
   const entry = {
+    ...counter.entry,
     tab: byPhone ? ('phone' as const) : ('number' as const),
-    digits: digits.slice(0, byPhone ? LONGEST_PHONE : MAX_CARD_DIGITS),
+    digits: digits.slice(0, byPhone ? LONGEST_PHONE : longestCard(numbering)),
     phone: null,
   };
   return { ...counter, entry };
@@ -139,7 +163,7 @@ function resumed(now: Counter, parked: Counter): Counter {
 }
 
 /** The counter after an event. It is pure: whatever must be read, sent or stored happens outside. */
-export function step(before: Counter, event: CounterEvent, prefixes: readonly string[]): Counter {
+export function step(before: Counter, event: CounterEvent, numbering: Numbering): Counter {
   const counter = { ...before, notice: null };
   switch (event.type) {
     case 'arrive':
@@ -147,25 +171,24 @@ export function step(before: Counter, event: CounterEvent, prefixes: readonly st
     case 'tab':
       return { ...counter, entry: { ...NO_ENTRY, tab: event.tab } };
     case 'digit': {
-      const next = withDigits(counter, counter.entry.digits + event.digit);
+      const next = withDigits(counter, counter.entry.digits + event.digit, numbering);
       const { tab, digits } = next.entry;
-      // Only the longest number opens by itself: 16 digits may be the start of 19.
-      const isWhole = tab === 'phone' ? isWholePhone(digits) : digits.length === MAX_CARD_DIGITS;
-      return isWhole ? find(next, false, prefixes) : next;
+      const isWhole = tab === 'phone' ? isWholePhone(digits) : cannotGoOn(digits, numbering);
+      return isWhole ? find(next, false, numbering) : next;
     }
     case 'digits':
-      return withDigits(counter, event.digits);
+      return withDigits(counter, event.digits, numbering);
     case 'find':
-      return find(counter, event.byKey, prefixes);
+      return find(counter, event.byKey, numbering);
     case 'present': {
       const warned = before.notice?.kind === 'held' && before.notice.number === event.number;
-      return present({ ...counter, via: event.via }, event.number, warned);
+      return take({ ...counter, via: event.via }, event.number, warned, numbering);
     }
     case 'misread': {
       // A slip in a number of ours stays on screen to be mended.
       const digits = event.text.replace(/[\s.-]/g, '');
       const isSeeking = counter.card === null && !counter.result && counter.entry.tab !== 'phone';
-      const isSlip = /^\d{1,19}$/.test(digits) && couldBeOurs(digits, prefixes);
+      const isSlip = /^\d+$/.test(digits) && fitsACard(digits, numbering);
       const entry = isSeeking && isSlip ? { ...counter.entry, digits } : counter.entry;
       return refuse({ ...counter, entry }, event.refuse, true);
     }

@@ -1,4 +1,4 @@
-import { expandCardRange, MAX_BATCH_CARDS, type RangeProblem } from '@giftcards/rules';
+import { expandCardRange, MAX_BATCH_CARDS, passesLuhn, type RangeProblem } from '@giftcards/rules';
 
 export type StackMode = 'list' | 'range';
 
@@ -9,7 +9,7 @@ export interface Stack {
   mode: StackMode;
   /** A range's first card, which is listed already, while its last is awaited. */
   first: string | null;
-  problem: RangeProblem | 'repeated' | null;
+  problem: RangeProblem | 'repeated' | 'no_check_digit' | null;
   /** How many cards were listed at each scan that failed: that card is in the hand, not the list. */
   misreadsAfter: number[];
   /** The clerk has moved on to the amount. */
@@ -53,6 +53,7 @@ function add(stack: Stack, numbers: string[]): Stack {
 function present(stack: Stack, number: string): Stack {
   const { mode, first } = stack;
   if (mode === 'list') return add(stack, [number]);
+  if (!passesLuhn(number)) return { ...stack, problem: 'no_check_digit' };
   if (first === null) {
     const next = add(stack, [number]);
     return next.problem === 'too_many' ? next : { ...next, first: number, problem: null };

@@ -24,6 +24,8 @@ export interface Result {
 export type CounterNotice =
   | { kind: 'misread'; refuse: CardInputRefusal }
   | { kind: 'badPhone' }
+  /** A typed number with no check digit is wanted once more. */
+  | { kind: 'again'; differs: boolean }
   | { kind: 'refused'; message: string }
   /** A receipt stayed up in spite of this card. */
   | { kind: 'held'; number: string; why: 'sameCard' | 'unfinished' };

@@ -1,5 +1,7 @@
+import type { Numbering } from '@giftcards/rules';
 import { router } from 'expo-router';
 import { create } from 'zustand';
+import { NO_NUMBERING } from '../reader/keyStream';
 import { readCardAfresh } from '../reads/cards';
 import { useSession } from '../session/workplace';
 import { keyTargetsFor } from './keyTargets';
@@ -22,16 +24,17 @@ export function deskAt(route: string | undefined): Desk | undefined {
 /** It lives in memory, apart from the bill. Change it only through `send`. */
 export const useCounter = create<Counter>(() => NOBODY);
 
+const numbering = (): Numbering => useSession.getState().workplace?.program ?? NO_NUMBERING;
+
 export function send(event: CounterEvent): void {
-  const prefixes = useSession.getState().workplace?.program.cardPrefixes ?? [];
   const before = useCounter.getState();
-  const after = step(before, event, prefixes);
+  const after = step(before, event, numbering());
   if (after.card !== null && (after.card !== before.card || event.type === 'present'))
     readCardAfresh(after.card);
   useCounter.setState(after, true);
 }
 
-export const COUNTER_KEYS = keyTargetsFor({ current: useCounter.getState, send });
+export const COUNTER_KEYS = keyTargetsFor({ current: useCounter.getState, send, numbering });
 
 /** The router then tells the counter that it has arrived. */
 export function goToDesk(desk: Desk): void {

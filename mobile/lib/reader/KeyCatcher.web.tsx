@@ -1,4 +1,5 @@
 import { noteActivity } from '../platform/activity';
+import { stampKey } from './keyClock';
 import { keyStream } from './keyStream';
 import { admitTap } from './tapGuard';
 
@@ -72,12 +73,20 @@ window.addEventListener(
   'keydown',
   (event) => {
     noteActivity();
+    stampKey(event.timeStamp);
     keyTaken = route(event);
     if (keyTaken) swallow(event);
   },
   true,
 );
-window.addEventListener('keyup', (event) => keyTaken && swallow(event), true);
+window.addEventListener(
+  'keyup',
+  (event) => {
+    stampKey(null);
+    if (keyTaken) swallow(event);
+  },
+  true,
+);
 window.addEventListener('paste', (event) => {
   if (!inTextField(event)) keyStream.paste(event.clipboardData?.getData('text') ?? '');
 });

@@ -1,4 +1,5 @@
 import { MAX_CARD_INPUT_LENGTH } from '@giftcards/rules';
+import { keyTime } from './keyClock';
 
 /** Input with no terminator ends after this much silence. */
 export const SILENCE_MS = 400;
@@ -12,6 +13,8 @@ export interface Burst {
   ending: 'enter' | 'tab' | 'silence' | 'paste';
   /** Infinite for a single key, which has no pace. */
   msPerKey: number;
+  /** Since the key before it. */
+  gapMs: number;
 }
 
 export const isMachineFast = ({ msPerKey }: Burst): boolean => msPerKey < MACHINE_MS_PER_KEY;
@@ -43,30 +46,34 @@ function isLoneFirstTrack(text: string): boolean {
 /** Cuts the keys into bursts, at terminators and at pauses. */
 export function gatherBursts({ onStart, onLull, onEnd }: Listeners): Bursts {
   let text = '';
-  let firstKeyAt = 0;
+  let gapMs = Infinity;
+  /** When the burst's keys were pressed, as opposed to handled. */
+  const pressed = { first: 0, last: 0 };
   let lastKeyAt = -Infinity;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let lull: ReturnType<typeof setTimeout> | undefined;
 
   const msPerKey = (): number =>
-    text.length > 1 ? (lastKeyAt - firstKeyAt) / (text.length - 1) : Infinity;
+    text.length > 1 ? (pressed.last - pressed.first) / (text.length - 1) : Infinity;
   const isQuiet = (): boolean => text === '' && performance.now() - lastKeyAt >= SILENCE_MS;
 
   function finish(ending: Burst['ending']): void {
     clearTimeout(timer);
     clearTimeout(lull);
     if (text === '') return;
-    const burst = { text, ending, msPerKey: msPerKey() };
+    const burst = { text, ending, msPerKey: msPerKey(), gapMs };
     text = '';
     onEnd(burst);
   }
 
   function append(key: string, ending: Burst['ending'], afterMs: number): void {
-    lastKeyAt = performance.now();
+    pressed.last = keyTime();
     if (text === '') {
-      firstKeyAt = lastKeyAt;
+      pressed.first = pressed.last;
+      gapMs = performance.now() - lastKeyAt;
       onStart();
     }
+    lastKeyAt = performance.now();
     // One key past the limit is enough for the parser to refuse it.
     text = (text + key).slice(0, MAX_CARD_INPUT_LENGTH + 1);
     clearTimeout(timer);
@@ -74,7 +81,7 @@ export function gatherBursts({ onStart, onLull, onEnd }: Listeners): Bursts {
     // Drawing each of a reader's keys would hold up the rest, until the scan passed for typing.
     clearTimeout(lull);
     lull = setTimeout(
-      () => onLull({ text, ending: 'silence', msPerKey: msPerKey() }),
+      () => onLull({ text, ending: 'silence', msPerKey: msPerKey(), gapMs }),
       MACHINE_MS_PER_KEY,
     );
   }

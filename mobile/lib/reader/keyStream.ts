@@ -1,47 +1,27 @@
-import { MAX_CARD_DIGITS, readCardInput, type CardInputReading } from '@giftcards/rules';
+import { MAX_CARD_DIGITS, readCardOf, type Numbering } from '@giftcards/rules';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { gatherBursts, isMachineFast, SILENCE_MS, type Burst, type Bursts } from './bursts';
-import { couldBeOurs, endsInsideTrack, isProductCode } from './codes';
+import { couldBeBankCard, couldBeOurs, endMarkOf, endsInsideTrack } from './codes';
+import type { KeyTarget } from './keyTarget';
+import { checkedCardIn, isByReader, isForeignCode, joined, numberIn } from './runs';
 
 /** A wireless reader can stall in mid-scan. Pieces this far apart can still be one scan. */
 export const PIECES_APART_MS = 3000;
 /** Covers a timer that runs a little early, and a reader that runs a little late. */
 const GRACE_MS = 200;
-/** Nobody keeps this pace up over a whole card number. */
-export const READER_MS_PER_KEY = 80;
 
-export interface Scan extends Pick<Burst, 'text' | 'ending'> {
-  reading: CardInputReading;
-  /** Most of it came too fast for anyone to have typed it. */
-  byReader: boolean;
-}
-
-/** Somewhere that a person can type: an amount, a card number, a phone number. */
-export interface KeyField {
-  /** A card's first digits belong in it, so a tap need not wait to see what follows them. */
-  takesCards?: boolean;
-  /** Whether these keys, taken as one, could be a person's. */
-  accepts: (keys: Burst) => boolean;
-  write: (keys: Burst) => void;
-  erase: () => void;
-  /** Returns a way back to what the field holds now. */
-  save: () => () => void;
-}
-
-/** Whatever on screen takes keys at the moment. */
-export interface KeyTarget {
-  field?: KeyField;
-  onScan?: (scan: Scan) => void;
-  /** Never for anything that moves money. Without it, Enter points at the main button. */
-  onEnter?: () => void;
-  onTab?: () => void;
-  /** It covers the screen, so it keeps the keys whatever is drawn beneath it later. */
-  covers?: boolean;
-}
+export const NO_NUMBERING: Numbering = { cardPrefixes: [] };
 
 export interface KeyStream extends Omit<Bursts, 'interrupt'> {
   /** Counts of the keys that no target took, for the screen to answer. */
   untaken: StoreApi<{ scans: number; enters: number }>;
+  state: StoreApi<{
+    /** A target covers the screen. */
+    covered: boolean;
+    /** Keys that passed for typing may yet turn out to be a bank card's. */
+    doubted: boolean;
+    numbering: Numbering;
+  }>;
   /** The newest target gets the keys until it is released. */
   claim: (target: { current: KeyTarget }) => () => void;
   paste: (text: string) => void;
@@ -58,26 +38,24 @@ interface Piece extends Burst {
   takeBack: () => void;
 }
 
-function joined(pieces: Burst[]): Burst {
-  return {
-    text: pieces.map((piece) => piece.text).join(''),
-    ending: pieces.at(-1)?.ending ?? 'silence',
-    msPerKey: Math.max(...pieces.map((piece) => piece.msPerKey)),
-  };
-}
-
 /**
  * The one place where keys become a scan or typing. Timing alone cannot tell a reader from a
  * person, so keys that could be a person's go into the field at once, and are taken back if what
  * follows makes them part of a scan.
  */
-export function createKeyStream(): KeyStream & { setPrefixes: (own: readonly string[]) => void } {
+export function createKeyStream(): KeyStream {
   const untaken: KeyStream['untaken'] = createStore(() => ({ scans: 0, enters: 0 }));
+  const state: KeyStream['state'] = createStore(() => ({
+    covered: false,
+    doubted: false,
+    numbering: NO_NUMBERING,
+  }));
   const claims: { current: KeyTarget }[] = [];
-  let prefixes: readonly string[] = [];
   let pieces: Piece[] = [];
   /** A card that was whole at a pause, and may yet go on. */
   let lastCard: Burst | null = null;
+  /** The last scan, if it was a stripe's track that a terminator ended. */
+  let lastTrack: { endMark: string; number: string | null } | null = null;
   let takeBackEcho: (() => void) | null = null;
   let expiry: ReturnType<typeof setTimeout> | undefined;
   let waitingTaps: (() => void)[] = [];
@@ -85,12 +63,12 @@ export function createKeyStream(): KeyStream & { setPrefixes: (own: readonly str
   const front = (): { current: KeyTarget } | undefined =>
     claims.findLast((claim) => claim.current.covers) ?? claims.at(-1);
   const target = (): KeyTarget => front()?.current ?? {};
-  const read = ({ text }: Burst): CardInputReading => readCardInput(text, prefixes);
+  const numbering = (): Numbering => state.getState().numbering;
   const isHolding = (): boolean => pieces.some((piece) => !piece.typed);
   const takesKeys = (): boolean => Boolean(target().onScan ?? target().field);
   /** Even one key that passed for typing may be a card's first, with the rest stalled behind it. */
   const mayBeCard = (): boolean =>
-    pieces.some((_, at) => couldBeOurs(joined(pieces.slice(at)).text, prefixes));
+    pieces.some((_, at) => couldBeOurs(joined(pieces.slice(at)).text, numbering()));
   const isMidScan = (): boolean =>
     bursts.isInBurst() ||
     ((isHolding() || (mayBeCard() && !target().field?.takesCards)) && takesKeys());
@@ -102,21 +80,31 @@ export function createKeyStream(): KeyStream & { setPrefixes: (own: readonly str
     return () => void (owner === front() && restore?.());
   }
 
+  function doubt(run: Burst[]): boolean {
+    const doubted = run.some((_, at) => couldBeBankCard(joined(run.slice(at)).text));
+    state.setState({ doubted });
+    return doubted;
+  }
+
   function isTyping(earlier: Piece[], burst: Burst): boolean {
     const mayBeStalled = burst.ending === 'silence' && isMachineFast(burst);
-    if (mayBeStalled && couldBeOurs(burst.text, prefixes)) return false;
-    const run = joined([...earlier, burst]);
-    return earlier.every((piece) => piece.typed) && target().field?.accepts(run) === true;
+    if (mayBeStalled && (couldBeOurs(burst.text, numbering()) || couldBeBankCard(burst.text)))
+      return false;
+    const run = [...earlier, burst];
+    if (earlier.some((piece) => !piece.typed) || !target().field?.accepts(joined(run)))
+      return false;
+    // A card in an earlier format can be as short as a phone number.
+    return !run.some((_, at) => isByReader(run.slice(at)) && numberIn(run.slice(at), numbering()));
   }
 
   function cardIn(run: Burst[]): string | null {
     const whole = joined(run);
-    const reading = read(whole);
-    if ('refuse' in reading) return null;
+    const number = checkedCardIn(run, numbering());
+    if (number === null) return null;
     // Someone who types a number in groups may pause at 16 digits on the way to 19.
     const inGroups = run.length > 1 && !run.some(isMachineFast) && target().field?.accepts(whole);
-    const mayGoOn = whole.ending === 'silence' && reading.number.length < MAX_CARD_DIGITS;
-    return inGroups && mayGoOn ? null : reading.number;
+    const mayGoOn = whole.ending === 'silence' && number.length < MAX_CARD_DIGITS;
+    return inGroups && mayGoOn ? null : number;
   }
 
   /** Where the card that ends this run began; -1 if none does. Typing before it is left alone. */
@@ -127,20 +115,24 @@ export function createKeyStream(): KeyStream & { setPrefixes: (own: readonly str
     return cardIn(run.slice(held)) === cardIn(run.slice(latest)) ? held : latest;
   }
 
-  function isForeignCode(run: Piece[]): boolean {
-    const whole = joined(run);
-    const reading = read(whole);
-    return (
-      ('refuse' in reading && reading.refuse === 'not_in_program') || isProductCode(whole.text)
-    );
+  /** Some readers end each track with Enter. Nobody swipes twice so quickly, and "+" starts only track 3. */
+  function isLaterTrack({ text, gapMs }: Burst, number: string | null): boolean {
+    if (!lastTrack || lastTrack.endMark !== endMarkOf(text) || text.startsWith('%')) return false;
+    const isSoon = gapMs < (text.startsWith('+') ? PIECES_APART_MS : SILENCE_MS);
+    return isSoon && (number === null || number === lastTrack.number);
   }
 
   function report(run: Burst[]): void {
+    const { text, ending } = joined(run);
+    const number = numberIn(run, numbering());
+    if (isLaterTrack(joined(run), number)) return;
+    const endMark = ending === 'silence' ? undefined : endMarkOf(text);
+    lastTrack = endMark ? { endMark, number } : null;
+
     const { onScan } = target();
-    const scan = joined(run);
-    const quick = joined(run.filter(({ msPerKey }) => msPerKey < READER_MS_PER_KEY));
-    const byReader = 2 * quick.text.length > scan.text.length;
-    if (onScan) onScan({ text: scan.text, ending: scan.ending, reading: read(scan), byReader });
+    const reading = readCardOf(text, numbering());
+    if (onScan)
+      onScan({ text, ending, reading, byReader: isByReader(run), stalled: run.length > 1 });
     else untaken.setState(({ scans }) => ({ scans: scans + 1 }));
   }
 
@@ -150,14 +142,18 @@ export function createKeyStream(): KeyStream & { setPrefixes: (own: readonly str
   }
 
   /**
-   * Nothing more is coming for these pieces, and they are no card of ours. If any was held back
-   * they are a failed scan, with whatever was typed before them, unless they make a code without it.
+   * Nothing more is coming for these pieces. If any was held back they are a scan, with whatever
+   * was typed before them, unless they make a code without it.
    */
   function conclude(run: Piece[]): void {
     const held = run.findIndex((piece) => !piece.typed);
     if (held < 0) return;
-    const starts = run.slice(0, held + 1).map((_, at) => isForeignCode(run.slice(at)));
-    reportAsScan(run.slice(Math.max(0, starts.lastIndexOf(true))));
+    const tails = run.slice(0, held + 1).map((_, at) => run.slice(at));
+    reportAsScan(
+      tails.findLast((tail) => isForeignCode(tail, numbering())) ??
+        tails.find((tail) => numberIn(tail, numbering())) ??
+        run,
+    );
   }
 
   function enter(): void {
@@ -173,15 +169,24 @@ export function createKeyStream(): KeyStream & { setPrefixes: (own: readonly str
       tail.text.length === 1
         ? tail.ending !== 'silence'
         : isMachineFast(tail) || tail.msPerKey <= 1.5 * head.msPerKey;
-    const longer = (inTrack || keepsPace) && cardIn([joined([head, tail])]);
-    if (!longer || longer === cardIn([head])) return inTrack;
+    const longer = (inTrack || keepsPace) && numberIn([head, tail], numbering());
+    if (!longer || longer === numberIn([head], numbering())) return inTrack;
     report([head, tail]);
     return true;
+  }
+
+  /** A card without check digit or terminator waits for more keys, which may be the next card. */
+  function followsWholeCard(burst: Burst): boolean {
+    const [before, alone, together] = [pieces, [burst], [...pieces, burst]].map((run) =>
+      numberIn(run, numbering()),
+    );
+    return Boolean(before && alone) && (together === null || together === alone);
   }
 
   function judge(burst: Burst): void {
     takeBackEcho?.();
     takeBackEcho = null;
+    if (followsWholeCard(burst)) conclude(pieces.splice(0));
     const [earlier, head] = [pieces, lastCard];
     const piece = { ...burst, typed: isTyping(earlier, burst), takeBack: saveField() };
     const run = [...earlier, piece];
@@ -197,12 +202,14 @@ export function createKeyStream(): KeyStream & { setPrefixes: (own: readonly str
     } else if (head && continues(head, burst)) {
       if (open) lastCard = joined([head, burst]);
     } else {
+      if (open) doubt(run);
       if (piece.typed) target().field?.write(burst);
       if (open) pieces = run;
       else if (!piece.typed) conclude(run);
       else if (burst.ending === 'enter') enter();
       else if (burst.ending === 'tab') target().onTab?.();
     }
+    doubt(pieces);
     if (open) expiry = setTimeout(endRun, PIECES_APART_MS + GRACE_MS - SILENCE_MS);
     releaseTaps();
   }
@@ -213,6 +220,7 @@ export function createKeyStream(): KeyStream & { setPrefixes: (own: readonly str
     pieces = [];
     lastCard = null;
     conclude(run);
+    doubt(pieces);
     releaseTaps();
   }
 
@@ -226,6 +234,7 @@ export function createKeyStream(): KeyStream & { setPrefixes: (own: readonly str
     if (isMidScan()) return void waitingTaps.push(action);
     // A tap adopts what was typed before it, so no later scan takes that back.
     if (!isHolding()) pieces = [];
+    doubt(pieces);
     action();
   }
 
@@ -233,8 +242,10 @@ export function createKeyStream(): KeyStream & { setPrefixes: (own: readonly str
     onStart: () => clearTimeout(expiry),
     onEnd: judge,
     onLull(partial) {
+      const isTyped = isTyping(pieces, partial);
+      if (isTyped && doubt([...pieces, partial]) && target().field?.showsAll) return;
       takeBackEcho?.();
-      takeBackEcho = isTyping(pieces, partial) ? saveField() : null;
+      takeBackEcho = isTyped ? saveField() : null;
       if (takeBackEcho) target().field?.write(partial);
     },
   });
@@ -243,15 +254,20 @@ export function createKeyStream(): KeyStream & { setPrefixes: (own: readonly str
     ...bursts,
     untaken,
     afterKeys,
-    setPrefixes: (own) => void (prefixes = own),
+    state,
     claim(claim) {
+      const noteCover = (): void => state.setState({ covered: target().covers === true });
       claims.push(claim);
-      return () => void claims.splice(claims.lastIndexOf(claim), 1);
+      noteCover();
+      return () => {
+        claims.splice(claims.lastIndexOf(claim), 1);
+        noteCover();
+      };
     },
     paste(text) {
       interrupt();
       endRun();
-      judge({ text, ending: 'paste', msPerKey: Infinity });
+      judge({ text, ending: 'paste', msPerKey: Infinity, gapMs: Infinity });
     },
     erase() {
       interrupt();

@@ -1,5 +1,7 @@
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
-import { keyStream, type KeyTarget } from './keyStream';
+import { useStore } from 'zustand';
+import { keyStream } from './keyStream';
+import type { KeyTarget } from './keyTarget';
 
 const ANSWER_SHOWN_MS = 5000;
 
@@ -10,6 +12,10 @@ export function useKeyTarget(target: KeyTarget): void {
     latest.current = target;
   });
   useLayoutEffect(() => keyStream.claim(latest), []);
+}
+
+export function useKeysAre(what: 'covered' | 'doubted'): boolean {
+  return useStore(keyStream.state, (state) => state[what]);
 }
 
 /** For a few seconds after such keys found no taker, a number that differs each time; else null. */

@@ -1,6 +1,8 @@
 import { useRef, useState } from 'react';
 import { SILENCE_MS } from './bursts';
-import { keyStream, PIECES_APART_MS, READER_MS_PER_KEY } from './keyStream';
+import { keyTime } from './keyClock';
+import { keyStream, PIECES_APART_MS } from './keyStream';
+import { READER_MS_PER_KEY } from './runs';
 import type { Delivery } from './typedOrScanned';
 
 export interface ScanProofText {
@@ -54,7 +56,7 @@ export function useScanProofText(initial: string, isScan: IsScan): ScanProofText
     if (!run) return null;
     const mayGoOn =
       !run.ended && (run.scanning || /^\d+$/.test(run.after.slice(run.before.length)));
-    return Date.now() - run.lastKeyAt < (mayGoOn ? PIECES_APART_MS : SILENCE_MS) ? run : null;
+    return keyTime() - run.lastKeyAt < (mayGoOn ? PIECES_APART_MS : SILENCE_MS) ? run : null;
   }
 
   function judge(run: Run, entered: boolean): void {
@@ -65,7 +67,7 @@ export function useScanProofText(initial: string, isScan: IsScan): ScanProofText
   }
 
   function onChangeText(after: string): void {
-    const now = Date.now();
+    const now = keyTime();
     const run = runInHand();
     const start = run ?? { before: value, firstKeyAt: now, scanning: false };
     judge({ ...start, after, lastKeyAt: now, keyed: run !== null, ended: false }, false);

@@ -9,7 +9,7 @@ import { identifyForCrashReports, reportProblem } from '../crash';
 import { i18n } from '../i18n';
 import { idleMs, saveActivity } from '../platform/activity';
 import { otherTabs } from '../platform/otherTabs';
-import { keyStream } from '../reader/keyStream';
+import { keyStream, NO_NUMBERING } from '../reader/keyStream';
 import { rereadAll } from '../reads/readClient';
 import { keepCacheSaved } from '../reads/savedReads';
 import { readShiftAhead } from '../reads/shifts';
@@ -89,8 +89,8 @@ export function useUpkeep(): void {
   useEffect(() => {
     identifyForCrashReports(userId && merchantId ? { userId, merchantId } : null);
   }, [userId, merchantId]);
-  const prefixes = useSession(({ workplace }) => workplace?.program.cardPrefixes);
-  useEffect(() => keyStream.setPrefixes(prefixes ?? []), [prefixes]);
+  const numbering = useSession(({ workplace }) => workplace?.program ?? NO_NUMBERING);
+  useEffect(() => keyStream.state.setState({ numbering }), [numbering]);
   const shiftId = useSession(({ workplace }) => workplace?.shift?.id);
   useEffect(() => {
     if (shiftId) readShiftAhead(shiftId);

@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import cases from '../../../rules/test/fixtures/card-input.json';
-import { SILENCE_MS } from '../../lib/reader/bursts';
-import { PIECES_APART_MS } from '../../lib/reader/keyStream';
-import { BANK_CARD, CARDS, Desk, swipe, UPC } from './desk';
+import { showPhoneDraft } from '../../lib/counter/cardEntry';
+import { stampKey } from '../../lib/reader/keyClock';
+import { tipsFor } from '../../lib/reader/readerTips';
+import { anyOf, BANK_CARD, CARDS, deliver, Desk, NUMBERING, SPEEDS, swipe, UPC } from './desk';
 
 const [A, B] = CARDS;
 const LONG = '6035717472832992452';
-const SPEEDS = [0, 5, 30, 40, 140];
 
 beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
@@ -37,26 +37,6 @@ describe.each(SPEEDS)('at %i ms a key', (msPerKey) => {
   });
 });
 
-/** The text in up to four pieces, with a stall after each but the last. */
-const inPieces = (text) =>
-  fc.record({
-    cuts: fc.uniqueArray(fc.integer({ min: 1, max: text.length - 1 }), { maxLength: 3 }),
-    stallMs: fc.integer({ min: SILENCE_MS + 1, max: PIECES_APART_MS - 140 }),
-    msPerKey: fc.constantFrom(...SPEEDS),
-    end: fc.constantFrom('\r', '\t', ''),
-    text: fc.constant(text),
-  });
-
-function deliver(desk, { text, cuts, stallMs, msPerKey, end }) {
-  const edges = [0, ...cuts.toSorted((a, b) => a - b), text.length];
-  edges.slice(1).forEach((edge, at) => {
-    if (at > 0) desk.wait(stallMs);
-    desk.keys(text.slice(edges[at], edge), msPerKey);
-  });
-  return desk.keys(end, msPerKey).rest();
-}
-
-const anyOf = (...texts) => fc.oneof(...texts.map(inPieces));
 const SEEDED = { seed: 27, numRuns: 1500 };
 
 test('a card in pieces is that card, and leaves the amount alone', () => {
@@ -175,4 +155,103 @@ test('Enter after an amount only points at the button', () => {
   const desk = withAmount().keys('12\r', 200).wait(1000);
   desk.stream.enterAlone();
   expect(desk.stream.untaken.getState().enters).toBe(2);
+});
+
+test('pace goes by when keys were pressed, however late a busy tablet handles them', () => {
+  const desk = new Desk();
+  [...`${A}\r`].forEach((key, at) => {
+    stampKey(5 * at);
+    desk.keys(key, 150);
+  });
+  stampKey(null);
+  expect(desk.counter.via).toBe('reader');
+});
+
+describe('a bank card, slow or in pieces,', () => {
+  test('shows at most three digits in the phone field', () => {
+    const property = fc.property(anyOf(BANK_CARD), (scan) => {
+      const desk = new Desk();
+      desk.send({ type: 'tab', tab: 'phone' });
+      const shown = [];
+      const wait = desk.wait.bind(desk);
+      desk.wait = (ms) => {
+        wait(ms);
+        shown.push(showPhoneDraft(desk.counter.entry.digits, desk.stream.state.getState().doubted));
+        return desk;
+      };
+      deliver(desk, scan);
+      expect(shown.filter((text) => /\d.*\d.*\d.*\d/.test(text))).toEqual([]);
+    });
+    fc.assert(property, { ...SEEDED, numRuns: 300 });
+  });
+
+  test.each([
+    ['at a person’s pace', 140, 16],
+    ['stalled after five digits', 5, 5],
+  ])('shows at most three digits as an amount, %s', (_, msPerKey, cut) => {
+    const desk = deliver(withAmount(), {
+      text: BANK_CARD,
+      cuts: [cut],
+      stallMs: 900,
+      msPerKey,
+      end: '',
+    });
+    expect(desk.seen.filter(({ amount }) => /\d{4}/.test(amount?.text ?? ''))).toEqual([]);
+  });
+});
+
+test('what a person types is shown in full, though it starts like a bank card', () => {
+  expect(withAmount().keys('4100', 150).wait(400).amount).toBe('4100');
+  const desk = new Desk();
+  desk.send({ type: 'tab', tab: 'phone' });
+  desk.keys('4155550143', 150).rest();
+  expect([desk.counter.entry.digits, desk.stream.state.getState().doubted]).toEqual([
+    '4155550143',
+    false,
+  ]);
+});
+
+describe.each([0, 30, 140])('with Enter after each track, at %i ms a key', (msPerKey) => {
+  const scansOf = (text) => new Desk().keys(text, msPerKey).rest().scans;
+
+  test.each([
+    ['three tracks', `%B${A}^GIFT^49?\r;${A}=49?\r+0128269604150567?\r`],
+    [
+      'a third track that starts as the second does',
+      `%B${A}^GIFT^49?\r\n;${A}=49?\r\n;0128269604=150567?\r\n`,
+    ],
+    ['a blank third track', `;${A}=49?\r+E?\r`],
+    ['three tracks on a German tablet', `%B${A}&GIFT&49_\rö${A}´49_\r\`0128269604150567_\r`],
+  ])('%s: one card', (_, text) => {
+    expect(scansOf(text)).toEqual([{ number: A }]);
+  });
+
+  test('a bank card is refused once, by name', () => {
+    const text = `%B${BANK_CARD}^DOE^49?\r;${BANK_CARD}=49?\r+0128269604150567?\r`;
+    expect(scansOf(text)).toEqual([{ refuse: 'not_in_program' }]);
+  });
+
+  test('a failed swipe a second later is still answered', () => {
+    const desk = new Desk().keys(`;${A}=49?\r`, msPerKey).wait(1000).keys(';E?\r', msPerKey);
+    expect(desk.rest().scans).toEqual([{ number: A }, { refuse: 'unreadable' }]);
+  });
+});
+
+test.each([
+  ['a barcode', `${A}\r`, 5, []],
+  ['a swipe', `${swipe(A)}\r`, 5, []],
+  ['an address', `https://example.com/c/${A}?v=2024&\r`, 5, []],
+  ['a bank card', `${BANK_CARD}\r`, 5, []],
+  ['no terminator', A, 5, ['terminator']],
+  ['a symbology prefix and Tab', `]C0${A}\t`, 5, ['prefix', 'terminator']],
+  ['a prefix of digits', `99${A}\r`, 5, ['prefix']],
+  ['a check character', `${A}7\r`, 5, ['suffix']],
+  ['a French tablet', `-à"(è&ç&à('-à(çè\r`, 5, ['layout']],
+  ['a swipe on a German tablet', `%B${A}&GIFT&4912_\r`, 5, ['layout']],
+  ['a French reader', `^)#%&!()!)%$^)%(&\r`, 5, ['layout']],
+  ['a slow reader', `;${A}=49?\r`, 140, ['slow']],
+  ['a lost key', `${A.slice(0, 9)}${A.slice(10)}\r`, 0, ['dropped']],
+])('the reader test knows what to change, given %s', (_, text, msPerKey, tips) => {
+  const { lastScan } = withAmount().keys(text, msPerKey).rest();
+  expect(tipsFor(lastScan, NUMBERING)).toEqual(tips);
 });
