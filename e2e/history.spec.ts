@@ -235,7 +235,8 @@ test('a typed order number stays in a void reason, and a scan does not', async (
   await counter.transact('Sell', merchant.card(0), '25');
   await counter.tap('Void');
   const reason = counter.field('Or type a reason');
-  await reason.pressSequentially('Order 48213377', { delay: 120 });
+  await reason.focus();
+  await counter.type('Order 48213377', 120);
   for (const delay of [5, 140]) {
     await page.waitForTimeout(1100);
     await counter.scan(EAN_8, { delay });

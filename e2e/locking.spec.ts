@@ -53,7 +53,7 @@ test('a scan spends no attempt, and five wrong PINs leave the password', async (
   await counter.tap('Demo Clerk');
   const number = merchant.card(0);
   await counter.scan(number, { delay: 100 });
-  await page.keyboard.type(number.slice(0, 6), { delay: 100 });
+  await counter.type(number.slice(0, 6), 100);
   await page.waitForTimeout(1000);
   await counter.scan(number.slice(6));
   await counter.sees('That scan was not taken');
@@ -82,7 +82,7 @@ test('a PIN typed on a keyboard is sent by Enter', async ({ counter, page }) => 
   await counter.setPin(PIN);
   await counter.tap('Switch user');
   await counter.tap('Demo Clerk');
-  await page.keyboard.type(PIN, { delay: 150 });
+  await counter.type(PIN, 150);
   await expect(counter.button('Unlock')).toBeEnabled();
   await page.keyboard.press('Enter');
   await counter.isHome();

@@ -72,7 +72,7 @@ for (const [cut, stallMs] of [
   }) => {
     const [first, second] = await withCardOpen(counter, otherTill);
     await counter.keys('25');
-    await page.keyboard.type(second.slice(0, cut));
+    await counter.type(second.slice(0, cut));
     await page.waitForTimeout(stallMs);
     await counter.scan(second.slice(cut));
     await counter.confirm(`Confirm redeeming $25.00 from card ${second.slice(-4)}`);
@@ -91,7 +91,7 @@ test('Confirm tapped while another card is half scanned charges neither', async 
   const [, second] = await withCardOpen(counter, otherTill);
   await counter.keys('25');
   const before = changesSeen(server).length;
-  await page.keyboard.type(second.slice(0, 12));
+  await counter.type(second.slice(0, 12));
   await counter.tap(/^Confirm/);
   await counter.scan(second.slice(12));
   await expect(counter.face).toContainText(second.slice(-4));
@@ -252,7 +252,7 @@ test('a stalled scan leaves nothing in a void reason', async ({ counter, merchan
   const reason = counter.field('Or type a reason');
   await reason.focus();
   for (const cut of [13, 2]) {
-    await page.keyboard.type(merchant.card(1).slice(0, cut));
+    await counter.type(merchant.card(1).slice(0, cut));
     await page.waitForTimeout(1500);
     await counter.scan(merchant.card(1).slice(cut));
     await expect(reason).toHaveValue('');

@@ -145,7 +145,7 @@ export class RandomClerk {
       `scan ${text.slice(0, cut)}${stalls ? ` (${stallMs} ms) ` : ''}${text.slice(cut)}`,
     );
     if (stalls) {
-      await this.page.keyboard.type(text.slice(0, cut));
+      await this.counter.type(text.slice(0, cut));
       await sleep(stallMs);
     }
     await this.counter.scan(text.slice(cut), { end: this.pick(['Enter', 'Enter', 'Tab']) });

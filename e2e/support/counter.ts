@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, type CDPSession, type Locator, type Page } from '@playwright/test';
 import type { TestMerchant } from '../../api/test/standIn';
 import { ok, Tablet } from '../../api/test/support/tablet';
+import { pressKeys } from './keyboard';
 
 const DOUBLE_TAP_MS = 420;
 
@@ -100,10 +101,18 @@ export class Counter {
     for (const key of rest) await this.button(key).last().click();
   }
 
+  /** Hardware keys, `delay` ms apart. */
+  async type(text: string, delay = 0) {
+    await pressKeys(
+      (this.input ??= await this.page.context().newCDPSession(this.page)),
+      text,
+      delay,
+    );
+  }
+
   /** What a reader does: keys, then a terminator. */
   async scan(text: string, { delay = 0, end = 'Enter' } = {}) {
-    await this.page.keyboard.type(text, { delay });
-    if (end) await this.page.keyboard.press(end);
+    await this.type(text + ({ Enter: '\n', Tab: '\t' }[end] ?? ''), delay);
   }
 
   async openCard(number: string) {

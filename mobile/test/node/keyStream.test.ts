@@ -119,6 +119,26 @@ test('a person typing in groups is not cut short at 16 digits that check', () =>
   expect(desk.scans).toEqual([{ number: LONG }]);
 });
 
+test('a tap in the middle of a product code waits until it is refused', () => {
+  const desk = withAmount().keys(UPC.slice(0, 2), 5).wait(100);
+  const atTap = [];
+  desk.stream.afterKeys(() => atTap.push([desk.amount, desk.counter.notice?.kind]));
+  desk.keys(`${UPC.slice(2)}\r`, 5);
+  expect(atTap).toEqual([['25.00', 'misread']]);
+});
+
+test('a tap straight after a scan with no terminator comes after that card', () => {
+  const desk = new Desk().keys(A, 5);
+  const atTap = [];
+  desk.stream.afterKeys(() => atTap.push(desk.counter.card));
+  desk.rest();
+  expect(atTap).toEqual([A]);
+});
+
+test('19 slow digits with no terminator are not cut short where the first 16 check', () => {
+  expect(new Desk().keys(LONG, 140).rest().scans).toEqual([{ number: LONG }]);
+});
+
 test('first tracks swiped back to back are separate cards', () => {
   const desk = new Desk().keys(CARDS.map((number) => `%B${number}^GIFT^49?\r`).join(''), 0).rest();
   expect(desk.scans).toEqual(CARDS.map((number) => ({ number })));
