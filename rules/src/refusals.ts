@@ -31,6 +31,7 @@ export const REFUSAL_STATUS = {
   request_cancelled: 409,
   figures_changed: 409,
   refund_not_allowed: 409,
+  too_many_cards: 409,
   too_large: 413,
   too_many_attempts: 429,
 } as const;

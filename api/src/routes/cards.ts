@@ -1,7 +1,11 @@
 import { accountsQuery, accountsReply, cardNumberField, cardReply } from '@giftcards/rules';
+import { activityPageReply, cardSchema, pageQuery, phoneLinkRequest } from '@giftcards/rules';
 import { z } from 'zod';
 import { guardedEndpoint } from '../http/endpoint';
-import { describeCard, findAccounts } from '../services/cards/cardLookups';
+import { describeCard, findAccounts, listCardTransactions } from '../services/cards/cardLookups';
+import { linkPhone } from '../services/cards/phoneLinks';
+
+const cardParams = z.object({ number: cardNumberField });
 
 export const cardRoutes = [
   guardedEndpoint(
@@ -10,10 +14,36 @@ export const cardRoutes = [
       path: '/cards/:number',
       access: 'staff',
       summary: 'A card with its latest transactions and visits',
-      params: z.object({ number: cardNumberField }),
+      params: cardParams,
       reply: cardReply,
     },
     (context, caller, { params }) => describeCard(context, caller, params.number),
+  ),
+  guardedEndpoint(
+    {
+      method: 'GET',
+      path: '/cards/:number/transactions',
+      access: 'staff',
+      summary: "A page of a card's transactions at every store, newest first",
+      params: cardParams,
+      query: pageQuery,
+      reply: activityPageReply,
+    },
+    (context, caller, { params, query }) =>
+      listCardTransactions(context, caller, params.number, query.cursor),
+  ),
+  guardedEndpoint(
+    {
+      method: 'POST',
+      path: '/cards/:number/phone',
+      access: 'staff',
+      summary: "Link, change or remove a card's phone number",
+      once: true,
+      params: cardParams,
+      body: phoneLinkRequest,
+      reply: cardSchema,
+    },
+    (context, caller, { params, body }) => linkPhone(context, caller, params.number, body),
   ),
   guardedEndpoint(
     {

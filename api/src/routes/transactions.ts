@@ -4,7 +4,8 @@ import { transactionRequest, transactionSchema } from '@giftcards/rules';
 import { z } from 'zod';
 import { guardedEndpoint } from '../http/endpoint';
 import { settleRequest } from '../services/ledger/storedResults';
-import { describeTransaction, listTransactions } from '../services/ledger/history';
+import { listTransactions } from '../services/ledger/history';
+import { describeTransaction, findByReference } from '../services/ledger/transactionReads';
 import { postTransaction } from '../services/ledger/transactions';
 import { idParams } from './params';
 
@@ -14,7 +15,7 @@ export const transactionRoutes = [
       method: 'POST',
       path: '/transactions',
       access: 'staff',
-      summary: 'Sell, load, redeem, record a visit, redeem a reward, or void',
+      summary: 'Book a transaction of any type',
       once: true,
       body: transactionRequest,
       reply: transactionSchema,
@@ -26,18 +27,21 @@ export const transactionRoutes = [
       method: 'GET',
       path: '/transactions',
       access: 'staff',
-      summary: "A page of a shift's transactions, newest first",
+      summary: "A page of a shift's transactions, newest first, or those with a reference",
       query: transactionPageQuery,
       reply: transactionPageReply,
     },
-    ({ database }, caller, { query }) => listTransactions(database, caller, query),
+    (context, caller, { query }) =>
+      query.reference
+        ? findByReference(context, caller, query.reference)
+        : listTransactions(context.database, caller, query),
   ),
   guardedEndpoint(
     {
       method: 'GET',
       path: '/transactions/:id',
       access: 'staff',
-      summary: 'A transaction, and whether it can be voided here now',
+      summary: 'A transaction, and whether it can be voided or refunded here now',
       params: idParams,
       reply: transactionReply,
     },

@@ -71,7 +71,7 @@ test.each([
   [`/cards/${'6'.repeat(200)}`, 400, 'The URL has a part that is too long.'],
   ['/shifts/a%00b', 400, 'id must not contain control characters.'],
   ['/shifts/%27;--', 404, 'This shift was not found.'],
-  ['/transactions', 400, 'shiftId must be text.'],
+  ['/transactions', 400, 'shiftId or reference must be given.'],
   ['/transactions?shiftId=a&shiftId=b', 400, 'shiftId must be text.'],
   ['/accounts?phone=%00', 400, 'phone must not contain control characters.'],
   ['/nowhere', 404, 'There is no such route.'],

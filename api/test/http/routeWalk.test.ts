@@ -66,6 +66,8 @@ const WALKS: Record<string, Walk> = {
   'GET /shifts/:id': [({ shiftId }) => ({ url: `/shifts/${shiftId}` }), 401, 200, 403, 404],
   'POST /shifts/:id/close': [({ shiftId }) => ({ url: `/shifts/${shiftId}/close`, body: { posGiftSales: 0 } }), 401, 403, 403, 404],
   'GET /cards/:number': [({ number }) => ({ url: `/cards/${number}` }), 401, 200, 200, 404],
+  'GET /cards/:number/transactions': [({ number }) => ({ url: `/cards/${number}/transactions` }), 401, 200, 200, 404],
+  'POST /cards/:number/phone': [({ number }) => ({ url: `/cards/${number}/phone`, body: { phone: '2025550177' } }), 401, 200, 200, 404],
   'GET /accounts': [() => ({ url: '/accounts?phone=2025550143' }), 401, 200, 200, 200],
   'POST /transactions': [({ sale }) => ({ body: { type: 'void', voidsTxnId: sale.id, reason: 'x' } }), 401, 200, 409, 404],
   'GET /transactions': [({ shiftId }) => ({ url: `/transactions?shiftId=${shiftId}` }), 401, 200, 403, 404],

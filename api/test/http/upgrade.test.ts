@@ -69,6 +69,13 @@ test('a repeat from before the upgrade gets its first answer', async () => {
   }
 });
 
+test('a receipt from before the upgrade is found by its reference', async () => {
+  for (const id of [released.redeemId, released.batchId]) {
+    const { body } = await ask(`/transactions?reference=${id.slice(-8)}`);
+    expect(JSON.stringify(body)).toContain(`"id":"${id}"`);
+  }
+});
+
 test('a batch and its void each fold into one row', async () => {
   const { body } = await ask(`/transactions?shiftId=${released.shiftId}&batches=folded`);
   const folded = (body as { transactions: { type: string; wholeBatch?: object }[] }).transactions;

@@ -180,3 +180,40 @@ test('a disabled user is stopped on both servers at once', async () => {
   await applyProgram(database, merchant.program);
   for (const till of both) expect((await till.get('/stores')).message).toBe('Account disabled');
 });
+
+test('refunds never pass their redeem, and it is voided or refunded, not both', async () => {
+  for (let round = 0; round < ROUNDS; round++) {
+    const { number } = await soldCard(5000);
+    const first = await ok(tills[0]!.redeem(number, 1800));
+    const refunds = await onEveryTill((till) => till.refund(first, 500));
+    expect(countCodes(refunds)).toEqual({ ok: 3, refund_not_allowed: 9 });
+    const second = await ok(tills[0]!.redeem(number, 700));
+    const undoings = await onEveryTill((till, n) =>
+      (n + round) % 3 === 0 ? till.void(second) : till.refund(second, 700),
+    );
+    expect(countCodes(undoings).ok).toBe(1);
+    expect((await tills[0]!.card(number)).balance).toBe(4700);
+  }
+});
+
+test('a card is replaced once, replaces once, and loses nothing to what races with that', async () => {
+  for (let round = 0; round < ROUNDS; round++) {
+    const [{ number }, rival] = [await soldCard(5000), await soldCard(500)];
+    const redeem = await ok(tills[0]!.redeem(number, 1000));
+    const fresh = times(3, nextCard);
+    const moves = [
+      (till: Tablet, n: number) => till.replace(number, fresh[n % 3]!),
+      (till: Tablet) => till.refund(redeem, 300),
+      (till: Tablet) => till.redeem(number, 100),
+    ];
+    const [answers] = await Promise.all([
+      onEveryTill((till, n) => moves[(Math.floor(n / 4) + round) % 3]!(till, n)),
+      tills[1]!.replace(rival.number, fresh[0]!),
+    ]);
+    const booked = (type: string) => answers.filter(({ body }) => body.type === type).length;
+    expect([booked('replace'), booked('refund')]).toEqual([1, 3]);
+    const cards = await Promise.all([rival.number, ...fresh].map(tills[0]!.card));
+    const held = cards.flatMap(({ balance }) => balance || []).sort((a, b) => a - b);
+    expect(held).toEqual([500, 4900 - 100 * booked('redeem')]);
+  }
+});

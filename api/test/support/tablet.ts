@@ -1,7 +1,7 @@
 import { deepStrictEqual } from 'node:assert';
 import { randomUUID } from 'node:crypto';
 import { refusalSchema } from '@giftcards/rules';
-import type { Batch, BatchVoid, CardReply, Program, Shift } from '@giftcards/rules';
+import type { Batch, BatchVoid, Card, CardReply, Program, Shift } from '@giftcards/rules';
 import type {
   IdentityReply,
   SignInReply,
@@ -109,6 +109,8 @@ export class Tablet {
   cashOut = this.onCard('cashOut');
   replace = (cardNumber: string, newCardNumber: string, fields = {}) =>
     this.book({ type: 'replace', cardNumber, newCardNumber, reason: 'Lost', ...fields });
+  link = (number: string, phone: string | null, fields = {}) =>
+    this.write<Card>(`/cards/${number}/phone`, { phone, ...fields });
   batch = (cardNumbers: string[], amountEach: number, fields = {}) =>
     this.write<Batch>('/batches', { cardNumbers, amountEach, ...fields });
   voidBatch = ({ id }: { id: string }, fields = {}) =>

@@ -52,6 +52,7 @@ export const shiftPageReply = z.object({
 
 const activitySchema = transactionSchema.extend({
   storeName: added(z.string(), "The store's name now."),
+  storeTimezone: added(z.string(), "The store's time zone."),
 });
 
 export const cardReply = cardSchema.extend({
@@ -63,6 +64,11 @@ export const cardReply = cardSchema.extend({
   ),
 });
 
+export const activityPageReply = z.object({
+  transactions: z.array(activitySchema),
+  nextCursor: z.string().nullable(),
+});
+
 export const accountsReply = z.object({ accounts: z.array(guestAccountSchema) });
 
 export const transactionReply = transactionSchema.extend({
@@ -71,9 +77,18 @@ export const transactionReply = transactionSchema.extend({
     .describe(
       "What a void on this tablet would be told now, with a manager's rights; null if it would pass. A clerk needs an approval for another shift's transaction.",
     ),
+  refundable: added(z.int(), 'For a redeem that stands: how much of it is not yet refunded.'),
+  refundRefusal: added(
+    refusalSchema.nullable(),
+    'For a redeem that stands: why none of it could be refunded now, or null.',
+  ),
+  refundCardLast4: added(z.string(), 'For a redeem that stands: the card that a refund goes to.'),
 });
 
-const historyRowSchema = transactionSchema.extend({
+// A row that was found by its reference has the fields of the two above.
+const historyRowSchema = activitySchema.extend({
+  ...transactionReply.pick({ voidRefusal: true }).partial().shape,
+  ...transactionReply.pick({ refundable: true, refundRefusal: true, refundCardLast4: true }).shape,
   wholeBatch: z
     .object({ id: z.string(), cardCount: z.int(), total: z.int(), voidedCount: z.int() })
     .optional()
@@ -111,6 +126,7 @@ export type Tablet = z.infer<typeof tabletSchema>;
 export type TabletsReply = z.infer<typeof tabletsReply>;
 export type ShiftPageReply = z.infer<typeof shiftPageReply>;
 export type Activity = z.infer<typeof activitySchema>;
+export type ActivityPageReply = z.infer<typeof activityPageReply>;
 export type HistoryRow = z.infer<typeof historyRowSchema>;
 export type BatchReply = z.infer<typeof batchReply>;
 export type CardReply = z.infer<typeof cardReply>;

@@ -11,6 +11,8 @@ import { transactionTypeSchema } from './objects';
 const shiftFigure = wholeNumber(-MAX_POS_TOTAL, MAX_POS_TOTAL, ' of cents');
 const cursor = textField(200).optional();
 
+const phoneField = textField(40);
+
 const secret = { pin: pinField.optional(), password: passwordField.optional() };
 const ONE_SECRET = { path: ['pin'], error: 'or password must be given, and not both' };
 
@@ -90,9 +92,19 @@ export const batchVoidRequest = z.object({ ...onShift, reason: reasonField, card
 
 export const storeQuery = z.object({ storeId: idField });
 export const shiftPageQuery = storeQuery.extend({ cursor });
-export const accountsQuery = z.object({ phone: textField(40) });
+export const pageQuery = z.object({ cursor });
+export const accountsQuery = z.object({ phone: phoneField });
+export const phoneLinkRequest = z.object({
+  clientRef: clientRefField,
+  phone: phoneField.nullable().describe('However punctuated. Null removes the link.'),
+  entry,
+  approval,
+});
 export const transactionPageQuery = z.object({
-  shiftId: idField,
+  shiftId: idField.optional(),
+  reference: textField(40)
+    .optional()
+    .describe("In place of the rest: a receipt's reference, from any of the merchant's stores."),
   type: transactionTypeSchema.optional(),
   batches: z
     .literal('folded', 'must be folded')
@@ -109,6 +121,7 @@ export type Approval = z.infer<typeof approvalSchema>;
 export type OpenShiftRequest = z.infer<typeof openShiftRequest>;
 export type CloseShiftRequest = z.infer<typeof closeShiftRequest>;
 export type TransactionPageQuery = z.infer<typeof transactionPageQuery>;
+export type PhoneLinkRequest = z.infer<typeof phoneLinkRequest>;
 export type BatchPreviewRequest = z.infer<typeof batchPreviewRequest>;
 export type BatchRequest = z.infer<typeof batchRequest>;
 export type BatchVoidRequest = z.infer<typeof batchVoidRequest>;

@@ -12,6 +12,7 @@ import {
   merchantSchema,
   MIN_CARD_DIGITS,
   MIN_EARLIER_DIGITS,
+  MOST_CARDS_A_PHONE,
   newPasswordField,
   overlapsBankCards,
   passesLuhn,
@@ -27,7 +28,7 @@ import { MAX_PROBLEMS_SHOWN } from '../operatorError';
 export const MAX_RANGE_CARDS = 5_000_000;
 const MAX_ENTRIES = 10_000;
 const MAX_PRODUCTS = 100_000;
-export const MAX_GUEST_CARDS = 100;
+export const MAX_GUEST_CARDS = MOST_CARDS_A_PHONE.manager;
 const MAX_RANGES = 1000;
 const MAX_NAME_LENGTH = 100;
 const MAX_RECEIPT_TEXT = 300;

@@ -1,11 +1,14 @@
 import { CARD_NOT_IN_PROGRAM, readPhone } from '@giftcards/rules';
-import type { Activity, Card, CardReply, GuestAccount, Transaction } from '@giftcards/rules';
+import type { Activity, ActivityPageReply, Card, CardReply, GuestAccount } from '@giftcards/rules';
+import type { Database } from '../../database/connection';
 import { statement } from '../../database/statement';
 import type { Caller } from '../auth/caller';
 import { countLookup } from '../auth/lookupLimit';
 import type { Context } from '../context';
-import { SHOWN_ENTRY, toTransaction, type ShownEntry } from '../ledger/entries';
+import { asId } from '../ids';
+import { ACTIVITY, toActivity, type ActivityRow } from '../ledger/activity';
 import { CARD_STATE } from '../ledger/facts';
+import { ROWS_PER_PAGE, toPage, unknownCursor } from '../paging';
 import { invalidField, Refused } from '../refused';
 
 const RECENT_COUNT = 5;
@@ -27,19 +30,26 @@ const readCard = statement<CardKey, CardRow>(
 );
 
 const latest = (list: string, filter: string): string => `(
-  select '${list}' as list, ${SHOWN_ENTRY},
-    (select name from stores where merchant_id = e.merchant_id and id = e.store_id) as store_name
-  from entries e
+  select '${list}' as list, ${ACTIVITY} from entries e
   where e.merchant_id = $merchantId and e.card_number = $number ${filter}
   order by e.revision desc limit ${RECENT_COUNT})`;
 
 const MOVES_NO_MONEY = 'e.balance_delta = 0';
 
-const readRecent = statement<CardKey, ShownEntry & { list: string; store_name: string | null }>(`
+const readRecent = statement<CardKey, ActivityRow & { list: string }>(`
   ${latest('all', '')}
   union all ${latest('visits', `and ${MOVES_NO_MONEY} and e.type = 'visit'`)}
   union all ${latest('loyalty', `and ${MOVES_NO_MONEY}`)}
   order by revision desc`);
+
+const readPage = statement<CardKey & { before: number }, ActivityRow>(`
+  select ${ACTIVITY} from entries e
+  where e.merchant_id = $merchantId and e.card_number = $number and e.revision < $before
+  order by e.revision desc limit ${ROWS_PER_PAGE + 1}`);
+
+const readPlace = statement<CardKey & { id: string | null }, { revision: number; own: boolean }>(`
+  select revision, card_number = $number as own from entries
+  where merchant_id = $merchantId and id = $id`);
 
 const readAccountCards = statement<
   { merchantId: string; phone: string },
@@ -58,12 +68,10 @@ function toCard(row: CardRow): Card {
   return { number, merchantId, ...standing, accountId, phoneLast4 };
 }
 
-/** Another store's row lacks the two fields that would reach that store's tablet or request. */
-function asSeenBy({ shift, deviceId }: Caller, transaction: Transaction): Transaction {
-  const own =
-    transaction.deviceId === deviceId ||
-    (shift?.userIsOfStore && transaction.storeId === shift.storeId);
-  return own ? transaction : { ...transaction, deviceId: '', clientRef: '' };
+export async function findCard(database: Database, key: CardKey): Promise<Card> {
+  const [card] = await readCard(database, key);
+  if (!card) throw new Refused(CARD_NOT_IN_PROGRAM);
+  return toCard(card);
 }
 
 export async function describeCard(
@@ -74,19 +82,35 @@ export async function describeCard(
   await countLookup(context, caller, number);
   const { database } = context;
   const key = { merchantId: caller.merchantId, number };
-  const [[card], rows] = await Promise.all([readCard(database, key), readRecent(database, key)]);
-  if (!card) throw new Refused(CARD_NOT_IN_PROGRAM);
+  const [card, rows] = await Promise.all([findCard(database, key), readRecent(database, key)]);
   const listed = (list: string): Activity[] =>
-    rows
-      .filter((row) => row.list === list)
-      .map((row) => ({ ...asSeenBy(caller, toTransaction(row)), storeName: row.store_name ?? '' }));
+    rows.filter((row) => row.list === list).map((row) => toActivity(caller, row));
   return {
-    ...toCard(card),
+    ...card,
     recent: listed('all'),
     recentVisits: listed('visits'),
     recentLoyalty: listed('loyalty'),
   };
 }
+
+export async function listCardTransactions(
+  context: Context,
+  caller: Caller,
+  number: string,
+  cursor: string | undefined,
+): Promise<ActivityPageReply> {
+  await countLookup(context, caller, number);
+  const { database } = context;
+  const key = { merchantId: caller.merchantId, number };
+  await findCard(database, key);
+  const [last] = cursor ? await readPlace(database, { ...key, id: asId(cursor) }) : [];
+  if (cursor && !last?.own) throw unknownCursor();
+  const before = last?.revision ?? Number.MAX_SAFE_INTEGER;
+  const { page, nextCursor } = toPage(await readPage(database, { ...key, before }));
+  return { transactions: page.map((row) => toActivity(caller, row)), nextCursor };
+}
+
+export const NOT_A_PHONE = new Refused(invalidField('phone', 'must be ten North American digits'));
 
 /** A merchant has one account for a phone number, with any number of cards. */
 export async function findAccounts(
@@ -95,7 +119,7 @@ export async function findAccounts(
   typedPhone: string,
 ): Promise<GuestAccount[]> {
   const phone = readPhone(typedPhone);
-  if (!phone) throw new Refused(invalidField('phone', 'must be ten North American digits'));
+  if (!phone) throw NOT_A_PHONE;
   await countLookup(context, caller, phone);
   const rows = await readAccountCards(context.database, { merchantId: caller.merchantId, phone });
   const cards = rows.flatMap((row) => (row.number === null ? [] : toCard(row)));

@@ -1,17 +1,14 @@
-import { COUNTER_TYPES, judgeOperation, type HistoryRow } from '@giftcards/rules';
+import { COUNTER_TYPES, type HistoryRow } from '@giftcards/rules';
 import type { TransactionPageQuery, TransactionPageReply } from '@giftcards/rules';
-import type { OperationType, TransactionReply } from '@giftcards/rules';
+import type { OperationType } from '@giftcards/rules';
 import type { Database } from '../../database/connection';
 import { statement, type Statement } from '../../database/statement';
-import { judgeShift } from '../actor';
 import { requireOwnStore } from '../auth/access';
 import type { Caller } from '../auth/caller';
-import type { Context } from '../context';
 import { asId } from '../ids';
 import { ROWS_PER_PAGE, toPage, unknownCursor } from '../paging';
-import { notFound } from '../refused';
+import { invalidField, notFound, Refused } from '../refused';
 import { SHOWN_ENTRY, toTransaction, voidOf, type ShownEntry } from './entries';
-import { factsFor, readView } from './facts';
 
 interface PageKey {
   merchantId: string;
@@ -38,20 +35,15 @@ function pageOf(filter: string, wholeBatch: string): Statement<PageKey, PageRow>
 const readPage = pageOf('', 'null');
 
 // An operation's first line stands for it. Only a batch or a batch's void stores a body.
-const readFoldedPage = pageOf(
-  'and line = 1',
-  `(select json_build_object(
+export const WHOLE_BATCH = `(select json_build_object(
       'id', coalesce(e.batch_id::text, body ->> 'batchId'),
       'cardCount', body -> 'cardCount', 'total', body -> 'total',
       'voidedCount', (select count(${voidOf('sale')}) from entries sale
         where sale.merchant_id = e.merchant_id and sale.batch_id = e.batch_id))
     from stored_results
-    where merchant_id = e.merchant_id and client_ref = e.client_ref and body is not null)`,
-);
+    where merchant_id = e.merchant_id and client_ref = e.client_ref and body is not null)`;
 
-const readOne = statement<{ merchantId: string; id: string | null }, ShownEntry>(
-  `select ${SHOWN_ENTRY} from entries e where e.merchant_id = $merchantId and e.id = $id`,
-);
+const readFoldedPage = pageOf('and line = 1', WHOLE_BATCH);
 
 async function storeOfShift(database: Database, caller: Caller, id: string): Promise<string> {
   if (caller.shift?.id === id) return caller.shift.storeId;
@@ -87,6 +79,7 @@ export async function listTransactions(
   { shiftId, type, batches, cursor }: TransactionPageQuery,
 ): Promise<TransactionPageReply> {
   const { merchantId } = caller;
+  if (!shiftId) throw new Refused(invalidField('shiftId', 'or reference must be given'));
   await requireOwnStore(database, caller, await storeOfShift(database, caller, shiftId));
   const before = cursor
     ? await placeOf(database, merchantId, shiftId, cursor)
@@ -100,23 +93,4 @@ export async function listTransactions(
     ...(row.whole_batch && { wholeBatch: row.whole_batch }),
   }));
   return { transactions, nextCursor };
-}
-
-export async function describeTransaction(
-  { database, clock }: Context,
-  caller: Caller,
-  id: string,
-): Promise<TransactionReply> {
-  const { merchantId } = caller;
-  const [row] = await readOne(database, { merchantId, id: asId(id) });
-  if (!row) throw notFound('transaction');
-  if (row.store_id) await requireOwnStore(database, caller, row.store_id);
-  const view = await readView(database, merchantId, { cardNumbers: [], originalIds: [id] });
-  const onShift = judgeShift(caller, caller.shift?.id);
-  // Whatever a manager could void, a clerk can with an approval.
-  const facts = factsFor({ ...caller, role: 'manager' }, view, clock());
-  const verdict = onShift.ok
-    ? judgeOperation({ type: 'void', voidsTxnId: id, reason: '' }, facts)
-    : onShift;
-  return { ...toTransaction(row), voidRefusal: verdict.ok ? null : verdict.refusal };
 }
