@@ -16,6 +16,8 @@ export default defineConfig({
     hasTouch: true,
     // Far from every store, so that a time shown in the tablet's own zone is caught.
     timezoneId: 'Asia/Tokyo',
+    // Only `installed.spec.ts` waits for the service worker to copy the app.
+    serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions,

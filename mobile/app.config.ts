@@ -15,8 +15,8 @@ const crashReports: ExpoConfig['plugins'] = [
   // Firebase's pods need static frameworks, which its Swift packages do not support.
   ['@react-native-firebase/app', { ios: { disableSPM: true } }],
   '@react-native-firebase/crashlytics',
-  ['expo-build-properties', { ios: { useFrameworks: 'static' } }],
 ];
+const reportsCrashes = Boolean(firebaseFiles.android || firebaseFiles.ios);
 
 const config: ExpoConfig = {
   name: 'Gift Cards',
@@ -31,6 +31,9 @@ const config: ExpoConfig = {
     supportsTablet: true,
     googleServicesFile: firebaseFiles.ios,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSLocalNetworkUsageDescription: "The gift card server may be on the store's own network.",
+    },
   },
   android: {
     package: appId,
@@ -71,7 +74,12 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false }],
     './plugins/withKeyboardReaders',
     './plugins/withAddressWarning',
-    ...(firebaseFiles.android || firebaseFiles.ios ? crashReports : []),
+    ...(reportsCrashes ? crashReports : []),
+    [
+      'expo-build-properties',
+      // Built with Xcode 27, an app without scenes stops at launch.
+      { ios: { enableSceneSupport: true, ...(reportsCrashes && { useFrameworks: 'static' }) } },
+    ],
   ],
   experiments: { baseUrl: '/app', reactCompiler: true },
 };

@@ -3,6 +3,7 @@ import { readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
+import { buildServiceWorker } from './buildServiceWorker';
 import { EXPO_ENV, mustSucceed } from './steps';
 
 const COMPRESSIBLE = /\.(html|js|css|json|wasm|ttf|svg|ico|wav)$/;
@@ -31,6 +32,7 @@ export async function buildWeb(output: string): Promise<void> {
     stdio: ['ignore', process.stderr, process.stderr],
   });
   const draft = join('mobile', draftInApp);
+  await buildServiceWorker(draft);
   const files = (await readdir(draft, { recursive: true })).filter((file) =>
     COMPRESSIBLE.test(file),
   );

@@ -1,4 +1,4 @@
-// Draws the app's icons and splash mark into mobile/assets. Run with `npm run icons`.
+// Draws the app's icons and splash mark into mobile/assets and mobile/public. Run with `npm run icons`.
 import { mkdirSync } from 'node:fs';
 import sharp from 'sharp';
 
@@ -44,6 +44,14 @@ const pictures = {
   splash: picture(mark(BRIGHT, 1.2)),
   favicon: picture(ground(224) + mark('white', 1.25)).resize(96),
 };
+
+// For the web build on a home screen. The card stays inside the circle that Android may crop to.
+for (const side of [180, 192, 512]) {
+  await picture(ground(0) + mark('white', 1))
+    .resize(side)
+    .png({ compressionLevel: 9, palette: true })
+    .toFile(`mobile/public/icon-${side}.png`);
+}
 
 mkdirSync(FOLDER, { recursive: true });
 for (const [name, image] of Object.entries(pictures)) {

@@ -1,4 +1,5 @@
 import { findPostgres, sayPostgresIsMissing } from '../api/test/temporaryPostgres';
+import { hasWebKit, WEBKIT_IS_MISSING } from '../e2e/support/webKit';
 import { findOrInstallChromium } from './chromium';
 import { announce, EXPO_ENV, succeeds } from './steps';
 
@@ -15,6 +16,7 @@ delete process.env.DATABASE_URL;
 delete process.env.GIFTCARDS_DATA;
 const env = { ...EXPO_ENV, CHROMIUM_PATH: findOrInstallChromium() };
 const hasPostgres = findPostgres() !== null;
+const runsWebKit = hasWebKit();
 
 const results = Object.entries(SUITES).map(([name, line]) => {
   announce(name);
@@ -28,4 +30,5 @@ for (const { name, passed, seconds } of results) {
   console.log(`${passed ? 'passed' : 'FAILED'}  ${name} (${seconds} s)`);
 }
 if (!hasPostgres) sayPostgresIsMissing();
+if (!runsWebKit) console.warn(`${WEBKIT_IS_MISSING}\nThe test in WebKit was left out.`);
 process.exitCode = results.every((result) => result.passed) ? 0 : 1;

@@ -5,17 +5,26 @@ const STYLES = {
   time: { hour: 'numeric', minute: '2-digit' },
   moment: { month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' },
   full: { year: 'numeric', month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' },
+  date: { year: 'numeric', month: '2-digit', day: '2-digit' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 const formats = new Map<string, Intl.DateTimeFormat>();
 
 export type TimeStyle = keyof typeof STYLES;
 
+/** An older tablet may not know the store's zone. It then shows its own, and names it. */
+function formatFor(style: TimeStyle, timeZone?: string): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...STYLES[style], timeZone });
+  } catch {
+    return new Intl.DateTimeFormat('en-US', { ...STYLES[style], timeZoneName: 'short' });
+  }
+}
+
 /** A time as the store's clock shows it, whatever the tablet's zone. */
 export function showTime(time: string | number, style: TimeStyle, timeZone?: string): string {
   const key = `${style} ${timeZone}`;
-  const format =
-    formats.get(key) ?? new Intl.DateTimeFormat('en-US', { ...STYLES[style], timeZone });
+  const format = formats.get(key) ?? formatFor(style, timeZone);
   formats.set(key, format);
   return format.format(new Date(time));
 }

@@ -1,11 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as KeepAwake from 'expo-keep-awake';
 import * as Print from 'expo-print';
 import { Platform } from 'react-native';
 import { keys, launchApp, scan, sees, seesField, startServer, tap } from './support/tabletApp';
 
-jest.mock('expo-print', () => ({ printAsync: jest.fn(), selectPrinterAsync: jest.fn() }));
+jest.mock('expo-print', () => ({
+  printAsync: jest.fn(),
+  printToFileAsync: jest.fn(async () => ({ uri: 'file:///slip.pdf' })),
+  selectPrinterAsync: jest.fn(),
+}));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
 jest.mock('expo-audio', () => ({}));
 jest.mock('expo-camera/build/ExpoCameraManager', () => ({
   getCameraPermissionsAsync: async () => ({ status: 'undetermined', canAskAgain: true }),
@@ -14,6 +23,8 @@ jest.mock('expo-camera/build/ExpoCameraManager', () => ({
 const CARD = '6035710000000018';
 const PIN = '482913';
 const PRINTER = { name: 'Counter printer', url: 'ipp://printer.local/ipp' };
+
+const drawPage = Platform.select({ ios: Print.printAsync, android: Print.printToFileAsync });
 
 let stopServer;
 beforeAll(async () => void (stopServer = await startServer()));
@@ -43,7 +54,6 @@ test('a shift from sign-in to cash-up', async () => {
 
   await scan(`;${CARD}=4912101?`);
   await tap('$25');
-  expect(screen.getByTestId('main-button').props.focusable).toBe(Platform.OS !== 'android');
   await scan('441943854983');
   await sees('The scan was ignored.');
   await confirm('Confirm sale of $25.00 on card 0018', /as a gift card sale/);
@@ -53,15 +63,18 @@ test('a shift from sign-in to cash-up', async () => {
   await tap('Print');
   if (Platform.OS === 'ios') await tap('Retry printing');
   await sees('Reprint');
-  expect(Print.printAsync.mock.calls).toEqual([
+  expect(drawPage.mock.calls).toEqual([
     [
-      expect.objectContaining({
+      {
         html: expect.stringContaining('•••• 0018'),
         width: 227,
+        height: expect.any(Number),
         printerUrl: Platform.select({ ios: PRINTER.url }),
-      }),
+      },
     ],
   ]);
+  expect(KeepAwake.activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
+  expect(KeepAwake.deactivateKeepAwake).not.toHaveBeenCalled();
   await tap('Done');
 
   await tap('Add Value');
@@ -104,9 +117,9 @@ test('a shift from sign-in to cash-up', async () => {
   await tap('Approve as Demo Manager');
   await sees('Shift closed');
   await sees('Reprint');
-  expect(Print.printAsync.mock.lastCall[0].html).toContain(
-    '<span>Variance</span> <span>−$5.00</span>',
-  );
+  expect(drawPage.mock.lastCall[0].html).toContain('<span>Variance</span> <span>−$5.00</span>');
+
+  expect(KeepAwake.deactivateKeepAwake).toHaveBeenCalledTimes(1);
 
   const stored = JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
   expect(stored).toContain('Juniper Grill');

@@ -5,7 +5,11 @@ import { PrintButton } from '@/components/receipt/PrintButton';
 import { usePreferences } from '@/lib/storage/preferences';
 import '@/lib/i18n';
 
-jest.mock('expo-print', () => ({ printAsync: jest.fn(), selectPrinterAsync: jest.fn() }));
+jest.mock('expo-print', () => ({
+  printAsync: jest.fn(),
+  printToFileAsync: jest.fn(async () => ({ uri: 'file:///slip.pdf' })),
+  selectPrinterAsync: jest.fn(),
+}));
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
@@ -76,6 +80,25 @@ if (Platform.OS === 'ios') {
     expect(button('Reprint')).toBeEnabled();
   });
 } else {
+  test('the dialog gets a file of the width of the roll', async () => {
+    render(<PrintButton slip={SLIP} />);
+    await press('Print');
+    expect(Print.printToFileAsync.mock.lastCall).toMatchObject([{ width: 227 }]);
+    expect(Print.printAsync.mock.calls).toEqual([[{ uri: 'file:///slip.pdf' }]]);
+  });
+
+  test('a print that was cancelled in the dialog does not make the next one a copy', async () => {
+    const isMarked = () => Print.printToFileAsync.mock.lastCall[0].html.includes('Reprint');
+    render(<PrintButton slip={SLIP} />);
+    await press('Print');
+    await press('Reprint');
+    await press('No, print the original');
+    expect([Print.printAsync.mock.calls.length, isMarked()]).toEqual([2, false]);
+    await press('Reprint');
+    await press('Yes, print a copy');
+    expect(isMarked()).toBe(true);
+  });
+
   test('a failed print offers no pairing, and Back skips it', async () => {
     await failToPrint();
     expect(button('Pair a printer')).toBeNull();

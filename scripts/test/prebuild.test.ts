@@ -68,9 +68,9 @@ describe.each([
     expect(read('android/app/src/main/res/values/styles.xml')).toContain('splashscreen_logo');
   });
 
-  test('asks the user for the camera and nothing else, and does nothing in the background', () => {
+  test('asks the user for the camera and the local network only, and does nothing in the background', () => {
     const asked = Object.keys(info()).filter((key) => key.endsWith('UsageDescription'));
-    expect(asked).toEqual(['NSCameraUsageDescription']);
+    expect(asked.sort()).toEqual(['NSCameraUsageDescription', 'NSLocalNetworkUsageDescription']);
     expect(info()).not.toHaveProperty('UIBackgroundModes');
 
     const kept = manifest().matchAll(/<uses-permission(?![^>]*"remove")[^>]*permission\.(\w+)/g);
@@ -82,6 +82,13 @@ describe.each([
     ]);
     expect(manifest()).not.toContain('<service');
     expect(manifest()).toContain('android:allowBackup="false"');
+  });
+
+  test('starts in a scene, as iOS 27 demands', () => {
+    expect(JSON.stringify(info().UIApplicationSceneManifest)).toContain('EXExpoAppSceneDelegate');
+    const delegate = read('ios/GiftCards/AppDelegate.swift');
+    expect(delegate).toContain('ExpoReactNativeFactoryProvider');
+    expect(delegate).not.toContain('startReactNative');
   });
 
   test('is not restarted by pairing a reader', () => {
@@ -103,12 +110,14 @@ describe.each([
       androidFile: fs.existsSync(join(app, 'android/app/google-services.json')),
       start: read('ios/GiftCards/AppDelegate.swift').includes('FirebaseApp.configure()'),
       pods: read('ios/Podfile').includes('$RNFirebaseDisableSPM = true'),
+      frameworks: read('ios/Podfile.properties.json').includes('"ios.useFrameworks": "static"'),
       iosFile: fs.existsSync(join(app, 'ios/GiftCards/GoogleService-Info.plist')),
     }).toEqual({
       gradle: firebase,
       androidFile: firebase,
       start: firebase,
       pods: firebase,
+      frameworks: firebase,
       iosFile: firebase,
     });
 

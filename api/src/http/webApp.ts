@@ -3,7 +3,7 @@ import fastifyStatic from '@fastify/static';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 
 /** Metro puts a hash of the content in the name of every bundle and asset. */
-const HASHED_NAME = /[.-][0-9a-f]{32}[.@][^/\\]*$/;
+export const HASHED_NAME = /[.-][0-9a-f]{32}[.@][^/\\]*$/;
 
 function sendWebFile(reply: FastifyReply, path: string): FastifyReply {
   const cacheControl = HASHED_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache';
@@ -27,6 +27,10 @@ export async function serveWebApp(app: FastifyInstance, folder: string): Promise
   });
   app.get('/', (_request, reply) => reply.redirect('/app'));
   app.get('/app', (_request, reply) => sendWebFile(reply, 'index.html'));
+  // Unless it is allowed more, the worker could serve `/app/` but not `/app`.
+  app.get('/app/sw.js', (_request, reply) =>
+    sendWebFile(reply.header('service-worker-allowed', '/app'), 'sw.js'),
+  );
   app.get<{ Params: { '*': string } }>('/app/*', ({ params }, reply) =>
     sendWebFile(reply, extname(params['*']) ? params['*'] : 'index.html'),
   );

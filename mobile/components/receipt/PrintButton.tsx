@@ -2,8 +2,8 @@ import Printer from 'lucide-react-native/icons/printer';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Sheet } from '@/components/ui';
-import { pairPrinter } from '@/lib/print/printer';
-import { printOnRecord, useWasPrinted } from '@/lib/print/printOnRecord';
+import { asksIfPrinted, pairPrinter } from '@/lib/print/printer';
+import { forgetPrint, printOnRecord, useWasPrinted } from '@/lib/print/printOnRecord';
 import type { Slip } from '@/lib/print/slip';
 import { usePreferences } from '@/lib/storage/preferences';
 
@@ -27,12 +27,13 @@ export function PrintButton({
   className,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const [status, setStatus] = useState<'idle' | 'printing' | 'failed' | 'unread'>(
+  const [status, setStatus] = useState<'idle' | 'printing' | 'failed' | 'unread' | 'unsure'>(
     atOnce ? 'printing' : 'idle',
   );
   const isPaired = usePreferences(({ printer }) => printer !== null);
   const [lastSent, setLastSent] = useState<Slip | null>(null);
-  const wasPrinted = useWasPrinted(typeof slip === 'function' ? lastSent : slip);
+  const known = typeof slip === 'function' ? lastSent : slip;
+  const wasPrinted = useWasPrinted(known);
 
   function sendSlip(ready: Slip): void {
     printOnRecord(ready, reprint).then(
@@ -54,6 +55,11 @@ export function PrintButton({
     send();
   }
 
+  function printOriginal(): void {
+    if (known) forgetPrint(known);
+    print();
+  }
+
   function printElsewhere(): void {
     setStatus('printing');
     pairPrinter().then(send, () => setStatus('failed'));
@@ -72,8 +78,21 @@ export function PrintButton({
         label={label ?? t(reprint || wasPrinted ? 'print.reprint' : 'print.print')}
         busy={status === 'printing'}
         className={className}
-        onPress={print}
+        onPress={asksIfPrinted && wasPrinted && !reprint ? () => setStatus('unsure') : print}
       />
+      {status === 'unsure' && (
+        <Sheet
+          icon={Printer}
+          title={t('print.unsure')}
+          onCancel={() => setStatus('idle')}
+          footer={
+            <>
+              <ActionButton label={t('print.cameOut')} onPress={print} />
+              <ActionButton look="tinted" label={t('print.neverCame')} onPress={printOriginal} />
+            </>
+          }
+        />
+      )}
       {(status === 'failed' || status === 'unread') && (
         <Sheet
           icon={Printer}

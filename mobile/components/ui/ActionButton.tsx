@@ -25,7 +25,6 @@ export interface ActionButtonProps {
   /** The screen's main action, drawn taller. */
   large?: boolean;
   className?: string;
-  focusable?: boolean;
   /** On the web, its `data-` attributes. */
   dataSet?: Record<string, string>;
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { useUntaken } from '@/lib/reader/useKeyTarget';
 import { ActionButton, type ActionButtonProps } from './ActionButton';
 import { AppText } from './AppText';
@@ -14,12 +14,7 @@ export function CommitButton(props: ActionButtonProps): ReactElement {
   return (
     <View>
       <Wobble cause={pointed}>
-        {/* Android presses a focusable view on Enter. A screen reader still reaches this one. */}
-        <ActionButton
-          focusable={Platform.OS !== 'android'}
-          dataSet={{ commits: props.large ? 'main' : 'other' }}
-          {...props}
-        />
+        <ActionButton dataSet={{ commits: props.large ? 'main' : 'other' }} {...props} />
       </Wobble>
       {pointed !== null && (
         <View className="pointer-events-none absolute -top-5 self-center rounded-full bg-ink px-3">

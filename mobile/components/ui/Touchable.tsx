@@ -1,5 +1,5 @@
 import { useLayoutEffect, useRef, type ReactElement } from 'react';
-import { Pressable, type GestureResponderEvent, type PressableProps } from 'react-native';
+import { Platform, Pressable, type GestureResponderEvent, type PressableProps } from 'react-native';
 import { noteActivity } from '@/lib/platform/activity';
 import { keyStream } from '@/lib/reader/keyStream';
 import { admitTap } from '@/lib/reader/tapGuard';
@@ -32,11 +32,20 @@ export function Touchable({ className = '', onPress, run, ...rest }: TouchablePr
     keyStream.afterKeys(() => current.current?.says === says && current.current?.onPress());
   }
 
+  // On Android a reader's Tab lands here, and its Enter would click. Without `focusable` nothing
+  // hears a click, TalkBack's included, so that comes as an action.
+  const deafToKeys = Platform.OS === 'android' && {
+    focusable: false,
+    accessibilityActions: [{ name: 'activate' }],
+    onAccessibilityAction: () => press(),
+  };
+
   return (
     <Pressable
       role="button"
       className={`active:opacity-70 web:touch-manipulation web:select-none ${FOCUS_RING} ${className}`}
       onPress={press}
+      {...deafToKeys}
       {...rest}
     />
   );

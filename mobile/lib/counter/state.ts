@@ -89,6 +89,13 @@ export function amountOf(counter: Counter): AmountDraft {
 
 export const hasStack = ({ stack }: Counter): boolean => cardsOf(stack).length > 0;
 
+/** Whether anything of a guest is in hand: a card, a bill, a receipt, or the start of one. */
+export function hasGuest(counter: Counter): boolean {
+  const { card, entry, bill, result } = counter;
+  const held = card ?? entry.phone ?? bill ?? result;
+  return held !== null || entry.digits !== '' || hasEntered(counter) || hasStack(counter);
+}
+
 /** The clerk has left Bulk Sell with unsold cards, and has yet to say what becomes of them. */
 export function isLeavingStack(counter: Counter): boolean {
   return counter.desk !== 'bulk' && counter.result === null && hasStack(counter);

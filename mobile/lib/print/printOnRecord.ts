@@ -15,6 +15,12 @@ export function useWasPrinted(slip: Slip | null): boolean {
   return usePreferences(({ printed }) => isAmong(printed, slip));
 }
 
+/** For a slip that was sent to the printer and never came out. */
+export function forgetPrint({ identity = '' }: Slip): void {
+  const lost = fingerprint(identity);
+  usePreferences.setState(({ printed }) => ({ printed: printed.filter((one) => one !== lost) }));
+}
+
 /** Prints and remembers it. A slip that has been printed, or is known to be a copy, is marked. */
 export async function printOnRecord(slip: Slip, knownCopy: boolean): Promise<void> {
   const isCopy = knownCopy || isAmong(usePreferences.getState().printed, slip);

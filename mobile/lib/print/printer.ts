@@ -3,12 +3,13 @@ import { Platform } from 'react-native';
 import { usePreferences } from '../storage/preferences';
 import type { Slip } from './slip';
 import { slipHtml } from './slipHtml';
-
-/** Sizes are in points. A roll has no length of its own, so a page is as long as its slip. */
-const ROLL = { width: 227, header: 150, line: 20, lettersPerLine: 36, longest: 2000 };
+import { pageFor } from './slipPage';
 
 /** Only iOS remembers a printer for an app. Elsewhere the system's dialog chooses. */
 export const canPairPrinter: boolean = Platform.OS === 'ios';
+
+/** Android answers as soon as its dialog opens, so only the clerk knows of a cancel. */
+export const asksIfPrinted: boolean = Platform.OS === 'android';
 
 /** Rejects if the person cancels. */
 export async function pairPrinter(): Promise<void> {
@@ -19,15 +20,11 @@ export async function pairPrinter(): Promise<void> {
 /** Rejects on no printer, a cancel or a failure, as far as the platform tells. */
 export async function printSlip(slip: Slip): Promise<void> {
   if (canPairPrinter && !usePreferences.getState().printer) await pairPrinter();
-  const rows = slip.sections.reduce(
-    (count, { lines, text = '' }) =>
-      count + lines.length + Math.ceil(text.length / ROLL.lettersPerLine) + 1,
-    0,
+  const page = { html: slipHtml(slip), ...pageFor(slip) };
+  // Android lays HTML out again for its dialog's paper, and keeps a size only in a file.
+  await Print.printAsync(
+    Platform.OS === 'android'
+      ? { uri: (await Print.printToFileAsync(page)).uri }
+      : { ...page, printerUrl: usePreferences.getState().printer?.url },
   );
-  await Print.printAsync({
-    html: slipHtml(slip),
-    printerUrl: usePreferences.getState().printer?.url,
-    width: ROLL.width,
-    height: Math.min(ROLL.longest, ROLL.header + rows * ROLL.line),
-  });
 }

@@ -2,6 +2,7 @@ import type { Slip } from './slip';
 import { slipHtml } from './slipHtml';
 
 export const canPairPrinter = false;
+export const asksIfPrinted = false;
 
 export function pairPrinter(): Promise<void> {
   return Promise.reject(new Error("A browser's own dialog chooses the printer"));

@@ -7,6 +7,10 @@ const REFOCUS_MS = 200;
 /** The field holds whole scans, bank cards' too. */
 const UNSEEN = { position: 'absolute', width: 1, height: 1, opacity: 0 } as const;
 
+/** Android tells of a hardware Backspace only if it deletes something. No reader sends this sign. */
+const FILLER = '░';
+const FILLING = FILLER.repeat(24);
+
 /** Mounted fields, newest last. A sheet is a window of its own, and brings its own. */
 const fields: TextInput[] = [];
 
@@ -18,7 +22,7 @@ interface FieldProps {
 
 function CatchingField({ onFocus, onSpent }: FieldProps): ReactElement {
   const input = useRef<TextInput>(null);
-  const heard = useRef('');
+  const heard = useRef(FILLING);
 
   useEffect(() => {
     const field = input.current;
@@ -34,7 +38,7 @@ function CatchingField({ onFocus, onSpent }: FieldProps): ReactElement {
       const personIsTyping =
         TextInput.State.currentlyFocusedInput() && !fields.some((other) => other.isFocused());
       if (!personIsTyping && !field.isFocused()) field.focus();
-      if (heard.current !== '' && keyStream.isQuiet()) onSpent();
+      if (heard.current !== FILLING && keyStream.isQuiet()) onSpent();
     };
     tend();
     const timer = setInterval(tend, REFOCUS_MS);
@@ -50,8 +54,10 @@ function CatchingField({ onFocus, onSpent }: FieldProps): ReactElement {
 
   function hear(text: string): void {
     noteActivity();
-    if (text.length < heard.current.length) keyStream.erase();
-    for (const key of text.slice(heard.current.length)) keyStream.type(key);
+    for (let lost = heard.current.length - text.length; lost > 0; lost--) keyStream.erase();
+    // The filler is left out, so that it makes no difference which side of it the cursor began.
+    const known = heard.current.replaceAll(FILLER, '').length;
+    for (const key of text.replaceAll(FILLER, '').slice(known)) keyStream.type(key);
     heard.current = text;
   }
 
@@ -61,6 +67,9 @@ function CatchingField({ onFocus, onSpent }: FieldProps): ReactElement {
       testID="key-catcher"
       aria-hidden
       caretHidden
+      defaultValue={FILLING}
+      // With any other, iOS curls the quotes and joins the dashes of a French or Belgian layout.
+      keyboardType="ascii-capable"
       autoCorrect={false}
       autoCapitalize="none"
       autoComplete="off"
@@ -71,9 +80,6 @@ function CatchingField({ onFocus, onSpent }: FieldProps): ReactElement {
       onFocus={onFocus}
       onBlur={onBlur}
       onChangeText={hear}
-      onKeyPress={({ nativeEvent }) => {
-        if (nativeEvent.key === 'Backspace' && heard.current === '') keyStream.erase();
-      }}
       onSubmitEditing={() => keyStream.terminate('enter') || keyStream.enterAlone()}
     />
   );

@@ -65,8 +65,17 @@ export function dropPeople(isGone: (person: Person) => boolean): void {
   if (people.some(isGone)) setPeople(people.filter((one) => !isGone(one)));
 }
 
+async function storedIds(): Promise<string[]> {
+  return (await vaults.session.read(INDEX_KEY))?.split(',') ?? [];
+}
+
+export async function forgetStoredPeople(): Promise<void> {
+  for (const key of [...(await storedIds()).map(keyOf), INDEX_KEY])
+    await vaults.session.remove(key);
+}
+
 export async function loadPeople(): Promise<void> {
-  const ids = (await vaults.session.read(INDEX_KEY))?.split(',') ?? [];
+  const ids = await storedIds();
   const texts = await Promise.all(ids.map((id) => vaults.session.read(keyOf(id))));
   const people = texts.flatMap(
     (text) => personSchema.safeParse(JSON.parse(text ?? 'null')).data ?? [],

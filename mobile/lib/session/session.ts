@@ -4,10 +4,12 @@ import { callServer } from '../api/connection';
 import type { Answer, Call, Failure } from '../api/http';
 import { noteActivity, restoreActivity } from '../platform/activity';
 import { otherTabs } from '../platform/otherTabs';
-import { deviceId, loadDevice } from '../storage/device';
+import { deviceId, forgetDevice, loadDevice } from '../storage/device';
+import { onNewInstall } from '../storage/install';
 import { usePreferences } from '../storage/preferences';
 import { vaults } from '../storage/vault';
-import { amendPerson, dropPeople, loadPeople, notePerson, usePeople, type Person } from './people';
+import { amendPerson, dropPeople, forgetStoredPeople, loadPeople, notePerson } from './people';
+import { usePeople, type Person } from './people';
 import { useSession, type Workplace } from './workplace';
 import { fetchWorkplace } from './workplaceSync';
 
@@ -137,6 +139,9 @@ export function unlock({ token }: Person, secret: UnlockRequest): Promise<Answer
 export async function restoreSession(
   savedWorkplace: (token: string) => Promise<Workplace | null>,
 ): Promise<void> {
+  await onNewInstall(() =>
+    Promise.all([vaults.session.remove(TOKEN_ENTRY), forgetStoredPeople(), forgetDevice()]),
+  );
   const [token] = await Promise.all([
     vaults.session.read(TOKEN_ENTRY),
     loadDevice(),

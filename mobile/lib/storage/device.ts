@@ -17,14 +17,20 @@ async function readOrMint(key: string): Promise<string> {
   return minted;
 }
 
+const KEYS = ['device.id', 'device.salt'] as const;
+
 let device = { id: '', salt: '' };
 
 export async function loadDevice(): Promise<void> {
-  const [id, salt] = await Promise.all([readOrMint('device.id'), readOrMint('device.salt')]);
+  const [id, salt] = await Promise.all([readOrMint(KEYS[0]), readOrMint(KEYS[1])]);
   device = { id, salt };
 }
 
-/** This tablet's name to the server. Its open shift hangs on it, so nothing ever clears it. */
+export function forgetDevice(): Promise<unknown> {
+  return Promise.all(KEYS.map(vaults.device.remove));
+}
+
+/** This tablet's name to the server. Its open shift hangs on it, so only a reinstall clears it. */
 export function deviceId(): string {
   return device.id;
 }

@@ -8,7 +8,14 @@ function vaultOver(storage: Storage): Vault {
   };
 }
 
+/**
+ * A tab's sessions end with it. A tablet stops an app on its home screen whenever it likes, so
+ * there they last as in the native app, and the browser is asked never to clear its storage.
+ */
+const isInstalled = matchMedia('(display-mode: standalone)').matches;
+if (isInstalled && isSecureContext) void navigator.storage.persist();
+
 export const vaults: Record<Lifetime, Vault> = {
-  session: vaultOver(sessionStorage),
+  session: vaultOver(isInstalled ? localStorage : sessionStorage),
   device: vaultOver(localStorage),
 };

@@ -1,5 +1,5 @@
 import { router, type Href } from 'expo-router';
-import type { Counter } from '../counter/state';
+import { hasGuest, type Counter } from '../counter/state';
 import { send, useCounter } from '../counter/store';
 import { usePeople } from '../session/people';
 import type { Workplace } from '../session/workplace';
@@ -27,6 +27,10 @@ export function parkWork({ identity, shift }: Workplace): void {
   const { id } = identity.user;
   if (usePeople.getState().some((one) => one.id === id))
     parked.set(id, { shiftId: shift?.id, counter: useCounter.getState(), address });
+}
+
+export function hasParkedGuest(): boolean {
+  return [...parked.values()].some((work) => hasGuest(work.counter));
 }
 
 export function resumeWork({ identity, shift }: Workplace): void {

@@ -20,6 +20,7 @@ import { refreshWorkplace, WORKPLACE_READ } from '../session/workplaceSync';
 import { useWrites } from '../writes/writeState';
 import { noteAddress } from './parkedWork';
 import { runCounter } from './runCounter';
+import { useTabletUpkeep } from './useTabletUpkeep';
 
 onlineManager.setEventListener(onOnlineChange);
 
@@ -74,6 +75,7 @@ function keepCheckingIn(): () => void {
 
 /** The background work of a running app. */
 export function useUpkeep(): void {
+  useTabletUpkeep();
   useEffect(() => {
     const stops = [
       watchConnection(),

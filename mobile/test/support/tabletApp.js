@@ -43,7 +43,7 @@ export async function keys(text) {
 /** As a tablet delivers a reader's keys: the focused field's whole text each time, then Enter. */
 export async function scan(text) {
   const field = screen.getAllByTestId('key-catcher', { includeHiddenElements: true }).at(-1);
-  const before = (field.heard ??= '');
+  const before = (field.heard ??= field.props.defaultValue);
   for (let end = 1; end <= text.length; end++)
     fireEvent.changeText(field, before + text.slice(0, end));
   field.heard += text;
