@@ -1,9 +1,14 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { connectInMemory, type Database } from '../src/database/connection';
 import { migrate } from '../src/database/migrate';
 import type { LogOptions } from '../src/http/logging';
 import { serveWebApp } from '../src/http/webApp';
+import { importBalances, type ImportRequest } from '../src/operator/import/importBalances';
 import { applyProgram } from '../src/operator/provisioning/applyProgram';
 import { setFrozen } from '../src/operator/provisioning/issuedCards';
+import { tasksOn } from '../src/operator/relay/tasks';
 import { buildServer } from '../src/server';
 import { installFaults } from './support/faults';
 import { sampleProgram, uniqueMerchant, type TestProgram } from './support/merchants';
@@ -44,6 +49,29 @@ export async function startStandIn(options: StandInOptions = {}) {
     apply: (draft: unknown) => applyProgram(database, draft),
     freeze: (number: string) => setFrozen({ database }, { number, frozen: true }),
     unfreeze: (number: string) => setFrozen({ database }, { number, frozen: false }),
+
+    /** Runs `import` on the text of a balance file, and returns what it printed. */
+    async importCards(
+      merchantCode: string,
+      csv: string,
+      options: Partial<ImportRequest> = {},
+      run = tasksOn({ database, clock: now, onProgress: () => {} }),
+    ) {
+      const folder = await mkdtemp(join(tmpdir(), 'giftcards-import-'));
+      const request = {
+        merchantCode,
+        fileName: join(folder, 'cards.csv'),
+        columns: {},
+        states: [],
+      };
+      const said: string[] = [];
+      const output = { say: (...lines: string[]) => said.push(...lines), onProgress: () => {} };
+      await writeFile(request.fileName, csv);
+      await importBalances(run, { ...request, ...options }, output).finally(() =>
+        rm(folder, { recursive: true }),
+      );
+      return said.join('\n');
+    },
 
     /** Applies a `uniqueMerchant`, so that a test shares no data with any other. */
     async addMerchant(terms?: Partial<TestProgram['merchant']>) {

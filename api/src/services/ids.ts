@@ -1,4 +1,4 @@
-import { v7 } from 'uuid';
+import { parse, v7 } from 'uuid';
 
 const UUID = /^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$/;
 
@@ -12,7 +12,8 @@ export function asId(text: string): string | null {
  * begins with one byte of that time, so the same index finds it among a 256th of the ids.
  */
 export function timeOrderedId(now: Date): string {
-  const id = v7({ msecs: now.getTime() });
+  // `randomUUID` draws its randomness in bulk, which the library's own source does not.
+  const id = v7({ msecs: now.getTime(), random: parse(crypto.randomUUID()) });
   return id.slice(0, -8) + id.slice(4, 6) + id.slice(-6);
 }
 

@@ -1,3 +1,4 @@
+import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect } from 'vitest';
 import type { Database } from '../../src/database/connection';
@@ -29,6 +30,11 @@ export function useServedLedger(kind: string) {
     giftcards,
     apply,
     withInput: (input: string, ...args: string[]) => commandLine.run(args, env, input),
+    /** Runs a command with a file of this content as its last argument. */
+    withFile(content: string, ...args: string[]) {
+      writeFileSync(join(commandLine.cwd, 'input'), content);
+      return giftcards(...args, 'input');
+    },
     url: () => server.url,
 
     async newMerchant() {

@@ -98,7 +98,7 @@ function gather(packed: string[], file: BalanceFile, { maxBalance }: ImportTerms
   }
   counts.phones = phones.length;
   const lineOf = (phone: string): number =>
-    unpack(batches.find((batch) => batch.includes(`"${phone}"`)) ?? '').find(
+    unpack(batches.find((batch) => batch.includes(phone)) ?? '').find(
       (card) => card.phone === phone,
     )?.line ?? 0;
   checkPhones(phones, lineOf, bad);

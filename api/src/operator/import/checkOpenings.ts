@@ -69,7 +69,7 @@ function fateOf(
 
 export interface CheckedBatch {
   bad: BadLine[];
-  /** What is left once the cards that were imported before are taken out; null if that is all. */
+  /** What is to be booked, with what the ledger knows of each card; null if it knows none. */
   rest: OpeningBatch | null;
   before: { cards: number; balance: number };
 }
@@ -102,5 +102,10 @@ export async function checkOpenings(
     }
     return fate === null;
   });
-  return rest.length < rows.length ? { ...checked, rest: rest.map(pack).join() } : checked;
+  if (known.size === 0) return checked;
+  const asKnown = (row: Opening): Opening => {
+    const card = known.get(row.number);
+    return card ? { ...row, kind: card.kind, exists: true } : row;
+  };
+  return { ...checked, rest: rest.map(asKnown).map(pack).join() };
 }

@@ -1,36 +1,46 @@
 import { maskCard, type CardKind, type CardState } from '@giftcards/rules';
+import type { OpeningCard } from '../../services/ledger/openings';
 import { OperatorError } from '../operatorError';
 import { counted } from '../provisioning/applyEntries';
 
 const MOST_LINES_LISTED = 200;
 
 /** One card, as a balance file gives it. */
-export interface Opening {
-  number: string;
-  balance: number;
-  points: number;
-  state: CardState;
-  phone: string | null;
-  /** For a card that no range has issued. */
-  kind: CardKind;
+export interface Opening extends OpeningCard {
   line: number;
 }
 
-type Packed = [string, number, number, CardState, string | null, CardKind, number];
-
 /** As text, a million take a fraction of the memory of objects, and sort by number. */
-export function pack({ number, balance, points, state, phone, kind, line }: Opening): string {
-  return JSON.stringify([number, balance, points, state, phone, kind, line] satisfies Packed);
+export function pack({
+  number,
+  balance,
+  points,
+  state,
+  phone,
+  kind,
+  exists,
+  line,
+}: Opening): string {
+  return [number, balance, points, state, phone, kind, exists ? 1 : null, line].join(' ');
 }
 
 /** Some thousands of packed openings, parted by commas, in the order of their numbers. */
 export type OpeningBatch = string;
 
 export function unpack(batch: OpeningBatch): Opening[] {
-  return (JSON.parse(`[${batch}]`) as Packed[]).map(
-    ([number, balance, points, state, phone, kind, line]) =>
-      ({ number, balance, points, state, phone, kind, line }) satisfies Opening,
-  );
+  return (batch === '' ? [] : batch.split(',')).map((packed) => {
+    const [number = '', balance, points, state, phone, kind, exists, line] = packed.split(' ');
+    return {
+      number,
+      balance: Number(balance),
+      points: Number(points),
+      state: state as CardState,
+      phone: phone || null,
+      kind: kind as CardKind,
+      exists: exists !== '',
+      line: Number(line),
+    };
+  });
 }
 
 export interface BadLine {

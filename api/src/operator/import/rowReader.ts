@@ -76,7 +76,10 @@ export function rowReader(
       throw new BadCell('the balance is blank; write 0 if the card is empty');
     const phone = sound(phoneIn(textIn(cells, 'phone')));
     const kind = columns.kind === undefined ? 'both' : sound(kindIn(textIn(cells, 'kind')));
-    return { card: { number, balance, points, state, phone, kind, line }, stateWord };
+    return {
+      card: { number, balance, points, state, phone, kind, exists: false, line },
+      stateWord,
+    };
   }
 
   return (row) => {
