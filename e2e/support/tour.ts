@@ -185,6 +185,7 @@ export async function tour(
   await counter.keys('50');
   await stop('report', 'Variance −$5.00');
   await counter.tap(/^Close shift/);
+  await counter.field('Note on the variance (optional)').fill('A $5 load was rung up as food');
   await stop('report-closing', 'Close this shift?');
   await counter.tap('Close and print');
   await stop('approval', 'Ask a manager');
@@ -197,6 +198,8 @@ export async function tour(
   await counter.switchTo('manager1');
   await counter.tap('Store shifts');
   await stop('shifts', 'this tablet');
+  await counter.tap("Today's totals");
+  await stop('day', 'rung up as food');
   await counter.visit('/tablets');
   await stop('tablets', 'Demo Clerk (locked)');
   await counter.tap('Rename');

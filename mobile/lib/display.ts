@@ -1,10 +1,12 @@
 import { showMoney, type Store } from '@giftcards/rules';
+import { useServerNow } from './api/serverClock';
 import { useChosenStore, useWorkplace, type Workplace } from './session/workplace';
 
 const STYLES = {
   time: { hour: 'numeric', minute: '2-digit' },
   moment: { month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' },
   full: { year: 'numeric', month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' },
+  day: { weekday: 'long', year: 'numeric', month: 'long', day: 'numeric' },
   date: { year: 'numeric', month: '2-digit', day: '2-digit' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
@@ -29,6 +31,11 @@ export function showTime(time: string | number, style: TimeStyle, timeZone?: str
   return format.format(new Date(time));
 }
 
+/** As YYYY-MM-DD. */
+export function dateAt(time: string | number, timeZone?: string): string {
+  return showTime(time, 'date', timeZone).replace(/^(\d+)\/(\d+)\/(\d+).*/, '$3-$1-$2');
+}
+
 export function storeOf(workplace: Workplace, storeId: string): Store | undefined {
   return workplace.identity.stores.find((store) => store.id === storeId);
 }
@@ -41,6 +48,10 @@ export function useStoreTime(
   const chosen = useChosenStore();
   const store = (storeId ? storeOf(workplace, storeId) : null) ?? chosen;
   return (time, style = 'moment') => showTime(time, style, store?.timezone);
+}
+
+export function useStoreToday(storeId: string): string {
+  return dateAt(useServerNow(15_000), storeOf(useWorkplace(), storeId)?.timezone);
 }
 
 export function useMoney(): (cents: number, options?: { plus: boolean }) => string {

@@ -2,11 +2,12 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import camera from '@/locales/camera.en.json';
+import day from '@/locales/day.en.json';
 import en from '@/locales/en.json';
 import records from '@/locales/records.en.json';
 import staff from '@/locales/staff.en.json';
 
-const translation = { ...en, ...records, ...staff, camera };
+const translation = { ...en, ...records, ...staff, camera, day };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,8 +1,10 @@
 import { closeShiftRequest, currentShiftReply, openShiftRequest } from '@giftcards/rules';
 import { shiftPageQuery, shiftPageReply, shiftSchema } from '@giftcards/rules';
+import { dateField, storeDayReply } from '@giftcards/rules';
 import { guardedEndpoint } from '../http/endpoint';
 import { describeCurrentShift, describeShift, listShifts } from '../services/shifts/shiftReads';
 import { closeShift, openShift } from '../services/shifts/shiftWrites';
+import { describeStoreDay } from '../services/shifts/storeDay';
 import { idParams } from './params';
 
 export const shiftRoutes = [
@@ -62,5 +64,16 @@ export const shiftRoutes = [
       reply: shiftSchema,
     },
     (context, caller, { params, body }) => closeShift(context, caller, params.id, body),
+  ),
+  guardedEndpoint(
+    {
+      method: 'GET',
+      path: '/stores/:id/days/:date',
+      access: 'manager',
+      summary: "What was booked at a store on one day of its calendar, and that day's shifts",
+      params: idParams.extend({ date: dateField }),
+      reply: storeDayReply,
+    },
+    (context, caller, { params }) => describeStoreDay(context, caller, params),
   ),
 ];

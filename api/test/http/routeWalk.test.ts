@@ -63,6 +63,7 @@ const WALKS: Record<string, Walk> = {
   'POST /shifts/open': [({ storeId }) => ({ body: { storeId } }), 401, 409, 403, 404],
   'GET /shifts/current': [plain, 401, 200, 200, 200],
   'GET /shifts': [({ storeId }) => ({ url: `/shifts?storeId=${storeId}` }), 401, 403, 403, 404],
+  'GET /stores/:id/days/:date': [({ storeId }) => ({ url: `/stores/${storeId}/days/2027-03-01` }), 401, 403, 403, 404],
   'GET /shifts/:id': [({ shiftId }) => ({ url: `/shifts/${shiftId}` }), 401, 200, 403, 404],
   'POST /shifts/:id/close': [({ shiftId }) => ({ url: `/shifts/${shiftId}/close`, body: { posGiftSales: 0 } }), 401, 403, 403, 404],
   'GET /cards/:number': [({ number }) => ({ url: `/cards/${number}` }), 401, 200, 200, 404],

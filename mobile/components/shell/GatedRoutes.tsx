@@ -24,7 +24,7 @@ const GROUPS: { folder: string; needs: Access; routes: string[] }[] = [
     needs: 'signedIn',
     routes: ['stores', 'history', 'transaction', 'report', 'settings', 'reader-test'],
   },
-  { folder: '(manager)', needs: 'manager', routes: ['shifts', 'tablets'] },
+  { folder: '(manager)', needs: 'manager', routes: ['shifts', 'day', 'tablets'] },
   { folder: '(public)', needs: 'signedOut', routes: ['sign-in'] },
 ];
 

@@ -1,8 +1,10 @@
-import { reconcileShift, type PosFigures, type Shift, type ShiftTotals } from '@giftcards/rules';
+import { MAX_REASON_LENGTH, reconcileShift } from '@giftcards/rules';
+import type { PosFigures, Shift, ShiftTotals } from '@giftcards/rules';
 import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CommitButton, Notice, Sheet } from '@/components/ui';
+import { CommitButton, Notice, Sheet, TextField } from '@/components/ui';
+import type { ScanProofText } from '@/lib/reader/useScanProofText';
 import { readShiftAfresh } from '@/lib/reads/shifts';
 import { VarianceNotice } from './VarianceNotice';
 
@@ -11,13 +13,22 @@ export type Nets = Pick<ShiftTotals, 'netSales' | 'netRedeems'>;
 interface Props {
   shift: Shift;
   figures: PosFigures;
+  /** Null where there is no variance to explain. */
+  note: ScanProofText | null;
   blocked: string | null;
   onClose: (nets: Nets, print: boolean) => void;
   onCancel: () => void;
 }
 
 /** Asks about the totals as they are when it opens. If they move after that, it takes no answer. */
-export function CloseSheet({ shift, figures, blocked, onClose, onCancel }: Props): ReactElement {
+export function CloseSheet({
+  shift,
+  figures,
+  note,
+  blocked,
+  onClose,
+  onCancel,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const [asked, setAsked] = useState<ShiftTotals | 'reading' | 'unread'>('reading');
   useEffect(() => {
@@ -40,7 +51,6 @@ export function CloseSheet({ shift, figures, blocked, onClose, onCancel }: Props
       onCancel={onCancel}
       footer={
         <>
-          <VarianceNotice totals={shift.totals} figures={figures} />
           {obstacle !== null && <Notice text={obstacle} />}
           <CommitButton
             large
@@ -56,6 +66,18 @@ export function CloseSheet({ shift, figures, blocked, onClose, onCancel }: Props
           />
         </>
       }
-    />
+    >
+      <VarianceNotice totals={shift.totals} figures={figures} />
+      {note && (
+        <TextField
+          label={t('day.noteLabel')}
+          error={note.droppedScan ? t('void.scanIgnored') : undefined}
+          maxLength={MAX_REASON_LENGTH}
+          value={note.value}
+          onChangeText={note.onChangeText}
+          onSubmitEditing={note.onEnter}
+        />
+      )}
+    </Sheet>
   );
 }

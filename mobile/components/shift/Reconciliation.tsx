@@ -1,4 +1,4 @@
-import { readAmount, reconcileShift, type Shift } from '@giftcards/rules';
+import { readAmount, reconcileShift, scrubProse, type Shift } from '@giftcards/rules';
 import Diff from 'lucide-react-native/icons/diff';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,9 @@ import type { AmountEdit } from '@/lib/counter/amount';
 import { amountField } from '@/lib/counter/keyTargets';
 import { figuresOf, SIGNED, type PosLine, type PosTotals } from '@/lib/counter/posTotals';
 import { describeDifference } from '@/lib/print/reportSlip';
+import { holdsScan } from '@/lib/reader/typedOrScanned';
 import { useKeyTarget } from '@/lib/reader/useKeyTarget';
+import { useScanProofText } from '@/lib/reader/useScanProofText';
 import { useWorkplace } from '@/lib/session/workplace';
 import type { ChangeControl } from '@/lib/writes/useChange';
 import { CloseSheet, type Nets } from './CloseSheet';
@@ -34,6 +36,7 @@ export function Reconciliation({ shift, posTotals, change, onClosing }: Props): 
   const { drafts } = posTotals;
   const [line, setLine] = useState<PosLine>('posSales');
   const [asking, setAsking] = useState(false);
+  const typedNote = useScanProofText('', holdsScan);
   const edit = (how: AmountEdit): void => posTotals.edit(line, how);
   const toNextLine = line === 'posSales' ? () => setLine('posRedeems') : undefined;
   useKeyTarget({
@@ -51,12 +54,13 @@ export function Reconciliation({ shift, posTotals, change, onClosing }: Props): 
   });
   const obstacle = typo ?? change.blocked;
   const problem = obstacle ?? change.refusal;
+  const difference = describeDifference(shift.totals, figures, program.currency);
 
   function close(nets: Nets, print: boolean): void {
     setAsking(false);
     onClosing(print);
-    const difference = describeDifference(shift.totals, figures, program.currency);
-    void change.submit(changes.closeShift(shift.id, { ...figures, ...nets }), {
+    const note = (difference && scrubProse(typedNote.value.replace(/\s+/g, ' ').trim())) || null;
+    void change.submit(changes.closeShift(shift.id, { ...figures, ...nets, note }), {
       what: t('approval.close', { outcome: difference?.headline ?? t('report.balanced') }),
       needsManager: isManager ? null : t('report.managersOnly'),
     });
@@ -106,6 +110,7 @@ export function Reconciliation({ shift, posTotals, change, onClosing }: Props): 
         <CloseSheet
           shift={shift}
           figures={figures}
+          note={difference && typedNote}
           blocked={change.blocked}
           onClose={close}
           onCancel={() => setAsking(false)}

@@ -47,6 +47,8 @@ export const calls = {
   shift: (id: string) => get(`/shifts/${part(id)}`, wire.shiftSchema),
   shifts: (storeId: string, cursor: string | null) =>
     get(query('/shifts', { storeId, cursor }), wire.shiftPageReply),
+  storeDay: (storeId: string, date: string) =>
+    get(`/stores/${part(storeId)}/days/${date}`, wire.storeDayReply),
   card: (number: string) => get(`/cards/${number}`, wire.cardReply),
   accounts: (phone: string) => get(query('/accounts', { phone }), wire.accountsReply),
   transaction: (id: string) => get(`/transactions/${part(id)}`, wire.transactionReply),

@@ -27,6 +27,10 @@ function talliesIn(figures: object): [type: string, Tally][] {
   });
 }
 
+export function noteOn({ note }: Shift): string | undefined {
+  return note ? t('day.note', { note }) : undefined;
+}
+
 /** The two parts are flagged on their own, since −$20 and +$20 add up to nothing. */
 function reconciliation(shift: Shift, figures: PosFigures, currency: string): SlipSection | false {
   const verdict = reconcileShift(shift.totals, figures);
@@ -46,10 +50,11 @@ function reconciliation(shift: Shift, figures: PosFigures, currency: string): Sl
       difference(t('report.redeemsVariance'), redeemsVariance),
       { ...difference(t('report.variance'), variance), strong: true },
     ],
+    text: noteOn(shift),
   };
 }
 
-function personSection(person: PersonTotals, currency: string): SlipSection {
+export function personSection(person: PersonTotals, currency: string): SlipSection {
   const tally = (label: string, { count, amount }: Tally): SlipLine => ({
     label: `${label} (${count})`,
     value: showMoney(amount, currency),
@@ -65,18 +70,38 @@ function personSection(person: PersonTotals, currency: string): SlipSection {
   };
 }
 
-/** `figures` are the closed shift's own, those being typed, or null to leave reconciliation out. */
-export function reportSlip(workplace: Workplace, shift: Shift, figures: PosFigures | null): Slip {
-  const { currency } = workplace.program;
-  const { totals } = shift;
+export function totalsSections(totals: ShiftTotals, currency: string): SlipSection[] {
   const money = (cents: number): string => showMoney(cents, currency);
-  const byWhom = (time: string, name: string | null): string =>
-    `${showTime(time, 'full', storeOf(workplace, shift.storeId)?.timezone)}\n${name}`;
   const tallyLine = (type: string, { count, amount }: Tally, voided = false): SlipLine => ({
     label: `${(voided ? voidLabel : typeLabel)(type, { plural: true })} (${count})`,
     value: type === 'rewardRedeem' ? '–' : money(voided ? -amount : amount),
   });
   const undone = talliesIn(totals.void).filter(([, { count }]) => count > 0);
+  return [
+    { lines: talliesIn(totals).map(([type, tally]) => tallyLine(type, tally)) },
+    {
+      title: `${t('types.plural.void')} (${totals.void.count})`,
+      lines: undone.map(([type, tally]) => tallyLine(type, tally, true)),
+    },
+    {
+      lines: [
+        { label: t('report.netSales'), value: money(totals.netSales) },
+        { label: t('report.netRedeems'), value: money(totals.netRedeems) },
+        {
+          label: t('report.liability'),
+          value: showMoney(totals.liabilityChange, currency, { plus: true }),
+          strong: true,
+        },
+      ],
+    },
+  ];
+}
+
+/** `figures` are the closed shift's own, those being typed, or null to leave reconciliation out. */
+export function reportSlip(workplace: Workplace, shift: Shift, figures: PosFigures | null): Slip {
+  const { currency } = workplace.program;
+  const byWhom = (time: string, name: string | null): string =>
+    `${showTime(time, 'full', storeOf(workplace, shift.storeId)?.timezone)}\n${name}`;
 
   const report: Slip = {
     ...letterhead(workplace, shift.storeId),
@@ -96,22 +121,7 @@ export function reportSlip(workplace: Workplace, shift: Shift, figures: PosFigur
             : null,
         ]),
       },
-      { lines: talliesIn(totals).map(([type, tally]) => tallyLine(type, tally)) },
-      {
-        title: `${t('types.plural.void')} (${totals.void.count})`,
-        lines: undone.map(([type, tally]) => tallyLine(type, tally, true)),
-      },
-      {
-        lines: [
-          { label: t('report.netSales'), value: money(totals.netSales) },
-          { label: t('report.netRedeems'), value: money(totals.netRedeems) },
-          {
-            label: t('report.liability'),
-            value: showMoney(totals.liabilityChange, currency, { plus: true }),
-            strong: true,
-          },
-        ],
-      },
+      ...totalsSections(shift.totals, currency),
       figures && reconciliation(shift, figures, currency),
       ...(shift.byUser ?? []).map((person) => personSection(person, currency)),
     ]),

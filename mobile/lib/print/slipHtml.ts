@@ -8,7 +8,7 @@ body { margin: 0 auto; max-width: 72mm; font: 10pt/1.35 Helvetica, Arial, sans-s
 @media (min-width: 150mm) { body { max-width: 130mm; padding-top: 14mm; font-size: 12pt } }
 header { text-align: center; margin-bottom: .6em }
 h1 { margin: 0; font-size: 1.4em } h2 { margin: .6em 0 0; font-size: 1.2em } h3 { margin: 0 0 .2em; font-size: 1em }
-p { margin: 0 }
+p { margin: 0; white-space: pre-line }
 .mark { display: inline-block; margin: .4em .2em 0; padding: .1em .6em; border: 2px solid; font-weight: bold; text-transform: uppercase }
 section { padding: .5em 0; border-top: 1px dashed }
 .line { display: flex; justify-content: space-between; gap: 1em; break-inside: avoid }

@@ -1,4 +1,4 @@
-import type { Shift } from '@giftcards/rules';
+import type { Shift, StoreDayReply } from '@giftcards/rules';
 import { hashKey } from '@tanstack/react-query';
 import { calls } from '../api/calls';
 import { isOnline } from '../api/connection';
@@ -8,7 +8,19 @@ import type { PagedRead, Read } from './read';
 import { readClient } from './readClient';
 import { historyQuery } from './records';
 
-function shiftQuery(id: string): { queryKey: string[]; queryFn: () => Promise<Shift> } {
+interface Query<Data> {
+  queryKey: string[];
+  queryFn: () => Promise<Data>;
+}
+
+/** As the server has it now, for printing or closing; null if it does not answer. */
+async function readAfresh<Data>(options: Query<Data>): Promise<Data | null> {
+  if (!isOnline()) return null;
+  await readClient.cancelQueries(options);
+  return readClient.fetchQuery({ ...options, networkMode: 'always' }).catch(() => null);
+}
+
+function shiftQuery(id: string): Query<Shift> {
   return { ...STORED, queryKey: ['shift', id], queryFn: () => fetchOrThrow(calls.shift(id)) };
 }
 
@@ -16,13 +28,7 @@ export function useShiftById(id: string): Read<Shift> {
   return useRead(shiftQuery(id));
 }
 
-/** The shift as the server has it now, for printing or closing; null if it does not answer. */
-export async function readShiftAfresh(id: string): Promise<Shift | null> {
-  if (!isOnline()) return null;
-  const options = shiftQuery(id);
-  await readClient.cancelQueries(options);
-  return readClient.fetchQuery({ ...options, networkMode: 'always' }).catch(() => null);
-}
+export const readShiftAfresh = (id: string): Promise<Shift | null> => readAfresh(shiftQuery(id));
 
 /** Reads a shift's report and latest history ahead, so that they are there when offline. */
 export function readShiftAhead(shiftId: string): void {
@@ -45,4 +51,17 @@ export function useShiftList(storeId: string): PagedRead<Shift> {
       return { rows: page.shifts, nextCursor: page.nextCursor };
     }),
   );
+}
+
+function dayQuery(storeId: string, date: string): Query<StoreDayReply> {
+  const queryFn = (): Promise<StoreDayReply> => fetchOrThrow(calls.storeDay(storeId, date));
+  return { ...STORED, queryKey: ['day', storeId, date], queryFn };
+}
+
+export function useStoreDay(storeId: string, date: string): Read<StoreDayReply> {
+  return useRead(dayQuery(storeId, date));
+}
+
+export function readDayAfresh(storeId: string, date: string): Promise<StoreDayReply | null> {
+  return readAfresh(dayQuery(storeId, date));
 }

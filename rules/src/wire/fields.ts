@@ -50,6 +50,8 @@ export const pinField = z
   .string('must be text')
   .regex(new RegExp(`^\\d{${PIN_LENGTH}}$`), `must be ${PIN_LENGTH} digits`);
 export const reasonField = textField(MAX_REASON_LENGTH);
+const NOT_A_DATE = { error: 'must be a date written as YYYY-MM-DD', abort: true };
+export const dateField = z.iso.date(NOT_A_DATE).regex(/^2/, NOT_A_DATE);
 export const amountField = wholeNumber(0, MAX_AMOUNT, ' of cents');
 export const visitItemsField = z
   .array(z.object({ productId: idField, qty: wholeNumber(1, MAX_ITEM_QUANTITY) }), 'must be a list')

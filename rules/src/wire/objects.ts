@@ -214,6 +214,7 @@ export const shiftSchema = z.object({
   posGiftSales: cents.nullable(),
   posGiftRedeems: cents.nullable(),
   variance: cents.nullable(),
+  note: added(z.string().nullable(), 'What its closer said of the variance.'),
   totals: shiftTotalsSchema,
   byUser: added(z.array(personTotalsSchema), 'A line for each person, by name.'),
 });

@@ -6,8 +6,10 @@ import {
   cardSchema,
   guestAccountSchema,
   merchantSchema,
+  personTotalsSchema,
   refusalSchema,
   shiftSchema,
+  shiftTotalsSchema,
   staffUserSchema,
   storeSchema,
   transactionSchema,
@@ -44,6 +46,14 @@ export const tabletSchema = z.object({
   signedIn: z.array(z.object({ userName: z.string(), locked: z.boolean() })),
 });
 export const tabletsReply = z.object({ tablets: z.array(tabletSchema) });
+
+export const storeDayReply = z.object({
+  storeId: z.string(),
+  date: z.iso.date(),
+  totals: shiftTotalsSchema,
+  byUser: z.array(personTotalsSchema),
+  shifts: z.array(shiftSchema).describe('Each that was open on the day, whole, oldest first.'),
+});
 
 export const shiftPageReply = z.object({
   shifts: z.array(shiftSchema),
@@ -124,6 +134,7 @@ export type Approver = z.infer<typeof approverSchema>;
 export type ApproversReply = z.infer<typeof approversReply>;
 export type Tablet = z.infer<typeof tabletSchema>;
 export type TabletsReply = z.infer<typeof tabletsReply>;
+export type StoreDayReply = z.infer<typeof storeDayReply>;
 export type ShiftPageReply = z.infer<typeof shiftPageReply>;
 export type Activity = z.infer<typeof activitySchema>;
 export type ActivityPageReply = z.infer<typeof activityPageReply>;

@@ -49,6 +49,7 @@ export const closeShiftRequest = z.object({
   posGiftRedeems: shiftFigure.nullish(),
   netSales: asShown(shiftFigure),
   netRedeems: asShown(shiftFigure),
+  note: reasonField.nullish(),
   approval,
 });
 

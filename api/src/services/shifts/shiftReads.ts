@@ -9,13 +9,19 @@ import { ofShiftsTablet } from '../auth/tabletNames';
 import { asId } from '../ids';
 import { ROWS_PER_PAGE, toPage, unknownCursor } from '../paging';
 import { notFound, Refused } from '../refused';
-import { tallyOpenShift } from './tallies';
+import { tallyOpenShift, type Tallies } from './tallies';
 
 type ShiftRow = Row<'shifts'> & { tablet_id: string | null };
 
-async function toShift(database: Database, row: ShiftRow): Promise<Shift> {
-  const { tallies, person_tallies } =
-    row.state === 'open' ? await tallyOpenShift(database, row) : row;
+export async function withTallies<Own extends ShiftRow>(
+  database: Database,
+  row: Own,
+): Promise<Own & Tallies> {
+  const stored = { tallies: row.tallies ?? [], person_tallies: row.person_tallies ?? [] };
+  return { ...row, ...(row.state === 'open' ? await tallyOpenShift(database, row) : stored) };
+}
+
+export function toShift(row: ShiftRow & Tallies): Shift {
   return {
     id: row.id,
     storeId: row.store_id,
@@ -32,15 +38,16 @@ async function toShift(database: Database, row: ShiftRow): Promise<Shift> {
     posGiftSales: row.pos_gift_sales,
     posGiftRedeems: row.pos_gift_redeems,
     variance: row.variance,
-    totals: totalShift(tallies ?? []),
-    byUser: totalByPerson(person_tallies ?? []),
+    note: row.note,
+    totals: totalShift(row.tallies),
+    byUser: totalByPerson(row.person_tallies),
   };
 }
 
 const TABLET_ID = sql.raw<string | null>(ofShiftsTablet('id'));
 const TABLET_NAME = sql.raw<string | null>(`coalesce(tablet_name, ${ofShiftsTablet('name')})`);
 
-function shiftsOf(
+export function shiftsOf(
   database: Database,
   merchantId: string,
 ): SelectQueryBuilder<Tables, 'shifts', ShiftRow> {
@@ -67,7 +74,7 @@ export async function describeShift(
   caller: Caller,
   id: string,
 ): Promise<Shift> {
-  return toShift(database, await findShift(database, caller, id));
+  return toShift(await withTallies(database, await findShift(database, caller, id)));
 }
 
 export async function describeCurrentShift(
@@ -100,5 +107,6 @@ export async function listShifts(
     query = query.where(sql<boolean>`(state, seq) < (${last.state}, ${last.seq})`);
   }
   const { page, nextCursor } = toPage(await query.execute());
-  return { shifts: await Promise.all(page.map((row) => toShift(database, row))), nextCursor };
+  const rows = await Promise.all(page.map((row) => withTallies(database, row)));
+  return { shifts: rows.map(toShift), nextCursor };
 }

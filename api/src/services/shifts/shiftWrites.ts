@@ -1,4 +1,4 @@
-import { judgeClose, totalShift } from '@giftcards/rules';
+import { judgeClose, tidyReason, totalShift } from '@giftcards/rules';
 import type { CloseShiftRequest, OpenShiftRequest, Shift } from '@giftcards/rules';
 import type { Database } from '../../database/connection';
 import { storeIsInactive } from '../actor';
@@ -98,6 +98,7 @@ function close(
         pos_gift_sales: figures.posGiftSales,
         pos_gift_redeems: figures.posGiftRedeems,
         variance: figures.variance,
+        note: request.note && tidyReason(request.note),
         tallies: JSON.stringify(tallies),
         person_tallies: JSON.stringify(person_tallies),
       })

@@ -1,0 +1,1 @@
+export { StoreDayScreen as default } from '@/components/shift/StoreDayScreen';
