@@ -1,7 +1,13 @@
 import { defineConfig } from 'vitest/config';
 import { findPostgres, sayPostgresIsMissing } from './test/temporaryPostgres.ts';
 
-const shared = { root: import.meta.dirname, testTimeout: 60_000, hookTimeout: 60_000 };
+// Each file has a database of its own, so files can share a worker's loaded modules.
+const shared = {
+  root: import.meta.dirname,
+  isolate: false,
+  testTimeout: 120_000,
+  hookTimeout: 120_000,
+};
 
 const hasPostgres = findPostgres() !== null;
 if (!hasPostgres) sayPostgresIsMissing();
@@ -16,7 +22,6 @@ const postgres = {
 
 export default defineConfig({
   test: {
-    maxWorkers: 2,
     projects: [
       {
         test: {

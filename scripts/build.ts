@@ -10,7 +10,12 @@ const SHARED_INPUTS = ['rules', 'scripts', 'package.json', 'package-lock.json'];
 
 const PARTS = [
   { name: 'command', output: 'dist/cli.js', sources: ['api'], make: buildCommand },
-  { name: 'web app', output: 'dist/web', sources: ['mobile', 'decoder'], make: buildWeb },
+  {
+    name: 'web app, which takes about a minute the first time',
+    output: 'dist/web',
+    sources: ['mobile', 'decoder'],
+    make: buildWeb,
+  },
 ];
 
 function filesIn(path: string): string[] {

@@ -1,5 +1,6 @@
 import { mkdirSync } from 'node:fs';
 import { readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
@@ -26,10 +27,10 @@ function ownOriginEnv(): Record<string, string> {
 
 export async function buildWeb(output: string): Promise<void> {
   const draftInApp = `dist/web-${process.pid}`;
-  mustSucceed(`npx expo export --platform web --output-dir ${draftInApp}`, {
+  const flags = `--output-dir ${draftInApp} --max-workers ${availableParallelism()}`;
+  await mustSucceed(`npx expo export --platform web ${flags}`, {
     cwd: 'mobile',
     env: ownOriginEnv(),
-    stdio: ['ignore', process.stderr, process.stderr],
   });
   const draft = join('mobile', draftInApp);
   await buildServiceWorker(draft);

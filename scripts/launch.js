@@ -25,11 +25,13 @@ function isInstalled() {
 }
 
 function install() {
-  console.log('▸ Installing dependencies, which takes a few minutes the first time');
+  console.log('▸ Installing dependencies, which takes about a minute');
   const command = existsSync('node_modules') ? 'install' : 'ci';
   const line = `npm ${command} --include=dev --no-audit --no-fund`;
-  const { status } = spawnSync(line, { shell: true, stdio: 'inherit' });
-  if (status !== 0) process.exit(status ?? 1);
+  const { status, stdout, stderr } = spawnSync(line, { shell: true, encoding: 'utf8' });
+  if (status === 0) return;
+  console.error(`${stdout}${stderr}\nFailed: ${line}`);
+  process.exit(1);
 }
 
 /** npm also runs `prepare` after each install in a checkout, where nothing is being packed. */
@@ -49,12 +51,13 @@ requireNode();
 if (!isInstalled()) install();
 
 const { tsImport } = await import('tsx/esm/api');
-await (await tsImport('./build.ts', import.meta.url)).build();
-
 if (task === 'test') await tsImport('./testAll.ts', import.meta.url);
+else await (await tsImport('./build.ts', import.meta.url)).build();
+
 if (task === 'start') {
   // In this same process, so that signals reach the server.
   stopWithParent();
+  console.log('▸ Starting the demo');
   process.argv.splice(2, Infinity, 'demo', ...args);
   await import('../dist/cli.js');
 }

@@ -2,6 +2,7 @@
 import { findOrInstallChromium } from './chromium';
 import { mustSucceed } from './steps';
 
-mustSucceed('npx playwright test -c e2e randomClerk --workers=4', {
-  env: { RANDOM_CLERK_RUNS: '80', CHROMIUM_PATH: findOrInstallChromium() },
+await mustSucceed('npx playwright test -c e2e randomClerk --workers=4', {
+  env: { RANDOM_CLERK_RUNS: '80', CHROMIUM_PATH: await findOrInstallChromium() },
+  live: true,
 });

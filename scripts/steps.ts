@@ -1,4 +1,5 @@
-import { spawnSync, type SpawnSyncOptions } from 'node:child_process';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 
 export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
@@ -7,18 +8,31 @@ export function announce(step: string): void {
   console.error(`▸ ${step}`);
 }
 
-type StepOptions = Pick<SpawnSyncOptions, 'cwd' | 'stdio'> & { env?: Record<string, string> };
-
-/** Runs a command line with its output showing, and says whether it succeeded. */
-export function succeeds(line: string, { env, ...options }: StepOptions = {}): boolean {
-  const settings = { shell: true, stdio: 'inherit', ...options } as const;
-  const { status, signal } = spawnSync(line, { ...settings, env: { ...process.env, ...env } });
-  if (signal === 'SIGINT') process.exit(130);
-  return status === 0;
+interface StepOptions {
+  cwd?: string;
+  env?: Record<string, string>;
+  /** Shows its output as it comes, in place of returning it. */
+  live?: true;
 }
 
-export function mustSucceed(line: string, options?: StepOptions): void {
-  if (succeeds(line, options)) return;
-  console.error(`Failed: ${line}`);
+export async function runStep(
+  line: string,
+  { cwd, env, live }: StepOptions = {},
+): Promise<{ passed: boolean; output: string }> {
+  const stdio = live ? 'inherit' : 'pipe';
+  const child = spawn(line, { shell: true, stdio, cwd, env: { ...process.env, ...env } });
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) {
+    stream?.setEncoding('utf8').on('data', (text: string) => (output += text));
+  }
+  const [status] = await once(child, 'close');
+  return { passed: status === 0, output };
+}
+
+/** Its output is shown only if it fails, which ends this process. */
+export async function mustSucceed(line: string, options?: StepOptions): Promise<void> {
+  const { passed, output } = await runStep(line, options);
+  if (passed) return;
+  console.error(`${output}\nFailed: ${line}`);
   process.exit(1);
 }

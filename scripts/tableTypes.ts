@@ -1,6 +1,6 @@
 import { generate, PostgresDialect } from 'kysely-codegen';
 import { format, resolveConfig } from 'prettier';
-import { connectInMemory } from '../api/src/database/connection';
+import { connectInMemory } from '../api/test/support/inMemory';
 import { migrate } from '../api/src/database/migrate';
 
 export const TABLE_TYPES_FILE = 'api/src/database/columns.ts';

@@ -1,7 +1,8 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { connectInMemory, type Database } from '../src/database/connection';
+import type { Database } from '../src/database/connection';
+import { connectInMemory } from './support/inMemory';
 import { migrate } from '../src/database/migrate';
 import type { LogOptions } from '../src/http/logging';
 import { serveWebApp } from '../src/http/webApp';

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { brotliCompressSync, brotliDecompressSync } from 'node:zlib';
 import { afterAll, expect, test } from 'vitest';
-import { connectInMemory } from '../src/database/connection';
+import { connectInMemory } from './support/inMemory';
 import { migrate } from '../src/database/migrate';
 import { serveWebApp } from '../src/http/webApp';
 import { buildServer } from '../src/server';

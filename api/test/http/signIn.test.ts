@@ -4,6 +4,8 @@ import { passwordMatches } from '../../src/services/auth/passwords';
 import { ok, Tablet } from '../support/tablet';
 import { countCodes, HOUR, times, useWorld } from '../support/world';
 
+// An earlier file may have loaded the server with the plain module.
+vi.hoisted(() => vi.resetModules());
 vi.mock('../../src/services/auth/passwords', { spy: true });
 
 const world = useWorld();

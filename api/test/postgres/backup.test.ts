@@ -3,7 +3,8 @@ import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from '
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import { beforeAll, describe, expect, inject, onTestFinished, test, vi } from 'vitest';
-import { connectInMemory, connectPostgres } from '../../src/database/connection';
+import { connectPostgres } from '../../src/database/connection';
+import { connectInMemory } from '../support/inMemory';
 import { migrate, MIGRATIONS } from '../../src/database/migrate';
 import { readBackup, writeBackup } from '../../src/operator/backup/backupFile';
 import { fillDatabase } from '../../src/operator/backup/fillDatabase';

@@ -1,5 +1,6 @@
 import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
-import { connectInMemory, connectPostgres } from '../../src/database/connection';
+import { connectPostgres } from '../../src/database/connection';
+import { connectInMemory } from './inMemory';
 import type { EventKind } from '../../src/database/eventKinds';
 import { startStandIn, type StandIn, type TestMerchant, type TestProgram } from '../standIn';
 import { createDatabaseOn } from '../temporaryPostgres';
