@@ -66,8 +66,8 @@ test.each([
   ['($5.00)', 'is negative'],
   ['5.00-', 'is negative'],
   ['0.125', 'has a third decimal'],
-  ['7.000', 'has a third decimal, or marks thousands'],
-  ['1,234', 'has a third decimal, or marks thousands'],
+  ['7.000', 'has a third decimal or marks thousands'],
+  ['1,234', 'has a third decimal or marks thousands'],
   ['1,23,4.50', 'is not a number'],
   ['1e3', 'is not a number'],
   ['€5.00', 'is not in USD'],
@@ -108,6 +108,10 @@ test.each<[string, string | Buffer, Partial<ReadingOptions>?]>([
     'pages',
     `Title\n\nnumber,balance\n${A},25\n,\nPage 2 of 2,\nnumber,balance\n${B},8.45\nTotal,33.45`,
   ],
+  [
+    'a sum of every column',
+    `id,number,balance\n1,${A},25\n2,${B},8.45\nGrand total,12071435400009124,33.45`,
+  ],
   ['a repeated row', `number,balance\n${A},25\n${B},8.45\n${A},25.00`],
 ])('a file with %s', async (_, content, options) => {
   expect(await read(content, options)).toBe(TWO);
@@ -120,6 +124,7 @@ test.each([
   [`number,balance\n${A},25\n${A},26`, 'Line 3, card •••• 0008: line 2 has this card too'],
   [`number,balance,note\n${A},1,"a\r\nb"\n,5,`, 'Line 4: there is a balance but no card number'],
   [`number,balance\n6035717700009110,5`, 'rounded the number, turning its end to 0'],
+  [`number,balance\n${A}.0,5`, 'is written as an amount'],
   [`number,balance\n6035717700009111,5`, 'the check digit is wrong'],
   [`number,balance\n778812345678901000000,5`, 'every long number ends in zeros'],
   [`number,balance\n771234567,5`, "dropped the number's leading zeros"],

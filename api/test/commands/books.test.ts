@@ -7,7 +7,7 @@ import { useServedLedger } from './bothDatabases';
 describe('the books, through the server that holds a data folder', () => {
   const { giftcards, withFile, apply, newMerchant } = useServedLedger('embedded');
 
-  test('an old card is imported, redeemed, adjusted and exported', async () => {
+  test('an old card is imported, redeemed, adjusted, exported and restored', async () => {
     const { code, prefix, program, tablet } = await newMerchant();
     const number = `${prefix}12345`;
     program.merchant.earlierFormats = [{ prefix, digits: 11 }];
@@ -34,6 +34,11 @@ describe('the books, through the server that holds a data folder', () => {
 
     const { out } = await giftcards('export', code, 'balances', '--full-numbers');
     expect(records(out)[0]).toMatchObject({ number: `'${number}`, balance: '7.50', points: '5' });
+
+    await giftcards('backup', 'books.sql');
+    expect((await giftcards('restore', 'books.sql', '--data', 'other')).out).toContain(
+      'Everything agrees',
+    );
   });
 
   test('apply --dry-run says what apply then does, and shows no password', async () => {

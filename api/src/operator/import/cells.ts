@@ -50,7 +50,7 @@ export function wordOf(text: string): string {
   return text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
 }
 
-export const digitsOf = (text: string): string => text.replace(/[\s\p{Pd}]/gu, '');
+const digitsOf = (text: string): string => text.replace(/[\s\p{Pd}]/gu, '');
 
 const ROUNDED = /^\d(?:[.,]\d+)?e\+?\d+$/i;
 const MASKED = /^\d*[•●·*x#.…\ufffd]{2,}\d+$/i;
@@ -65,8 +65,12 @@ export function numberIn(text: string, terms: ImportTerms): string | BadCell {
   const number = digitsOf(text);
   if (!/^\d+$/.test(number)) {
     if (number === '') return new BadCell('there is a balance but no card number');
-    if (ROUNDED.test(number) || /^[\d.,]{16,}$/.test(number))
+    if (ROUNDED.test(number))
       return new BadCell(`a spreadsheet has rounded the number; ${EXPORT_AS_TEXT}`);
+    if (/^[\d.,]{10,}$/.test(number))
+      return new BadCell(
+        `the number is written as an amount, so may be rounded; ${EXPORT_AS_TEXT}`,
+      );
     if (MASKED.test(number))
       return new BadCell('the number is masked; ask the processor for full numbers');
     return new BadCell('the card number must be digits alone');
@@ -119,7 +123,9 @@ function scaled(figure: string, decimals: 0 | 2, what: () => string): number | B
     return new BadCell(`${what()} is not a number`);
   if (plain && fraction.length === 3 && /^[1-9]\d{0,2}$/.test(whole)) {
     if (decimals === 0 && figure.includes(',')) return Number(whole + fraction);
-    return new BadCell(`${what()} has a third decimal, or marks thousands without showing which`);
+    return new BadCell(
+      `${what()} has a third decimal or marks thousands; write it without doubt, as ${decimals ? '1234.00' : '1234'}`,
+    );
   }
   if (/[1-9]/.test(fraction.slice(decimals))) {
     return new BadCell(`${what()} ${decimals ? 'has a third decimal' : 'is not a whole number'}`);

@@ -13,7 +13,7 @@ export type RowReading =
   /** `total` is the balance that a row of totals states. */
   | { skipped: true; total?: number };
 
-const TOTALS = /^(grand|sub)?(totals?|sum)\b/i;
+const TOTALS = /^(grand|sub)?[ -]?(totals?|sum)\b/i;
 
 function sound<Value>(reading: Value | BadCell): Value {
   if (reading instanceof BadCell) throw reading;
@@ -84,7 +84,8 @@ export function rowReader(
 
   return (row) => {
     const numberText = textIn(row.cells, 'number');
-    const isWords = !/\d/.test(numberText) || /\p{L}{3}.*\s/u.test(numberText);
+    const isWords =
+      !/\d/.test(numberText) || /\p{L}{3}.*\s/u.test(numberText) || TOTALS.test(row.cells[0] ?? '');
     try {
       return (isWords && withoutCard(row.cells)) || readCard(row, numberText);
     } catch (error) {

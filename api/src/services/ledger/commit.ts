@@ -1,4 +1,4 @@
-// The only SQL that writes to the ledger.
+// The only SQL that writes to the ledger, but for that of opening balances.
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import { statement } from '../../database/statement';

@@ -1,5 +1,5 @@
 // Opening balances, set-wise. Through `post`, which adds a card and then changes it, a million take
-// three times as long. An opening is always a card's first entry, so there is nothing to add it to.
+// too long. An opening is always a card's first entry, so there is nothing to add it to.
 import { setImmediate } from 'node:timers/promises';
 import type { CardKind, CardState } from '@giftcards/rules';
 import type { Database } from '../../database/connection';
