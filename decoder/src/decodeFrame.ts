@@ -3,13 +3,13 @@ import { readCardOf } from '@giftcards/rules/cardInput';
 import type { Numbering } from '@giftcards/rules';
 import type { SeenCode } from './seenCode';
 import { AS_IT_IS, readPatch, RETOUCHED } from './gridCodes';
-import { readBlurredLines, readSharpLines } from './linearCodes';
+import { QUICK_FILTERS, readBlurredLines, readLines, SHARP_FILTERS } from './linearCodes';
 import { cutPatch, evenOut } from './patches';
 import { brightnessOf, type ColourPicture } from './picture';
 import { findBarRegions, findGridRegions } from './regions';
-import { sampleLines } from './scanLines';
+import { sampleLines, sampleSharpLines, type ScanLines } from './scanLines';
 import { measureTiles } from './tiles';
-import { GRIDS, readWithZxing } from './zxing';
+import { searchStarkFrame, searchWholeFrame, type Findings } from './wholeFrame';
 
 export type Effort = 'quick' | 'thorough';
 
@@ -24,11 +24,15 @@ async function* attempts(
 ): AsyncGenerator<SeenCode[]> {
   const photo = brightnessOf(frame);
   const tiles = measureTiles(photo);
+  const readBars = async (all: ScanLines[], filters = QUICK_FILTERS): Promise<SeenCode[]> =>
+    (await Promise.all(all.map((lines) => readLines(lines, filters, isCard)))).flat();
+  const confirm = async ({ codes, bars }: Findings): Promise<SeenCode[]> => [
+...codes, ...(await readBars(bars.slice(0, MOST_BAR_REGIONS).map((region) => sampleSharpLines(photo, region)), SHARP_FILTERS))];
 
   const bars = findBarRegions(tiles)
     .slice(0, MOST_BAR_REGIONS)
     .map((region) => sampleLines(photo, region));
-  yield (await Promise.all(bars.map((lines) => readSharpLines(lines, isCard)))).flat();
+  yield await readBars(bars);
 
   const grids = findGridRegions(tiles)
     .slice(0, MOST_GRID_REGIONS)
@@ -36,10 +40,11 @@ async function* attempts(
   yield (await Promise.all(grids.map((patch) => readPatch(patch, AS_IT_IS)))).flat();
   if (effort === 'quick') return;
 
-  // A small code among busier things is in none of the likeliest regions.
-  if (grids[0]) yield await readWithZxing(frame, { formats: GRIDS });
+  // A small code among busier things is in none of the likeliest regions, nor is one that fills the frame.
+  yield await confirm(await searchWholeFrame(frame));
   if (bars[0]) yield await readBlurredLines(bars[0], isCard);
   if (grids[0]) yield await readPatch(grids[0], RETOUCHED);
+  yield await confirm(await searchStarkFrame(photo));
 }
 
 /**

@@ -18,9 +18,14 @@ const ONE_LINE: ReaderOptions = {
   tryDownscale: false,
 };
 
-const QUICK_FILTERS: Filter[] = [
+export const QUICK_FILTERS: Filter[] = [
   (line) => boxBlur(line, 3),
   (line) => sharpen(boxBlur(line, 3), 7, 2.5),
+];
+/** Sharp bars can take one threshold for the whole line: midway, then for ink that has spread or shrunk. */
+export const SHARP_FILTERS: Filter[] = [
+  ...QUICK_FILTERS,
+  ...[0.5, 0.3, 0.7].map((cut): Filter => (line) => line.map((level) => Number(level > cut))),
 ];
 /** In samples. The width of the blur is unknown, so each is tried. */
 const BLUR_WIDTHS = [4.5, 6, 7.5, 9, 11, 13, 15, 17.5, 20, 23, 27];
@@ -67,12 +72,13 @@ class Ballot {
   }
 }
 
-export async function readSharpLines(
+export async function readLines(
   { lines, mayBeCutOff }: ScanLines,
+  filters: Filter[],
   isCard: CardTest,
 ): Promise<SeenCode[]> {
   const ballot = new Ballot(isCard, mayBeCutOff);
-  for (const filter of QUICK_FILTERS) {
+  for (const filter of filters) {
     for (const line of lines) await ballot.poll(line, filter);
     if (ballot.agreed().some(isCard)) break;
   }

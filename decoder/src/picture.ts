@@ -39,6 +39,18 @@ export function colourOf({ width, height, levels }: Picture): ColourPicture {
   return { width, height, data: new Uint8ClampedArray(pixels.buffer) };
 }
 
+/** The photo at half its width and height. */
+export function halved({ width, height, levels }: Photo): Picture {
+  const half = { width: width >> 1, height: height >> 1 };
+  const means = new Float32Array(half.width * half.height);
+  for (let at = 0; at < means.length; at++) {
+    const from = 2 * (((at / half.width) | 0) * width + (at % half.width));
+    const above = (levels[from] ?? 0) + (levels[from + 1] ?? 0);
+    means[at] = (above + (levels[from + width] ?? 0) + (levels[from + width + 1] ?? 0)) / 4;
+  }
+  return { ...half, levels: means };
+}
+
 export function negativeOf(levels: Float32Array): Float32Array {
   const negative = new Float32Array(levels.length);
   for (let at = 0; at < levels.length; at++) negative[at] = 255 - (levels[at] ?? 0);
@@ -53,7 +65,8 @@ export function clamp(value: number, least: number, most: number): number {
   return value < least ? least : value > most ? most : value;
 }
 
-const LIGHT = Float32Array.from({ length: 256 }, (_, level) => 255 * (level / 255) ** 2.2);
+export const GAMMA = 2.2;
+const LIGHT = Float32Array.from({ length: 256 }, (_, level) => 255 * (level / 255) ** GAMMA);
 
 /** With the camera's gamma undone: a lens blurs light, so only in light can a blur be reversed. */
 export function lightAt({ width, height, levels }: Photo, x: number, y: number): number {

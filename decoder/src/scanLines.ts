@@ -1,5 +1,5 @@
 import { boxBlur } from './deblur';
-import { clamp, heading, lightAt, type Photo } from './picture';
+import { clamp, GAMMA, heading, lightAt, type Photo } from './picture';
 import type { Region } from './regions';
 import { TILE } from './tiles';
 
@@ -13,13 +13,17 @@ const PLACES = [0, -0.14, 0.14, -0.28, 0.28];
 const THICKNESS = 13;
 const SKEWED_FROM_RADIANS = 0.05;
 
+/** In pixels from the region's centre. */
+const distanceAt = (at: number, { length }: Region): number =>
+  ((at - MARGIN - SAMPLES / 2) * length) / SAMPLES;
+
 function sampleLine(photo: Photo, region: Region, direction: number, place: number): Float32Array {
   const along = heading(direction);
   const bar = heading(region.angle + Math.PI / 2);
   const line = new Float32Array(SAMPLES + 2 * MARGIN);
   const first = place * region.breadth - (THICKNESS - 1) / 2;
   for (let at = 0; at < line.length; at++) {
-    const distance = ((at - line.length / 2) * region.length) / SAMPLES;
+    const distance = distanceAt(at, region);
     const x = region.centre.x + distance * along.x + first * bar.x;
     const y = region.centre.y + distance * along.y + first * bar.y;
     let sum = 0;
@@ -74,5 +78,23 @@ export function sampleLines(photo: Photo, region: Region): ScanLines {
     ...slanted.map((place) => sampleLine(photo, region, region.slant, place)),
     ...square,
   ].map(normalise);
+  return { lines, mayBeCutOff: reachesEdge(photo, region) };
+}
+
+/**
+ * The same across bars that are known to be sharp. Undoing the gamma would only fatten those, and
+ * they may run to the frame's edge, so what lies beyond it is taken for blank paper.
+ */
+export function sampleSharpLines(photo: Photo, region: Region): ScanLines {
+  const { x, y } = heading(region.angle);
+  const isInFrame = (at: number): boolean => {
+    const distance = distanceAt(at, region);
+    const [column, row] = [region.centre.x + distance * x, region.centre.y + distance * y];
+    return column >= 0 && row >= 0 && column < photo.width && row < photo.height;
+  };
+  const lines = PLACES.map((place) => {
+    const line = sampleLine(photo, region, region.angle, place).map((light) => light ** (1 / GAMMA));
+    return normalise(line).map((level, at) => (isInFrame(at) ? level : 1));
+  });
   return { lines, mayBeCutOff: reachesEdge(photo, region) };
 }
