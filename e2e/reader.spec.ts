@@ -33,6 +33,7 @@ test('a scan opens the card whatever has the focus, and whatever ends it', async
 });
 
 test('a bank card is never sent, shown or stored', async ({ counter, server, page }) => {
+  await page.clock.install();
   await counter.start();
   const presentings = [
     () => counter.scan(swipe(BANK_CARD)),
@@ -45,9 +46,14 @@ test('a bank card is never sent, shown or stored', async ({ counter, server, pag
     expect(await page.content()).not.toMatch(/4111 ?1111|GIFT CARD\//);
   }
   await counter.tab('Phone lookup');
-  await counter.type(BANK_CARD.slice(0, 10), 90);
-  await expect(counter.readout('Phone number')).toHaveText('411 ••• ••••');
-  await counter.scan(BANK_CARD.slice(10));
+  await counter.withClockStopped(async () => {
+    for (const digit of BANK_CARD.slice(0, 10)) {
+      await counter.type(digit);
+      await page.clock.runFor(500);
+    }
+    await expect(counter.readout('Phone number')).toHaveText('411 ••• ••••');
+    await counter.scan(BANK_CARD.slice(10));
+  });
   await counter.sees('Card not in this program');
   expect(JSON.stringify(server.requests) + (await counter.storage())).not.toContain('41111111');
 });

@@ -110,6 +110,17 @@ export class Counter {
     );
   }
 
+  /** The page's time passes only by `clock.runFor` meanwhile. Its clock must have been installed. */
+  async withClockStopped(steps: () => Promise<void>) {
+    const { clock } = this.page;
+    const time = await this.page.evaluate(() => Date.now());
+    await clock.setFixedTime(time);
+    await clock.pauseAt(time);
+    await steps();
+    await clock.setSystemTime(Date.now());
+    await clock.resume();
+  }
+
   /** What a reader does: keys, then a terminator. */
   async scan(text: string, { delay = 0, end = 'Enter' } = {}) {
     await this.type(text + ({ Enter: '\n', Tab: '\t' }[end] ?? ''), delay);

@@ -1,7 +1,7 @@
 import { closeSync, mkdtempSync, openSync, rmSync, writeSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { FRAME, photograph, type Shot } from '../../decoder/simulation/camera';
 import { drawCard, type CardArt } from '../../decoder/simulation/card';
 
@@ -45,16 +45,21 @@ export class FakeCamera {
   }
 }
 
-/** Keeps every camera track that the page opens, and counts the sounds that it plays. */
+/** Keeps every camera track that the page opens, and counts its sounds and the frames that it decodes. */
 export async function watchDevices(page: Page) {
   await page.addInitScript(`
-    Object.assign(window, { tracks: [], sounds: [], cameraDelay: 0 });
+    Object.assign(window, { tracks: [], sounds: [], cameraReady: null, looks: 0 });
     const open = MediaDevices.prototype.getUserMedia;
     MediaDevices.prototype.getUserMedia = async function (wanted) {
       const stream = await open.call(this, wanted);
       tracks.push(...stream.getTracks());
-      await new Promise((resolve) => setTimeout(resolve, cameraDelay));
+      await cameraReady;
       return stream;
+    };
+    const post = Worker.prototype.postMessage;
+    Worker.prototype.postMessage = function (...message) {
+      looks++;
+      post.apply(this, message);
     };
     const play = HTMLAudioElement.prototype.play;
     HTMLAudioElement.prototype.play = function () {
@@ -62,6 +67,15 @@ export async function watchDevices(page: Page) {
     };`);
   return {
     camerasOn: () => page.evaluate<number>(`tracks.filter((t) => t.readyState === 'live').length`),
+    /** Waits until the camera has looked for longer than a card takes to count as gone, however slow the machine. */
+    async looksAWhile() {
+      const looks = () => page.evaluate<number>('looks');
+      for (let turn = 0; turn < 8; turn++) {
+        const before = await looks();
+        await page.waitForTimeout(400);
+        await expect.poll(looks, { intervals: [50] }).toBeGreaterThan(before);
+      }
+    },
     sounds: () => page.evaluate<string[]>('sounds'),
   };
 }

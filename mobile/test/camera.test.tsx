@@ -6,6 +6,7 @@ import { openSettings } from 'expo-linking';
 import { AppState, Dimensions, Platform, ScrollView } from 'react-native';
 import { useCameraAccess, Viewfinder } from '@/components/camera';
 import { useFacing } from '@/lib/camera/facing';
+import { noteFrameTook } from '@/lib/camera/inView';
 import '@/lib/i18n';
 import { keyStream } from '@/lib/reader/keyStream';
 
@@ -129,6 +130,16 @@ test('an iPad that shares its screen says why the picture may be black', async (
 });
 
 describe('reading', () => {
+  test('a card has not left the view because one frame took seconds', async () => {
+    const number = newCard();
+    await open({ continuous: true });
+    await show(number);
+    await wait(5000);
+    noteFrameTook(5000);
+    await show(number);
+    expect(cardsTaken()).toEqual([number]);
+  });
+
   test('a card in an earlier format is read twice, even from a code that checks itself', async () => {
     await open();
     await show('7700000001');

@@ -41,3 +41,12 @@ test.each([
   }
   expect(result.current.value).toBe(kept);
 });
+
+test.each([2, 13])('a scan that stalls after %i digits leaves nothing in a reason', (cut) => {
+  const { result } = renderHook(() => useScanProofText('', holdsScan));
+  [...'6035710000000018'].forEach((key, at) => {
+    jest.advanceTimersByTime(at === cut ? 1500 : 5);
+    act(() => result.current.onChangeText(result.current.value + key));
+  });
+  expect(result.current.value).toBe('');
+});

@@ -1,5 +1,6 @@
 import type { Numbering } from '@giftcards/rules';
 import { decodeInWorker, startDecoder } from './decoderClient';
+import { noteFrameTook } from './inView';
 import type { SeenCode } from '@giftcards/decoder';
 
 /** Between frames the decoder rests, which spares the battery of a tablet that watches all day. */
@@ -33,11 +34,15 @@ export function scanVideo(video: HTMLVideoElement, listener: Listener): () => vo
   async function run(): Promise<void> {
     await startDecoder();
     let previous: string | undefined;
+    let lastLookAt = performance.now();
     for (let isFirst = true; !stopped(); isFirst = false) {
       const frame = await nextFrame(video);
       if (isFirst && !stopped()) listener.onStarted();
       const codes = await decodeInWorker(frame, listener.numbering());
-      if (codes.length > 0 && !stopped()) listener.onCodes(codes);
+      if (stopped()) return;
+      noteFrameTook(performance.now() - lastLookAt);
+      lastLookAt = performance.now();
+      if (codes.length > 0) listener.onCodes(codes);
       // A code that has just appeared may be waiting for its second reading.
       const isNew = codes.length > 0 && codes[0]?.text !== previous;
       previous = codes[0]?.text;
