@@ -158,7 +158,9 @@ test('another program’s card is named, never sent, and the camera keeps lookin
   await counter.sees('Card not in this program');
   await camera.show(counter.merchant.card(0));
   await expect(counter.face).toBeVisible();
-  await expect.poll(async () => new Set(await devices.sounds())).toEqual(new Set(['refused', 'read']));
+  await expect
+    .poll(async () => new Set(await devices.sounds()))
+    .toEqual(new Set(['refused', 'read']));
   expect(JSON.stringify(server.requests)).not.toContain(FOREIGN);
 });
 
@@ -196,14 +198,15 @@ test('a camera that is left while it is still starting is let go too', async ({
   page,
 }) => {
   await counter.start();
-  await page.evaluate('void (cameraReady = new Promise((resolve) => (window.startCamera = resolve)))');
+  await page.evaluate(
+    'void (cameraReady = new Promise((resolve) => (window.startCamera = resolve)))',
+  );
   await counter.tab('Camera');
   await expect.poll(devices.camerasOn).toBe(1);
   await counter.tab('Number');
   await page.evaluate('startCamera()');
   await expect.poll(devices.camerasOn).toBe(0);
 });
-
 
 for (const [part, address] of Object.entries({ worker: /worker-/, WebAssembly: /\.wasm/ })) {
   test(`a decoder whose ${part} fails to load says so, and loads on a second try`, async ({
@@ -235,7 +238,6 @@ test.describe('without permission', () => {
     await counter.sees('Camera access is off');
     await typesInstead(counter);
   });
-
 
   test('the browser is not asked until the clerk agrees', async ({ counter, context, devices }) => {
     await context.clearPermissions();

@@ -231,4 +231,3 @@ test("an amount typed while a card loads is for that card's own action", async (
   await slow.release();
   await expect(counter.readout('Amount to redeem')).toHaveText('$20.00');
 });
-

@@ -110,3 +110,33 @@ test('a tap straight after typing counts after it', async ({ counter, merchant }
     await counter.tap('Back');
   }
 });
+
+test.describe('with an earlier format', () => {
+  test.use({
+    async merchant({ server }, use) {
+      server.reset();
+      await use(await server.addMerchant({ earlierFormats: [{ prefix: '77', digits: 10 }] }));
+    },
+  });
+
+  test('an imported card is typed twice or scanned once, and pays', async ({
+    counter,
+    merchant,
+    server,
+  }) => {
+    await server.importCards(merchant.code, 'number,balance\n7700001234,40.00\n');
+    await counter.start();
+    await counter.keys('7700001234');
+    await counter.sees('Enter the number once more');
+    expect(server.requests.some(({ path }) => path.startsWith('/cards/'))).toBe(false);
+    await counter.keys('7700001234');
+    await expect(counter.face).toContainText('$40.00');
+
+    await counter.tap('Another card');
+    await counter.tab('Phone lookup');
+    await counter.openCard('7700001234');
+    await counter.keys('15');
+    await counter.confirm('Confirm redeeming $15.00 from card 1234');
+    expect(await counter.storage()).not.toContain('7700001234');
+  });
+});

@@ -27,7 +27,12 @@ async function* attempts(
   const readBars = async (all: ScanLines[], filters = QUICK_FILTERS): Promise<SeenCode[]> =>
     (await Promise.all(all.map((lines) => readLines(lines, filters, isCard)))).flat();
   const confirm = async ({ codes, bars }: Findings): Promise<SeenCode[]> => [
-...codes, ...(await readBars(bars.slice(0, MOST_BAR_REGIONS).map((region) => sampleSharpLines(photo, region)), SHARP_FILTERS))];
+    ...codes,
+    ...(await readBars(
+      bars.slice(0, MOST_BAR_REGIONS).map((region) => sampleSharpLines(photo, region)),
+      SHARP_FILTERS,
+    )),
+  ];
 
   const bars = findBarRegions(tiles)
     .slice(0, MOST_BAR_REGIONS)

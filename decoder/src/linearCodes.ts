@@ -25,7 +25,11 @@ export const QUICK_FILTERS: Filter[] = [
 /** Sharp bars can take one threshold for the whole line: midway, then for ink that has spread or shrunk. */
 export const SHARP_FILTERS: Filter[] = [
   ...QUICK_FILTERS,
-  ...[0.5, 0.3, 0.7].map((cut): Filter => (line) => line.map((level) => Number(level > cut))),
+  ...[0.5, 0.3, 0.7].map(
+    (cut): Filter =>
+      (line) =>
+        line.map((level) => Number(level > cut)),
+  ),
 ];
 /** In samples. The width of the blur is unknown, so each is tried. */
 const BLUR_WIDTHS = [4.5, 6, 7.5, 9, 11, 13, 15, 17.5, 20, 23, 27];

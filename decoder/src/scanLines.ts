@@ -93,7 +93,9 @@ export function sampleSharpLines(photo: Photo, region: Region): ScanLines {
     return column >= 0 && row >= 0 && column < photo.width && row < photo.height;
   };
   const lines = PLACES.map((place) => {
-    const line = sampleLine(photo, region, region.angle, place).map((light) => light ** (1 / GAMMA));
+    const line = sampleLine(photo, region, region.angle, place).map(
+      (light) => light ** (1 / GAMMA),
+    );
     return normalise(line).map((level, at) => (isInFrame(at) ? level : 1));
   });
   return { lines, mayBeCutOff: reachesEdge(photo, region) };

@@ -16,8 +16,8 @@ function regionAt({ topLeft, topRight, bottomLeft, bottomRight }: Position, scal
   const side = { x: bottomLeft.x - topLeft.x, y: bottomLeft.y - topLeft.y };
   return {
     centre: {
-      x: (topLeft.x + topRight.x + bottomLeft.x + bottomRight.x) * scale / 4,
-      y: (topLeft.y + topRight.y + bottomLeft.y + bottomRight.y) * scale / 4,
+      x: ((topLeft.x + topRight.x + bottomLeft.x + bottomRight.x) * scale) / 4,
+      y: ((topLeft.y + topRight.y + bottomLeft.y + bottomRight.y) * scale) / 4,
     },
     angle: Math.atan2(y, x),
     slant: Math.atan2(y, x),
@@ -33,7 +33,11 @@ export interface Findings {
   bars: Region[];
 }
 
-async function search(picture: ColourPicture, scale: number, options?: ReaderOptions): Promise<Findings> {
+async function search(
+  picture: ColourPicture,
+  scale: number,
+  options?: ReaderOptions,
+): Promise<Findings> {
   const found = await locateWithZxing(picture, { formats: [...GRIDS, ...LINEAR], ...options });
   return {
     codes: found.filter(({ isLinear }) => !isLinear).map(({ code }) => code),
@@ -45,5 +49,9 @@ export const searchWholeFrame = (frame: ColourPicture): Promise<Findings> => sea
 
 /** For a large code in pure black and white, as on a phone's screen, whose plain parts defeat a local threshold. */
 export function searchStarkFrame(photo: Photo): Promise<Findings> {
-  return search(colourOf(halved(photo)), 2, { binarizer: 'FixedThreshold', tryInvert: false, tryDownscale: false });
+  return search(colourOf(halved(photo)), 2, {
+    binarizer: 'FixedThreshold',
+    tryInvert: false,
+    tryDownscale: false,
+  });
 }

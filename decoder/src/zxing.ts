@@ -30,6 +30,9 @@ export async function locateWithZxing(
   }));
 }
 
-export async function readWithZxing(picture: ColourPicture, options: ReaderOptions): Promise<SeenCode[]> {
+export async function readWithZxing(
+  picture: ColourPicture,
+  options: ReaderOptions,
+): Promise<SeenCode[]> {
   return (await locateWithZxing(picture, options)).map(({ code }) => code);
 }
