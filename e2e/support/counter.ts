@@ -210,6 +210,13 @@ export class Counter {
     await this.tap('Confirm void');
   }
 
+  /** From an open card, through More. */
+  async errand(name: string) {
+    await this.tap('More');
+    await this.tap(new RegExp(`^${name}`));
+    await expect(this.page.getByRole('dialog')).toBeHidden();
+  }
+
   token = () => this.page.evaluate(() => sessionStorage.getItem('session.token')!);
   deviceId = () => this.page.evaluate(() => localStorage.getItem('device.id')!);
 

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import type { StandIn } from '../../api/test/standIn';
 import { ok, tabletOnShift } from '../../api/test/support/tablet';
+import { tourAfterSale } from './afterSaleTour';
 import type { Counter } from './counter';
 
 const PIN = '482913';
@@ -125,6 +126,9 @@ export async function tour(
   await counter.openCard(card(1));
   await stop('card-frozen', 'Card frozen');
   await counter.tap('Another card');
+
+  await ok(otherTill.redeem(card(30), 1800));
+  await tourAfterSale(counter, stop, card(30), card(31));
 
   await counter.tap('Bulk Sell');
   await stop('bulk-empty', 'No cards yet');

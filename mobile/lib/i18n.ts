@@ -1,13 +1,14 @@
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import afterSale from '@/locales/afterSale.en.json';
 import camera from '@/locales/camera.en.json';
 import day from '@/locales/day.en.json';
 import en from '@/locales/en.json';
 import records from '@/locales/records.en.json';
 import staff from '@/locales/staff.en.json';
 
-const translation = { ...en, ...records, ...staff, camera, day };
+const translation = { ...en, ...records, ...staff, ...afterSale, camera, day };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,5 +1,5 @@
 import type { EntryMethod } from '@giftcards/rules';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Viewfinder } from '@/components/camera';
@@ -30,10 +30,13 @@ function chooseTab(tab: EntryTab): void {
 interface Props {
   /** Keeps taking cards, as Bulk Sell does, with this name for the next one. */
   nextCard?: string;
+  /** Only a card that is at the counter will do, so there is no phone lookup. */
+  inHand?: boolean;
+  heading?: ReactNode;
 }
 
 /** Takes a card by reader, keypad, camera or phone number. A reader works on every tab. */
-export function CardSearch({ nextCard }: Props): ReactElement {
+export function CardSearch({ nextCard, inHand, heading }: Props): ReactElement {
   const { t } = useTranslation();
   const { tight, wide } = useFormFactor();
   const { program } = useWorkplace();
@@ -61,9 +64,13 @@ export function CardSearch({ nextCard }: Props): ReactElement {
   return (
     <Pane footer={footer}>
       <CounterKeys to={tab === 'phone' ? 'phone' : 'number'} />
+      {heading}
       <Segments
         label={t('entry.tabs')}
-        options={TABS.map((value) => ({ value, label: t(`entry.${value}`) }))}
+        options={TABS.filter((value) => !inHand || value !== 'phone').map((value) => ({
+          value,
+          label: t(`entry.${value}`),
+        }))}
         value={tab}
         onChange={chooseTab}
       />

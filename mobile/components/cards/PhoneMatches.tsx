@@ -1,12 +1,13 @@
-import { maskCard, maskPhone, showPoints, type Card } from '@giftcards/rules';
+import { maskCard, maskPhone } from '@giftcards/rules';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Loaded } from '@/components/shell/Loaded';
 import { AppText, ListRow, Placeholder } from '@/components/ui';
-import { useMoney } from '@/lib/display';
+import { showHoldings } from '@/lib/counter/errandPlans';
 import { useAccounts } from '@/lib/reads/cards';
+import { useWorkplace } from '@/lib/session/workplace';
 import { CardStateTag } from './CardFace';
 
 interface Props {
@@ -16,12 +17,8 @@ interface Props {
 
 export function PhoneMatches({ phone, onCard }: Props): ReactElement {
   const { t } = useTranslation();
-  const money = useMoney();
+  const { currency } = useWorkplace().program;
   const masked = maskPhone(phone.slice(-4));
-  const holdings = ({ kind, balance, points }: Card): string =>
-    [kind !== 'loyalty' && money(balance), kind !== 'gift' && showPoints(points)]
-      .filter(Boolean)
-      .join(' · ');
 
   return (
     <Loaded read={useAccounts(phone)}>
@@ -44,7 +41,7 @@ export function PhoneMatches({ phone, onCard }: Props): ReactElement {
               <ListRow
                 key={card.number}
                 title={maskCard(card.number.slice(-4))}
-                detail={holdings(card)}
+                detail={showHoldings(card, currency)}
                 onPress={() => onCard(card.number)}
               >
                 <CardStateTag state={card.state} />

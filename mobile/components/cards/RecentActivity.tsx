@@ -33,7 +33,7 @@ export function RecentActivity({
       {transactions.map((transaction) => (
         <TransactionRow
           key={transaction.id}
-          ofOneCard
+          view="card"
           row={transaction}
           // The server opens a transaction only to its own store's staff.
           onOpen={storeOf(workplace, transaction.storeId) && openTransaction}

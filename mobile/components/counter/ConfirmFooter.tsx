@@ -1,16 +1,23 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CommitButton } from '@/components/ui';
+import { CommitButton, Notice } from '@/components/ui';
 import type { Plan } from '@/lib/counter/plans';
 import { send } from '@/lib/counter/store';
 import { useChosenStore } from '@/lib/session/workplace';
 import { useChange } from '@/lib/writes/useChange';
 import { Remark } from './Remark';
 
+interface Props {
+  plan: Plan;
+  label?: string;
+  /** The counter knows nothing of this step, so a refusal is kept here and not as its notice. */
+  awayFromCounter?: boolean;
+}
+
 /** What `plan` would do, and the one button that does it. */
-export function ConfirmFooter({ plan, label }: { plan: Plan; label?: string }): ReactElement {
+export function ConfirmFooter({ plan, label, awayFromCounter }: Props): ReactElement {
   const { t } = useTranslation();
-  const { submit, busy, blocked } = useChange();
+  const { submit, busy, blocked, refusal } = useChange();
   const store = useChosenStore();
   const obstacle = store?.active === false ? t('banners.inactive', { store: store.name }) : blocked;
   const { note, tone, offer }: Plan = obstacle === null ? plan : { note: obstacle, tone: 'danger' };
@@ -18,12 +25,18 @@ export function ConfirmFooter({ plan, label }: { plan: Plan; label?: string }): 
   async function confirm(): Promise<void> {
     const message =
       offer && (await submit(offer.change, { what: `${offer.label} ${offer.detail}` }));
-    if (message) send({ type: 'refused', message });
+    if (message && !awayFromCounter) send({ type: 'refused', message });
   }
 
   return (
     <>
-      <Remark usual={{ text: note, tone }} />
+      {!awayFromCounter ? (
+        <Remark usual={{ text: note, tone }} />
+      ) : refusal === null ? (
+        <Notice steady text={note} tone={tone} />
+      ) : (
+        <Notice steady text={refusal} advice={t('writes.nothingChanged')} />
+      )}
       <CommitButton
         large
         label={offer?.label ?? label ?? t('common.confirm')}

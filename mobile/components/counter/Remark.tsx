@@ -4,6 +4,7 @@ import { Notice, Wobble, type NoticeProps } from '@/components/ui';
 import type { CounterNotice } from '@/lib/counter/state';
 import { useCounter } from '@/lib/counter/store';
 import { i18n } from '@/lib/i18n';
+import { describeLink } from '@/lib/print/receiptFacts';
 import { useWorkplace } from '@/lib/session/workplace';
 
 const { t } = i18n;
@@ -23,6 +24,8 @@ function wordsFor(notice: CounterNotice, name: string, isSeeking: boolean): Noti
         text: t(notice.differs ? 'entry.differs' : 'entry.again'),
         advice: t('entry.againAdvice'),
       };
+    case 'linked':
+      return { tone: 'good', text: describeLink(notice.link) };
     case 'refused':
       return { text: notice.message, advice: t('writes.nothingChanged') };
     case 'held':

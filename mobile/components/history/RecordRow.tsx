@@ -8,6 +8,8 @@ interface Props {
   /** Each on a line of its own. */
   details?: string[];
   figure: string;
+  /** A smaller figure under it. */
+  beneath?: string;
   /** The figure no longer counts. */
   struck: boolean;
   tag: { label: string; tone: Tone } | null;
@@ -21,6 +23,7 @@ export function RecordRow({
   title,
   details = [],
   figure,
+  beneath,
   struck,
   tag,
   chosen = false,
@@ -42,14 +45,21 @@ export function RecordRow({
           </AppText>
         ))}
       </View>
-      <AppText
-        size="lead"
-        strong
-        colour={struck ? 'ink-muted' : 'ink'}
-        className={struck ? 'line-through' : ''}
-      >
-        {figure}
-      </AppText>
+      <View className="items-end">
+        <AppText
+          size="lead"
+          strong
+          colour={struck ? 'ink-muted' : 'ink'}
+          className={struck ? 'line-through' : ''}
+        >
+          {figure}
+        </AppText>
+        {beneath !== undefined && (
+          <AppText size="small" colour="ink-muted">
+            {beneath}
+          </AppText>
+        )}
+      </View>
     </>
   );
   const frame = { testID: 'transaction-row', className, children: content };

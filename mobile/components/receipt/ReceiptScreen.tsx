@@ -1,4 +1,6 @@
+import { voidingOf } from '@giftcards/rules';
 import Check from 'lucide-react-native/icons/check';
+import Star from 'lucide-react-native/icons/star';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
@@ -13,7 +15,7 @@ import { Page } from '@/components/shell/Page';
 import { ActionButton, AppText, CommitButton, IconDisc, Pane, Panes } from '@/components/ui';
 import type { NoticeProps } from '@/components/ui';
 import { unpaid } from '@/lib/counter/bill';
-import { billOfResult, deskOf, nameOf, type Result } from '@/lib/counter/state';
+import { billOfResult, billToEarnOn, deskOf, nameOf, type Result } from '@/lib/counter/state';
 import { goToDesk, send, useCounter } from '@/lib/counter/store';
 import { receiptFacts } from '@/lib/print/receiptFacts';
 import { useStandingOf } from '@/lib/reads/records';
@@ -31,6 +33,9 @@ export function ReceiptScreen({ result }: { result: Result }): ReactElement {
   const billIsOpen = useCounter((counter) => unpaid(billOfResult(counter)) !== null);
   const goHome = useEffectEvent(useGoHome());
   useEffect(() => goHome(), []);
+
+  const givesPoints = useWorkplace().program.pointsPerDollar > 0;
+  const canEarn = useCounter((counter) => billToEarnOn(counter) !== null) && givesPoints;
 
   const { earlier } = result;
   const read = useStandingOf(nameOf(result), result.written);
@@ -69,7 +74,17 @@ export function ReceiptScreen({ result }: { result: Result }): ReactElement {
 
   const voiding =
     transaction && !undone ? (
-      <VoidButton transaction={transaction} />
+      <>
+        {canEarn && canTrade && (
+          <ActionButton
+            look="tinted"
+            icon={Star}
+            label={t('afterSale.earn')}
+            onPress={() => send({ type: 'earn' })}
+          />
+        )}
+        {voidingOf(transaction.type) !== 'never' && <VoidButton transaction={transaction} />}
+      </>
     ) : (
       written.kind === 'batch' &&
       written.batch.cardCount > 0 && <VoidBatchButton batch={written.batch} />

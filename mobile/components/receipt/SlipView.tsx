@@ -3,6 +3,14 @@ import { View } from 'react-native';
 import { AppText, FactLine, Tag } from '@/components/ui';
 import type { Slip } from '@/lib/print/slip';
 
+function Note({ text }: { text: string | null | undefined }): ReactElement | null {
+  return text ? (
+    <AppText size="small" colour="ink-muted" className="text-center">
+      {text}
+    </AppText>
+  ) : null;
+}
+
 /** A slip on screen, line for line as it prints. */
 export function SlipView({ slip }: { slip: Slip }): ReactElement {
   return (
@@ -11,11 +19,8 @@ export function SlipView({ slip }: { slip: Slip }): ReactElement {
         <AppText role="heading" aria-level={2} size="lead" strong className="text-center">
           {slip.title}
         </AppText>
-        <AppText
-          size="small"
-          colour="ink-muted"
-          className="text-center"
-        >{`${slip.heading} · ${slip.subheading}`}</AppText>
+        <Note text={`${slip.heading} · ${slip.subheading}`} />
+        <Note text={slip.address} />
         {slip.marks.length > 0 && (
           <View className="flex-row flex-wrap justify-center gap-2">
             {slip.marks.map((mark) => (
@@ -37,6 +42,7 @@ export function SlipView({ slip }: { slip: Slip }): ReactElement {
           {text !== undefined && <AppText colour="ink-soft">{text}</AppText>}
         </View>
       ))}
+      <Note text={slip.footer} />
     </View>
   );
 }

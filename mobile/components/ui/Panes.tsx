@@ -8,6 +8,8 @@ type Side = 'first' | 'second';
 interface Props extends Record<Side, ReactNode> {
   /** The pane where the work is. Stacked, it gets the height that it needs, and the other the rest. */
   main: Side;
+  /** The main pane is a list, which takes all the height that the other leaves. */
+  fills?: boolean;
 }
 
 /** Side by side on a tablet in landscape, else stacked. Turning the tablet remounts nothing. */
@@ -17,7 +19,8 @@ export function Panes(props: Props): ReactElement {
 
   function pane(side: Side): ReactElement {
     const makesDo = !wide && side !== props.main;
-    const share = wide ? 'flex-1' : makesDo ? 'grow' : 'shrink';
+    const stacked = props.fills ? (makesDo ? 'shrink' : 'flex-1') : makesDo ? 'grow' : 'shrink';
+    const share = wide ? 'flex-1' : stacked;
     return (
       <View className={`${gap} ${share}`}>
         <MakesDo value={makesDo}>{props[side]}</MakesDo>

@@ -50,6 +50,10 @@ export const calls = {
   storeDay: (storeId: string, date: string) =>
     get(`/stores/${part(storeId)}/days/${date}`, wire.storeDayReply),
   card: (number: string) => get(`/cards/${number}`, wire.cardReply),
+  cardTransactions: (number: string, cursor: string | null) =>
+    get(query(`/cards/${number}/transactions`, { cursor }), wire.activityPageReply),
+  referenced: (reference: string) =>
+    get(query('/transactions', { reference }), wire.transactionPageReply),
   accounts: (phone: string) => get(query('/accounts', { phone }), wire.accountsReply),
   transaction: (id: string) => get(`/transactions/${part(id)}`, wire.transactionReply),
   transactions: (shiftId: string, type: wire.TransactionType | null, cursor: string | null) =>
@@ -73,9 +77,16 @@ export const writeResultSchema = z.union([
   wire.batchSchema.transform((batch) => ({ kind: 'batch' as const, batch })),
   wire.batchVoidSchema.transform((batchVoid) => ({ kind: 'batchVoid' as const, batchVoid })),
   wire.shiftSchema.transform((shift) => ({ kind: 'shift' as const, shift })),
+  wire.cardSchema.transform(({ number, phoneLast4 = null }) => ({
+    kind: 'link' as const,
+    link: { cardLast4: number.slice(-4), phoneLast4 },
+  })),
 ]);
 
 export type WriteResult = z.infer<typeof writeResultSchema>;
+/** A change that has a receipt. */
+export type Booked = Exclude<WriteResult, { kind: 'shift' | 'link' }>;
+export type PhoneLink = Extract<WriteResult, { kind: 'link' }>['link'];
 
 export const changes = {
   openShift: (body: Unreferenced<wire.OpenShiftRequest>) =>
@@ -83,6 +94,8 @@ export const changes = {
   closeShift: (id: string, body: Unreferenced<wire.CloseShiftRequest>) =>
     post(`/shifts/${part(id)}/close`, body, writeResultSchema),
   transact: (body: TransactionDraft) => post('/transactions', body, writeResultSchema),
+  linkPhone: (number: string, body: Unreferenced<wire.PhoneLinkRequest>) =>
+    post(`/cards/${number}/phone`, body, writeResultSchema),
   sellBatch: (body: Unreferenced<wire.BatchRequest>) => post('/batches', body, writeResultSchema),
   voidBatch: (id: string, body: Unreferenced<wire.BatchVoidRequest>) =>
     post(`/batches/${part(id)}/void`, body, writeResultSchema),

@@ -3,6 +3,8 @@ import { z } from 'zod';
 
 export const billSchema = z.object({
   total: z.int(),
+  /** A visit has been recorded for it. */
+  earned: z.boolean().optional(),
   payments: z.array(
     z.object({ id: z.string(), last4: z.string(), amount: z.int(), voided: z.boolean() }),
   ),
@@ -40,6 +42,7 @@ export function withPaymentVoided(bill: Bill, paymentId: string): Bill {
 export function billAfter(bill: Bill | null, made: Made): Bill | null {
   const { id, type, amount, amountDue, cardLast4, voidsTxnId } = made;
   if (bill && isOnBill(bill, made)) return voidsTxnId ? withPaymentVoided(bill, voidsTxnId) : bill;
+  if (type === 'visit' && amount === bill?.total) return { ...bill, earned: true };
   if (type !== 'redeem' || amountDue === null) return bill;
   const payment = { id, last4: cardLast4, amount, voided: false };
   const open = unpaid(bill);

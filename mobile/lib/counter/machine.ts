@@ -6,8 +6,9 @@ import {
   type EntryMethod,
   type Numbering,
 } from '@giftcards/rules';
+import type { PhoneLink } from '../api/calls';
 import { isProductCode } from '../reader/codes';
-import { editAmount, type AmountEdit } from './amount';
+import { chosenAmount, editAmount, type AmountEdit } from './amount';
 import { billAfter, unpaid, withPaymentVoided, type Bill } from './bill';
 import {
   cannotGoOn,
@@ -18,10 +19,12 @@ import {
   NO_ENTRY,
   type EntryTab,
 } from './cardEntry';
+import type { Errand } from './errands';
 import { cardsOf, editStack, NO_STACK, type StackEdit } from './stack';
 import {
   amountOf,
   billOfResult,
+  billToEarnOn,
   fixedAction,
   hasEntered,
   hasStack,
@@ -47,6 +50,10 @@ export type CounterEvent =
   | { type: 'takeBack'; to: Partial<Pick<Counter, 'entry' | 'amount'>> }
   | { type: 'visit'; visit: Counter['visit'] }
   | { type: 'reward'; reward: Counter['reward'] }
+  | { type: 'errand'; errand: Errand | null }
+  | { type: 'linked'; link: PhoneLink }
+  /** From a redeem's receipt, to a visit for the same bill. */
+  | { type: 'earn' }
   | { type: 'stack'; edit: StackEdit }
   | { type: 'discardStack' }
   | { type: 'refused'; message: string }
@@ -71,6 +78,33 @@ function isUnfinished({ written, earlier }: Result): boolean {
   return earlier || results.some(({ ok }) => !ok);
 }
 
+/** An errand has the keypad's digits to itself. */
+function withErrand(counter: Counter, errand: Errand | null): Counter {
+  if (errand?.kind === counter.errand?.kind) return { ...counter, errand };
+  return {
+    ...counter,
+    errand,
+    entry: { ...NO_ENTRY, tab: errand?.kind === 'phone' ? 'phone' : null },
+  };
+}
+
+function earn(counter: Counter): Counter {
+  const cents = billToEarnOn(counter);
+  if (cents === null) return counter;
+  const visit = {
+    action: 'loyalty',
+    picked: true,
+    visit: {},
+    amount: chosenAmount(cents),
+  } as const;
+  return {
+    ...nextGuest(counter, 'home'),
+    ...visit,
+    card: counter.result?.cards[0] ?? null,
+    via: counter.via,
+  };
+}
+
 function present(counter: Counter, number: string, warned: boolean): Counter {
   const { result, entry } = counter;
   if (result) {
@@ -86,20 +120,30 @@ function present(counter: Counter, number: string, warned: boolean): Counter {
   if (isLeavingStack(counter)) return counter;
   // The list of a phone's cards stays, in case the wrong one was picked from it.
   const next = { ...counter, entry: { ...entry, digits: '', typedOnce: null } };
+  if (counter.errand?.kind === 'replace')
+    return { ...next, errand: { ...counter.errand, fresh: number } };
   // An action that the last card merely suggested is not this card's.
   const action = number === counter.card ? counter.action : fixedAction(counter);
-  if (counter.desk !== 'bulk') return { ...next, card: number, action };
+  if (counter.desk !== 'bulk')
+    return { ...(number === counter.card ? next : withErrand(next, null)), card: number, action };
   return { ...next, stack: editStack(counter.stack, { type: 'present', number }) };
 }
 
 /** With no check digit, a slip is someone else's card, so a typed number must come twice alike. */
-function take(counter: Counter, number: string, warned: boolean, numbering: Numbering): Counter {
-  const { entry, via } = counter;
+function take(
+  counter: Counter,
+  { number, via }: { number: string; via: EntryMethod },
+  warned: boolean,
+  numbering: Numbering,
+): Counter {
+  const { entry } = counter;
+  // A replacement joins the open card, and leaves it as it came.
+  const joins = counter.errand?.kind === 'replace';
   if (via !== 'typed' || entry.typedOnce === number || !inEarlierFormat(number, numbering))
-    return present(counter, number, warned);
+    return present(joins ? counter : { ...counter, via }, number, warned);
   return {
     ...counter,
-    card: null,
+    ...(!joins && { card: null, errand: null }),
     entry: { ...entry, digits: '', typedOnce: number },
     notice: { kind: 'again', differs: entry.typedOnce !== null },
   };
@@ -113,7 +157,7 @@ function refuse(counter: Counter, refusal: CardInputRefusal, scanned: boolean): 
 
 function find(counter: Counter, byKey: boolean, numbering: Numbering): Counter {
   const { entry } = counter;
-  if (entry.digits === '') return counter;
+  if (entry.digits === '' || counter.errand?.kind === 'phone') return counter;
   if (entry.tab === 'phone') {
     const phone = readPhone(entry.digits);
     if (phone) return { ...counter, entry: { ...entry, digits: '', phone } };
@@ -121,7 +165,7 @@ function find(counter: Counter, byKey: boolean, numbering: Numbering): Counter {
   }
   const reading = readCardOf(entry.digits, numbering);
   if ('number' in reading)
-    return take({ ...counter, via: 'typed' }, reading.number, false, numbering);
+    return take(counter, { number: reading.number, via: 'typed' }, false, numbering);
   // A slow reader passes for a typist, but what it sends of another kind of code is no slip to mend.
   const isForeign = reading.refuse === 'not_in_program' || isProductCode(entry.digits);
   const digits = byKey && isForeign && !fitsACard(entry.digits, numbering) ? '' : entry.digits;
@@ -150,8 +194,11 @@ function booked(counter: Counter, { written, earlier }: Omit<Result, 'cards'>): 
   const stack = sold.length > 0 ? { ...NO_STACK, rows } : counter.stack;
   const bill =
     written.kind === 'transaction' ? billAfter(counter.bill, written.transaction) : counter.bill;
-  const cards = earlier || counter.card === null ? sold : [counter.card];
-  return { ...nextGuest({ ...counter, stack }, 'home'), bill, result: { written, earlier, cards } };
+  const { card, errand, via } = counter;
+  const fresh = errand?.kind === 'replace' && errand.fresh ? [errand.fresh] : [];
+  const cards = earlier || card === null ? sold : [card, ...fresh];
+  const result = { written, earlier, cards };
+  return { ...nextGuest({ ...counter, stack }, 'home'), via, bill, result };
 }
 
 /** A card that was waiting to pay must not meet a bill that someone else has paid or begun since. */
@@ -182,7 +229,7 @@ export function step(before: Counter, event: CounterEvent, numbering: Numbering)
       return find(counter, event.byKey, numbering);
     case 'present': {
       const warned = before.notice?.kind === 'held' && before.notice.number === event.number;
-      return take({ ...counter, via: event.via }, event.number, warned, numbering);
+      return take(counter, event, warned, numbering);
     }
     case 'misread': {
       // A slip in a number of ours stays on screen to be mended.
@@ -193,7 +240,11 @@ export function step(before: Counter, event: CounterEvent, numbering: Numbering)
       return refuse({ ...counter, entry }, event.refuse, true);
     }
     case 'anotherCard':
-      return { ...counter, card: null, picked: counter.picked && hasEntered(counter) };
+      return {
+        ...withErrand(counter, null),
+        card: null,
+        picked: counter.picked && hasEntered(counter),
+      };
     case 'pick':
       if (event.action === counter.action) return { ...counter, picked: true };
       return {
@@ -219,6 +270,12 @@ export function step(before: Counter, event: CounterEvent, numbering: Numbering)
       };
     case 'reward':
       return { ...counter, reward: event.reward };
+    case 'errand':
+      return counter.card === null ? counter : withErrand(counter, event.errand);
+    case 'linked':
+      return { ...withErrand(counter, null), notice: { kind: 'linked', link: event.link } };
+    case 'earn':
+      return earn(counter);
     case 'stack':
       return { ...counter, stack: editStack(counter.stack, event.edit) };
     case 'discardStack':

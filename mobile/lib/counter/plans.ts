@@ -47,10 +47,10 @@ export interface OnCard extends OnShift {
   card: CardStanding;
 }
 
-const refused = (note: string): Plan => ({ note, tone: 'danger' });
+export const refused = (note: string): Plan => ({ note, tone: 'danger' });
 
 /** `hint` stands until there is an amount for `plan` to judge. */
-function withAmount(draft: AmountDraft, hint: string, plan: (cents: number) => Plan): Plan {
+export function withAmount(draft: AmountDraft, hint: string, plan: (cents: number) => Plan): Plan {
   const reading = readAmount(draft.text);
   if ('cents' in reading) return plan(reading.cents);
   if (reading.problem === 'empty') return { note: hint, tone: 'neutral' };
@@ -99,7 +99,9 @@ export function redeemPreset(
   return { cents: Math.max(typed, card.balance), label, disabled: typed < card.balance };
 }
 
-const last4Of = ({ cardNumber }: OnCard): { last4: string } => ({ last4: cardNumber.slice(-4) });
+export const last4Of = ({ cardNumber }: OnCard): { last4: string } => ({
+  last4: cardNumber.slice(-4),
+});
 
 export function planLoad(on: OnCard, type: 'sell' | 'load', draft: AmountDraft): Plan {
   const { program, shiftId, cardNumber, card, entry } = on;

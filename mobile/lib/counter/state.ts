@@ -1,8 +1,9 @@
 import type { CardInputRefusal, EntryMethod } from '@giftcards/rules';
-import type { WriteResult } from '../api/calls';
+import type { Booked, PhoneLink } from '../api/calls';
 import { chosenAmount, NO_AMOUNT, type AmountDraft } from './amount';
 import { isOnBill, leftOf, unpaid, type Bill } from './bill';
 import { NO_ENTRY, type CardEntry } from './cardEntry';
+import type { Errand } from './errands';
 import { cardsOf, NO_STACK, type Stack } from './stack';
 
 export type DeskAction = 'sell' | 'load' | 'redeem' | 'loyalty';
@@ -13,7 +14,7 @@ export type Desk = DeskAction | 'bulk' | 'home';
 export type Quantities = Record<string, number>;
 
 export interface Result {
-  written: Exclude<WriteResult, { kind: 'shift' }>;
+  written: Booked;
   /** It answers a request that the clerk has since moved on from, maybe before a restart. */
   earlier: boolean;
   /** The cards that it was made on, as far as the tablet still knows them. */
@@ -26,6 +27,7 @@ export type CounterNotice =
   | { kind: 'badPhone' }
   /** A typed number with no check digit is wanted once more. */
   | { kind: 'again'; differs: boolean }
+  | { kind: 'linked'; link: PhoneLink }
   | { kind: 'refused'; message: string }
   /** A receipt stayed up in spite of this card. */
   | { kind: 'held'; number: string; why: 'sameCard' | 'unfinished' };
@@ -46,6 +48,8 @@ export interface Counter {
   visit: Quantities | null;
   /** With its cost as the clerk saw it. */
   reward: { id: string; pointCost: number } | null;
+  /** It stands in for the action, on this card only. */
+  errand: Errand | null;
   stack: Stack;
   bill: Bill | null;
   result: Result | null;
@@ -62,6 +66,7 @@ export const NOBODY: Counter = {
   amount: null,
   visit: null,
   reward: null,
+  errand: null,
   stack: NO_STACK,
   bill: null,
   result: null,
@@ -111,11 +116,21 @@ export function nameOf({ written }: Result): string {
 export function deskOf({ written }: Result): Desk {
   if (written.kind !== 'transaction') return 'bulk';
   const type = written.transaction.voidsType ?? written.transaction.type;
-  return type === 'sell' || type === 'load' || type === 'redeem' ? type : 'loyalty';
+  if (type === 'sell' || type === 'load' || type === 'redeem') return type;
+  return type === 'visit' || type === 'rewardRedeem' ? 'loyalty' : 'home';
 }
 
 /** The bill that the receipt on screen is about, if it is about one. */
 export function billOfResult({ result, bill }: Counter): Bill | null {
   const written = result?.written;
   return written?.kind === 'transaction' && isOnBill(bill, written.transaction) ? bill : null;
+}
+
+/** The whole bill that the receipt on screen paid toward, unless it has earned its points already. */
+export function billToEarnOn(counter: Counter): number | null {
+  const { written, cards = [] } = counter.result ?? {};
+  const paid = written?.kind === 'transaction' ? written.transaction : null;
+  const bill = billOfResult(counter);
+  if (paid?.type !== 'redeem' || cards.length === 0 || bill?.earned) return null;
+  return bill?.total ?? paid.amountDue ?? paid.amount;
 }

@@ -1,7 +1,7 @@
 import { maskCard, showMoney, type BatchReply, type BatchVoid } from '@giftcards/rules';
 import { i18n } from '../i18n';
 import type { Workplace } from '../session/workplace';
-import { letterhead, particulars } from './receiptSlips';
+import { particulars, receiptFrame } from './receiptSlips';
 import { present, type Slip, type SlipSection } from './slip';
 
 const { t } = i18n;
@@ -37,7 +37,7 @@ export function batchSlip(workplace: Workplace, batch: BatchReply): Slip {
   const cards = batch.results.map((card, index) => ({ ...card, position: index + 1 }));
   const voided = new Set(batch.sales?.filter((sale) => sale.voided).map((sale) => sale.position));
   return {
-    ...letterhead(workplace, batch.storeId),
+    ...receiptFrame(workplace, batch),
     identity: batch.id,
     title: t('types.batch'),
     marks: present([
@@ -77,7 +77,7 @@ export function batchVoidSlip(workplace: Workplace, batchVoid: BatchVoid): Slip 
   const { cardCount, results } = batchVoid;
   const left = stillSold(batchVoid);
   return {
-    ...letterhead(workplace, batchVoid.storeId),
+    ...receiptFrame(workplace, batchVoid),
     identity: `${batchVoid.batchId} ${batchVoid.createdAt}`,
     title: t('types.batchVoid'),
     marks: present([t('slip.markVoid'), batchVoid.fromEarlierShift && t('slip.markEarlierShift')]),

@@ -1,10 +1,10 @@
 import { balanceChangeOf, isOperationType, movesPoints, OPERATIONS } from '@giftcards/rules';
-import { showMoney, type Transaction } from '@giftcards/rules';
-import type { WriteResult } from '../api/calls';
+import { maskCard, maskPhone, showMoney, type Transaction } from '@giftcards/rules';
+import type { Booked, PhoneLink } from '../api/calls';
 import { i18n } from '../i18n';
 import type { Workplace } from '../session/workplace';
 import { batchSlip, batchVoidSlip, stillSold } from './batchSlips';
-import { otherRegister, showPointsChange, transactionSlip } from './receiptSlips';
+import { otherRegister, showPointsOf, transactionSlip } from './receiptSlips';
 import type { Slip } from './slip';
 
 const { t } = i18n;
@@ -32,6 +32,22 @@ function registerStep(transaction: Transaction): RegisterStep {
   return rewardName !== null && !voidsType ? 'reward' : 'none';
 }
 
+function registerAdvice(transaction: Transaction, step: RegisterStep): string {
+  const { type, voidsType, rewardName, replacedByLast4 } = transaction;
+  if (voidsType === 'refund') return t('afterSale.register.voidOfRefund');
+  if (voidsType === 'cashOut') return t('afterSale.register.voidOfCashOut');
+  return type === 'refund' || type === 'cashOut' || type === 'replace'
+    ? t(`afterSale.register.${type}`, { last4: replacedByLast4 })
+    : t(`receipt.register.${step}`, { reward: rewardName });
+}
+
+export function describeLink({ cardLast4, phoneLast4 }: PhoneLink): string {
+  const card = maskCard(cardLast4);
+  return phoneLast4
+    ? t('afterSale.phone.linked', { card, phone: maskPhone(phoneLast4) })
+    : t('afterSale.phone.unlinked', { card });
+}
+
 /** A void is corrected on the register that took the original, while its shift is open. */
 function onRegister(
   workplace: Workplace,
@@ -42,20 +58,15 @@ function onRegister(
   return shift === null ? step : t('void.onOtherRegister', { step, shift });
 }
 
-export function receiptFacts(
-  workplace: Workplace,
-  written: Exclude<WriteResult, { kind: 'shift' }>,
-): ReceiptFacts {
+export function receiptFacts(workplace: Workplace, written: Booked): ReceiptFacts {
   const money = (cents: number): string => showMoney(cents, workplace.program.currency);
   if (written.kind === 'transaction') {
     const { transaction } = written;
     const step = registerStep(transaction);
-    const register = t(`receipt.register.${step}`, { reward: transaction.rewardName });
+    const register = registerAdvice(transaction, step);
     return {
       slip: transactionSlip(workplace, transaction),
-      figure: movesPoints(transaction)
-        ? showPointsChange(transaction.pointsDelta)
-        : money(transaction.amount),
+      figure: movesPoints(transaction) ? showPointsOf(transaction) : money(transaction.amount),
       register: step === 'none' ? register : onRegister(workplace, transaction, register),
       failures: 0,
     };

@@ -1,4 +1,5 @@
-import { maskCard, movesPoints, showMoney, showPoints, type Transaction } from '@giftcards/rules';
+import { maskCard, movesPoints, showMoney, showPoints } from '@giftcards/rules';
+import type { Activity, HistoryRow, Transaction } from '@giftcards/rules';
 import { showTime, storeOf, type TimeStyle } from '../display';
 import { i18n } from '../i18n';
 import type { Workplace } from '../session/workplace';
@@ -12,6 +13,22 @@ export function letterhead(
   storeId: string,
 ): Pick<Slip, 'heading' | 'subheading'> {
   return { heading: workplace.program.name, subheading: storeOf(workplace, storeId)?.name ?? '' };
+}
+
+/** A store that is not one of the user's is known only by what its transaction says. */
+type Place = Pick<Activity, 'storeId' | 'storeName' | 'storeTimezone'>;
+
+/** The head and foot of a slip that a guest takes away. */
+export function receiptFrame(
+  workplace: Workplace,
+  { storeId, storeName }: Place,
+): Pick<Slip, 'heading' | 'subheading' | 'address' | 'footer'> {
+  return {
+    ...letterhead(workplace, storeId),
+    ...(storeName && { subheading: storeName }),
+    address: storeOf(workplace, storeId)?.address,
+    footer: workplace.program.receiptFooter,
+  };
 }
 
 export function transactionTitle({ type, voidsType }: Transaction): string {
@@ -32,30 +49,33 @@ export function showPointsChange(points: number): string {
   return (points < 0 ? '−' : '+') + showPoints(Math.abs(points));
 }
 
+/** A replacement moves points, and changes nobody's. */
+export function showPointsOf({ type, pointsDelta }: Transaction): string {
+  return type === 'replace' ? showPoints(Math.abs(pointsDelta)) : showPointsChange(pointsDelta);
+}
+
 function storeTime(
   workplace: Workplace,
-  storeId: string,
+  { storeId, storeTimezone }: Place,
   time: string,
   style: TimeStyle = 'full',
 ): string {
-  return showTime(time, style, storeOf(workplace, storeId)?.timezone);
+  return showTime(time, style, storeTimezone ?? storeOf(workplace, storeId)?.timezone);
 }
 
 /** Whose register a void must be corrected on, if it is not the voider's own. */
 export function otherRegister(
   workplace: Workplace,
-  { storeId, otherShift }: Pick<Transaction, 'storeId' | 'otherShift'>,
+  booked: Place & Pick<Transaction, 'otherShift'>,
 ): string | null {
+  const { otherShift } = booked;
   if (!otherShift) return null;
-  const time = storeTime(workplace, storeId, otherShift.openedAt, 'moment');
+  const time = storeTime(workplace, booked, otherShift.openedAt, 'moment');
   const tablet = otherShift.tabletName ?? t('shifts.otherTablet');
   return t('slip.otherShift', { name: otherShift.userName, tablet, time });
 }
 
-type Booked = Pick<
-  Transaction,
-  'storeId' | 'createdAt' | 'userName' | 'otherShift' | 'approvedByName'
->;
+type Booked = Place & Pick<Transaction, 'createdAt' | 'userName' | 'otherShift' | 'approvedByName'>;
 
 /** When, by whom and on which register, and then `references`. */
 export function particulars(
@@ -66,7 +86,7 @@ export function particulars(
   const register = otherRegister(workplace, booked);
   return {
     lines: present([
-      { label: t('slip.time'), value: storeTime(workplace, booked.storeId, booked.createdAt) },
+      { label: t('slip.time'), value: storeTime(workplace, booked, booked.createdAt) },
       { label: t('slip.clerk'), value: booked.userName },
       booked.approvedByName ? { label: t('slip.approvedBy'), value: booked.approvedByName } : null,
       register !== null && { label: t('slip.register'), value: register },
@@ -75,9 +95,24 @@ export function particulars(
   };
 }
 
-export function transactionSlip(workplace: Workplace, transaction: Transaction): Slip {
+/** Either side of a replacement reads the same. */
+function replacementLines(transaction: Transaction, currency: string): SlipLine[] {
+  const { cardLast4, replacesLast4, replacedByLast4, amount, pointsDelta } = transaction;
+  const moved = (label: string, value: string): SlipLine => ({ label, value, strong: true });
+  return present([
+    { label: t('afterSale.replace.oldCard'), value: maskCard(replacesLast4 ?? cardLast4) },
+    { label: t('afterSale.replace.newCard'), value: maskCard(replacedByLast4 ?? cardLast4) },
+    !movesPoints(transaction) &&
+      moved(t('afterSale.replace.moneyMoved'), showMoney(amount, currency)),
+    pointsDelta !== 0 &&
+      moved(t('afterSale.replace.pointsMoved'), showPoints(Math.abs(pointsDelta))),
+  ]);
+}
+
+export function transactionSlip(workplace: Workplace, transaction: HistoryRow): Slip {
   const money = (cents: number): string => showMoney(cents, workplace.program.currency);
   const { amount, items, reason, rewardName, voided, voidsReference } = transaction;
+  const { refundsReference, refundable = amount } = transaction;
   const remainder = remainderOf(transaction);
   const entered = unreadEntry(transaction);
   const outcome = movesPoints(transaction)
@@ -91,9 +126,18 @@ export function transactionSlip(workplace: Workplace, transaction: Transaction):
         { label: t('slip.amount'), value: money(amount), strong: true },
         { label: t('slip.balanceAfter'), value: money(transaction.balanceAfter), strong: true },
         remainder > 0 && { label: t('slip.remainder'), value: money(remainder), flagged: true },
+        refundable < amount && {
+          label: t('afterSale.refund.refunded'),
+          value: money(amount - refundable),
+        },
       ];
+  const onCard = [
+    { label: t('slip.card'), value: maskCard(transaction.cardLast4) },
+    entered !== null && { label: t('slip.entered'), value: entered },
+    ...outcome,
+  ];
   return {
-    ...letterhead(workplace, transaction.storeId),
+    ...receiptFrame(workplace, transaction),
     identity: transaction.id,
     title: transactionTitle(transaction),
     marks: present([
@@ -104,9 +148,9 @@ export function transactionSlip(workplace: Workplace, transaction: Transaction):
     sections: present([
       {
         lines: present([
-          { label: t('slip.card'), value: maskCard(transaction.cardLast4) },
-          entered !== null && { label: t('slip.entered'), value: entered },
-          ...outcome,
+          ...(transaction.type === 'replace'
+            ? replacementLines(transaction, workplace.program.currency)
+            : onCard),
           reason !== null && { label: t('slip.reason'), value: reason },
         ]),
       },
@@ -116,7 +160,7 @@ export function transactionSlip(workplace: Workplace, transaction: Transaction):
           { label: t('slip.reason'), value: voided.reason },
           {
             label: t('slip.voidTime'),
-            value: storeTime(workplace, transaction.storeId, voided.createdAt),
+            value: storeTime(workplace, transaction, voided.createdAt),
           },
           { label: t('slip.voidReference'), value: voided.reference },
         ],
@@ -131,6 +175,7 @@ export function transactionSlip(workplace: Workplace, transaction: Transaction):
         present([
           { label: t('slip.reference'), value: transaction.reference },
           voidsReference ? { label: t('slip.undoes'), value: voidsReference } : null,
+          refundsReference ? { label: t('afterSale.refund.of'), value: refundsReference } : null,
         ]),
       ),
     ]),

@@ -18,10 +18,12 @@ export interface Slip {
   identity?: string;
   heading: string;
   subheading: string;
+  address?: string | null;
   title: string;
   /** Stamps such as "Reprint" and "Voided". */
   marks: string[];
   sections: SlipSection[];
+  footer?: string | null;
 }
 
 /** Drops the entries that a condition left out. */

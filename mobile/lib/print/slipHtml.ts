@@ -9,6 +9,7 @@ body { margin: 0 auto; max-width: 72mm; font: 10pt/1.35 Helvetica, Arial, sans-s
 header { text-align: center; margin-bottom: .6em }
 h1 { margin: 0; font-size: 1.4em } h2 { margin: .6em 0 0; font-size: 1.2em } h3 { margin: 0 0 .2em; font-size: 1em }
 p { margin: 0; white-space: pre-line }
+.note { text-align: center }
 .mark { display: inline-block; margin: .4em .2em 0; padding: .1em .6em; border: 2px solid; font-weight: bold; text-transform: uppercase }
 section { padding: .5em 0; border-top: 1px dashed }
 .line { display: flex; justify-content: space-between; gap: 1em; break-inside: avoid }
@@ -37,8 +38,12 @@ function sectionHtml({ title, lines, text }: SlipSection): string {
   return `<section>${heading}${lines.map(lineHtml).join('')}${paragraph}</section>`;
 }
 
+function noteHtml(text: string | null | undefined): string {
+  return text ? `<p class="note">${escapeHtml(text)}</p>` : '';
+}
+
 export function slipHtml(slip: Slip): string {
   const title = escapeHtml(slip.title);
   const marks = slip.marks.map((mark) => `<p class="mark">${escapeHtml(mark)}</p>`).join('');
-  return `<!doctype html><html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width"><title>${title}</title><style>${STYLE}</style></head><body><header><h1>${escapeHtml(slip.heading)}</h1><p>${escapeHtml(slip.subheading)}</p><h2>${title}</h2>${marks}</header>${slip.sections.map(sectionHtml).join('')}</body></html>`;
+  return `<!doctype html><html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width"><title>${title}</title><style>${STYLE}</style></head><body><header><h1>${escapeHtml(slip.heading)}</h1><p>${escapeHtml(slip.subheading)}</p>${noteHtml(slip.address)}<h2>${title}</h2>${marks}</header>${slip.sections.map(sectionHtml).join('')}${noteHtml(slip.footer)}</body></html>`;
 }

@@ -1,4 +1,5 @@
 import type {
+  Activity,
   BatchPreview,
   BatchPreviewRequest,
   CardReply,
@@ -8,10 +9,11 @@ import type {
 import { movesPoints, voidingOf } from '@giftcards/rules';
 import { hashKey, keepPreviousData } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { calls, type WriteResult } from '../api/calls';
+import { calls, type Booked } from '../api/calls';
 import { distrust } from '../api/freshness';
 import { fingerprint } from '../storage/device';
-import { fetchOrThrow, STORED, UNSTORED, useRead, type Read } from './read';
+import { fetchOrThrow, pagedQuery, STORED, UNSTORED, usePages, useRead } from './read';
+import type { PagedRead, Read } from './read';
 import { readClient } from './readClient';
 
 /** A card with no full number in it, which is all that the cache may hold. */
@@ -19,12 +21,13 @@ export type MaskedCard = Omit<CardReply, 'number'> & { last4: string };
 
 const cardKey = (number: string): string[] => ['card', fingerprint(number)];
 
+export async function fetchCard(number: string): Promise<MaskedCard> {
+  const { number: full, ...card } = await fetchOrThrow(calls.card(number));
+  return { ...card, last4: full.slice(-4) };
+}
+
 function cardQuery(number: string): { queryKey: string[]; queryFn: () => Promise<MaskedCard> } {
-  async function queryFn(): Promise<MaskedCard> {
-    const { number: full, ...card } = await fetchOrThrow(calls.card(number));
-    return { ...card, last4: full.slice(-4) };
-  }
-  return { ...STORED, queryKey: cardKey(number), queryFn };
+  return { ...STORED, queryKey: cardKey(number), queryFn: () => fetchCard(number) };
 }
 
 /** A card that is presented is asked for at once, and no earlier copy stands in for it. */
@@ -37,6 +40,15 @@ export function readCardAfresh(number: string): void {
 
 export function useCard(number: string): Read<MaskedCard> {
   return useRead(useMemo(() => cardQuery(number), [number]));
+}
+
+export function useCardHistory(number: string): PagedRead<Activity> {
+  return usePages(
+    pagedQuery(['cardHistory', fingerprint(number)], async (cursor) => {
+      const page = await fetchOrThrow(calls.cardTransactions(number, cursor));
+      return { rows: page.transactions, nextCursor: page.nextCursor };
+    }),
+  );
 }
 
 export function useAccounts(phone: string): Read<GuestAccount[]> {
@@ -79,9 +91,11 @@ function afterTransaction(card: MaskedCard, made: Transaction): MaskedCard {
   };
 }
 
-function endingsOf(written: WriteResult): string[] {
-  if (written.kind === 'shift') return [];
-  if (written.kind === 'transaction') return [written.transaction.cardLast4];
+function endingsOf(written: Booked): string[] {
+  if (written.kind === 'transaction') {
+    const { cardLast4, replacedByLast4 } = written.transaction;
+    return replacedByLast4 ? [cardLast4, replacedByLast4] : [cardLast4];
+  }
   const { results } = written.kind === 'batch' ? written.batch : written.batchVoid;
   return results.flatMap(({ ok, cardLast4 }) => (ok ? cardLast4 : []));
 }
@@ -90,7 +104,7 @@ function endingsOf(written: WriteResult): string[] {
  * Keeps saved cards true to this tablet's own change, in case the network goes next. A copy that
  * may be of a changed card, and cannot be told to be, is dropped.
  */
-export function mendSavedCards(written: WriteResult, cardNumber: string | null): void {
+export function mendSavedCards(written: Booked, cardNumber: string | null): void {
   const endings = new Set(endingsOf(written));
   const made = written.kind === 'transaction' ? written.transaction : null;
   const ownKey = cardNumber && hashKey(cardKey(cardNumber));
@@ -101,7 +115,8 @@ export function mendSavedCards(written: WriteResult, cardNumber: string | null):
       ? card.recent.some((row) => row.id === made.voidsTxnId)
       : query.queryHash === ownKey;
     void query.cancel({ revert: true });
-    if (made && isSame) readClient.setQueryData(query.queryKey, afterTransaction(card, made));
+    if (made && isSame && !made.replacedByLast4)
+      readClient.setQueryData(query.queryKey, afterTransaction(card, made));
     else readClient.removeQueries({ queryKey: query.queryKey, type: 'inactive' });
   }
 }

@@ -1,11 +1,5 @@
-import type {
-  BatchReply,
-  BatchVoid,
-  HistoryRow,
-  TransactionReply,
-  TransactionType,
-} from '@giftcards/rules';
-import { calls, type WriteResult } from '../api/calls';
+import type { BatchReply, BatchVoid, HistoryRow, TransactionType } from '@giftcards/rules';
+import { calls, type Booked } from '../api/calls';
 import {
   fetchOrThrow,
   pagedQuery,
@@ -36,9 +30,22 @@ export function useHistory(shiftId: string, type: TransactionType | null): Paged
   return { ...everything, data: everything.data?.filter((row) => row.type === type) };
 }
 
-export function useTransaction(id: string): Read<TransactionReply> {
-  const queryFn = (): Promise<TransactionReply> => fetchOrThrow(calls.transaction(id));
+/** The server shows another store's transaction only to whoever has its `reference`. */
+export function useTransaction(id: string, reference?: string): Read<HistoryRow> {
+  async function queryFn(): Promise<HistoryRow> {
+    const found = reference ? await fetchReferenced(reference) : [];
+    return found.find((row) => row.id === id) ?? fetchOrThrow(calls.transaction(id));
+  }
   return useRead({ ...UNSTORED, queryKey: ['transaction', id], queryFn });
+}
+
+async function fetchReferenced(reference: string): Promise<HistoryRow[]> {
+  return (await fetchOrThrow(calls.referenced(reference))).transactions;
+}
+
+export function useReferenced(reference: string): Read<HistoryRow[]> {
+  const queryFn = (): Promise<HistoryRow[]> => fetchReferenced(reference);
+  return useRead({ ...UNSTORED, queryKey: ['referenced', reference], queryFn });
 }
 
 export function useBatch(id: string): Read<BatchReply> {
@@ -57,8 +64,6 @@ export function useBatchVoid(id: string): Read<BatchVoid> {
   const queryFn = (): Promise<BatchVoid> => fetchOrThrow(calls.batchVoid(id));
   return useRead({ ...STORED, queryKey: ['batchVoid', id], queryFn });
 }
-
-type Booked = Exclude<WriteResult, { kind: 'shift' }>;
 
 async function fetchAgain(written: Booked): Promise<Booked> {
   if (written.kind === 'transaction')

@@ -3,6 +3,7 @@ import type { WriteResult } from '../api/calls';
 import { loadBill, saveBill } from '../counter/savedBill';
 import { send, useCounter } from '../counter/store';
 import { reportProblem } from '../crash';
+import { describeLink } from '../print/receiptFacts';
 import { noteLateEffect } from '../reader/tapGuard';
 import { mendSavedCards } from '../reads/cards';
 import { rereadAll } from '../reads/readClient';
@@ -10,6 +11,7 @@ import { readShiftAhead, rememberShift } from '../reads/shifts';
 import { useSession, type Workplace } from '../session/workplace';
 import { noteShift } from '../session/workplaceSync';
 import { acknowledge, startWriter } from '../writes/counterWriter';
+import { useWrites } from '../writes/writeState';
 import { parkWork, resumeWork } from './parkedWork';
 
 /** Long enough for the receipt to be drawn first. */
@@ -26,6 +28,12 @@ function onBooked(written: WriteResult, earlier: boolean): void {
     // A close is made from its report, which stays on screen unless the app has restarted.
     if (shift.state === 'open') router.dismissTo('/');
     else if (earlier) router.push({ pathname: '/report', params: { shiftId: shift.id } });
+    return acknowledge();
+  }
+  if (written.kind === 'link') {
+    if (earlier) useWrites.setState({ news: describeLink(written.link) });
+    else send({ type: 'linked', link: written.link });
+    rereadAll();
     return acknowledge();
   }
   const { card } = useCounter.getState();
