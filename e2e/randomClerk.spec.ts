@@ -1,4 +1,5 @@
-import { RandomClerk } from './randomClerk/clerk';
+import { start, step } from './randomClerk/clerk';
+import { Run } from './randomClerk/run';
 import { expect, test } from './support/fixtures';
 import { SCREEN_SIZES } from './support/tour';
 
@@ -16,16 +17,16 @@ for (let seed = FIRST_SEED; seed < FIRST_SEED + RUNS; seed++) {
   }) => {
     test.setTimeout(600_000);
     await page.setViewportSize(SCREEN_SIZES[seed % 4]!);
-    const clerk = new RandomClerk(seed, counter, server, otherTill);
-    await clerk.start();
+    const run = new Run(seed, counter, server, otherTill);
+    await start(run);
     try {
       // A run that has booked nothing has shown nothing, so it goes on.
-      const stepsWanted = () => (clerk.books.rowCount > 0 ? STEPS : 3 * STEPS);
-      for (let step = 0; step < stepsWanted(); step++) await clerk.step();
+      const stepsWanted = () => (run.books.rowCount > 0 ? STEPS : 3 * STEPS);
+      for (let taken = 0; taken < stepsWanted(); taken++) await step(run);
     } catch (error) {
-      console.log(`Seed ${seed} ended with:\n  ${clerk.log.slice(-15).join('\n  ')}`);
+      console.log(`Seed ${seed} ended with:\n  ${run.log.slice(-15).join('\n  ')}`);
       throw error;
     }
-    expect(clerk.books.rowCount).toBeGreaterThan(0);
+    expect(run.books.rowCount).toBeGreaterThan(0);
   });
 }

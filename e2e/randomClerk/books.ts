@@ -17,6 +17,9 @@ function matches({ says, sheet }: MeantTap, row: Transaction, batchSize: number)
     load: [`Confirm adding ${amount} on ${card}`],
     visit: [`Confirm visit of ${amount} on ${card}`],
     rewardRedeem: [`Redeem reward for ${-row.pointsDelta} points from ${card}`],
+    refund: [`Confirm refund of ${amount} on ${card}`],
+    cashOut: [`Confirm cash-out of ${amount} from ${card}`],
+    replace: [`Confirm replacing ${card} with card ${row.replacedByLast4}`],
     redeem: ['Confirm redeeming', 'Redeem full balance of'].map(
       (verb) => `${verb} ${amount} from ${card}`,
     ),

@@ -14,6 +14,9 @@ export interface Screen {
   /** A change is on its way, or a card is being read. */
   waiting: boolean;
   card: string | null;
+  /** The card that is to replace it. */
+  newCard: string | null;
+  refunding: boolean;
   amount: string | null;
   bill: string | null;
   tookBalance: boolean;
@@ -37,7 +40,9 @@ export function look(page: Page): Promise<Screen> {
       title: all('h1')[0]?.textContent ?? '',
       sheet: front !== document,
       waiting: all('[data-testid=write-cover], [role=progressbar]').length > 0,
-      card: all('[aria-label^="Card ending"]')[0]?.ariaLabel.slice(-4) ?? null,
+      card: all('[aria-label^="Card ending"][role=region]')[0]?.ariaLabel.slice(-4) ?? null,
+      newCard: all('[aria-label^="Card ending"][role=region]')[1]?.ariaLabel.slice(-4) ?? null,
+      refunding: all('[aria-label^="Amount to refund"]').length > 0,
       amount: all('[role=status][aria-label^=Amount]')[0]?.textContent ?? null,
       bill: all('[aria-label=Bill]')[0]?.textContent ?? null,
       tookBalance: all('[aria-pressed=true]').some((chip) => chip.textContent.startsWith('Full')),

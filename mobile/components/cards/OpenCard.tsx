@@ -34,6 +34,7 @@ export function OpenCard({ number }: { number: string }): ReactElement {
   // An amount entered under this action must not pass to whichever the next card would suggest.
   useEffect(() => action && send({ type: 'shown', action }), [action, number]);
   const on = card && { program, shiftId, card, cardNumber: number, entry };
+  const isStatement = errand?.kind === 'history';
   const visits = action === 'loyalty';
   const failed = read.refusal !== null || read.unreachable;
 
@@ -51,22 +52,24 @@ export function OpenCard({ number }: { number: string }): ReactElement {
   return (
     <Panes
       main="second"
-      fills={errand?.kind === 'history'}
+      fills={isStatement}
       first={
         <>
           <BillBar />
           {card ? <CardFace card={card} pointsFirst={visits} /> : <BlankFace number={number} />}
           <StaleMark read={read} />
-          {card && (wide || errand?.kind !== 'history') && (
+          {card && (wide || !isStatement) && (
             <Scroller>
               <View className="flex-row gap-2">
                 {another}
                 <MoreButton card={card} />
               </View>
-              <RecentActivity
-                title={t(visits ? 'card.recentVisits' : 'card.recent')}
-                transactions={visits ? (card.recentLoyalty ?? card.recentVisits) : card.recent}
-              />
+              {!isStatement && (
+                <RecentActivity
+                  title={t(visits ? 'card.recentVisits' : 'card.recent')}
+                  transactions={visits ? (card.recentLoyalty ?? card.recentVisits) : card.recent}
+                />
+              )}
             </Scroller>
           )}
         </>
