@@ -49,9 +49,13 @@ function lineHeight({ label, value, flagged }: SlipLine): number {
   return rows * LEADING + (flagged ? 1 : 0);
 }
 
+function textHeight(text: string | null | undefined): number {
+  return text ? rowsOf(text, WIDTH) * LEADING : 0;
+}
+
 function sectionHeight({ title, lines, text }: SlipSection): number {
-  const rows = [title, text].reduce((sum, words) => sum + (words ? rowsOf(words, WIDTH) : 0), 0);
-  return lines.reduce((sum, line) => sum + lineHeight(line), 1.3 + rows * LEADING);
+  const frame = 1.3 + textHeight(title) + textHeight(text);
+  return lines.reduce((sum, line) => sum + lineHeight(line), frame);
 }
 
 function headerHeight({ heading, subheading, title, marks }: Slip): number {
@@ -65,7 +69,8 @@ function headerHeight({ heading, subheading, title, marks }: Slip): number {
 /** A roll has no length of its own, so a slip gets one page that is a little longer than it. */
 export function pageFor(slip: Slip): { width: number; height: number } {
   const marginsAndSpare = 4;
-  const ems = slip.sections.reduce((sum, one) => sum + sectionHeight(one), headerHeight(slip));
+  const frame = headerHeight(slip) + textHeight(slip.address) + textHeight(slip.footer);
+  const ems = slip.sections.reduce((sum, one) => sum + sectionHeight(one), frame);
   // Printers turn a page that is wider than it is long.
   const height = Math.max(PAGE.width + 1, Math.ceil((ems + marginsAndSpare) * POINTS_PER_EM));
   return { width: PAGE.width, height: height > PAGE.longest ? PAGE.sheet : height };

@@ -4,6 +4,7 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { usualAction } from '../../lib/counter/actions';
 import { fittedTo } from '../../lib/counter/amount';
 import { leftOf, paidOf, unpaid } from '../../lib/counter/bill';
+import { step } from '../../lib/counter/machine';
 import { loadPresets, planLoad, planRedeem, redeemPreset } from '../../lib/counter/plans';
 import { cardsOf } from '../../lib/counter/stack';
 import { amountOf, fixedAction, hasStack, isLeavingStack, NOBODY } from '../../lib/counter/state';
@@ -264,4 +265,16 @@ test('a parked card does not meet a bill that has changed, and a parked sale is 
   expect(cardOnResuming({ bill: billOf(4000) }, billOf(4000))).toBe(CARDS[1]);
   expect(cardOnResuming({ bill: billOf(4000) }, billOf(15_000))).toBeNull();
   expect(cardOnResuming({ desk: 'sell' }, billOf(15_000))).toBe(CARDS[1]);
+});
+
+test('a replacement joins the open card, also one typed twice, and leaves how that card came', () => {
+  const numbering = { cardPrefixes: [], earlierFormats: [{ prefix: '7700', digits: 12 }] };
+  const typed = { type: 'present', number: '770012345678', via: 'typed' };
+  const errand = { kind: 'replace', fresh: null, reason: null };
+  const open = { ...NOBODY, card: CARDS[0], via: 'phone', errand };
+  const once = step(open, typed, numbering);
+  expect(once).toMatchObject({ card: CARDS[0], errand, notice: { kind: 'again' } });
+  expect(step(once, typed, numbering)).toMatchObject({ ...open, errand: { fresh: typed.number } });
+  const cashingOut = { ...open, errand: { kind: 'cashOut' } };
+  expect(step(cashingOut, typed, numbering)).toMatchObject({ card: null, errand: null });
 });
