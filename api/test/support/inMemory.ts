@@ -2,11 +2,11 @@ import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { PGlite } from '@electric-sql/pglite';
-import { dependencies } from '../../../package.json';
+import manifest from '../../../package.json' with { type: 'json' };
 import { connectPglite } from '../../src/database/connection';
 
 const CACHE = fileURLToPath(new URL('../../../.cache', import.meta.url));
-const EMPTY = `${CACHE}/pglite-${dependencies['@electric-sql/pglite']}.tar`;
+const EMPTY = `${CACHE}/pglite-${manifest.dependencies['@electric-sql/pglite']}.tar`;
 
 async function saveEmpty() {
   const pglite = await PGlite.create();
