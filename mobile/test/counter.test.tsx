@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as KeepAwake from 'expo-keep-awake';
@@ -141,6 +142,19 @@ test('a shift from sign-in to cash-up', async () => {
   await sees('That scan was not taken');
   await keys(PIN);
   await sees('No shift is open on this tablet');
+
+  await tap('Settings');
+  await tap('Sign out');
+  await signIn('manager1');
+  await tap('Store shifts');
+  if (Platform.OS === 'android') await tap('Go to a date');
+  await sees("Today's totals");
+  const { value: today, onValueChange } =
+    DateTimePickerAndroid.open.mock.lastCall?.[0] ?? screen.UNSAFE_getByType(DateTimePicker).props;
+  await act(async () => onValueChange({}, today));
+  await sees('Shifts (1)');
+  await tap('Back');
+  await tap('Back');
 
   await tap('Settings');
   await tap('Sign out');
