@@ -164,6 +164,17 @@ test('another program’s card is named, never sent, and the camera keeps lookin
   expect(JSON.stringify(server.requests)).not.toContain(FOREIGN);
 });
 
+test('a card that cannot pay says how to get the camera back', async ({ counter, camera }) => {
+  await startScanning(counter);
+  await counter.tap('Redeem');
+  await counter.isOn('Redeem');
+  await camera.show(counter.merchant.card(0));
+  await counter.sees('Tap Another card');
+  await counter.tap('Another card');
+  await camera.show(counter.merchant.card(1));
+  await expect(counter.face).toContainText(counter.merchant.card(1).slice(-4));
+});
+
 test('the camera is let go on another tab, another screen and in the background, and says when it is unplugged', async ({
   counter,
   devices,

@@ -22,8 +22,7 @@ export function CardActions({ action, on }: { action: DeskAction; on: OnCard }):
   const offered = atHome ? actionsOffered(on.card, action) : [];
 
   function openAtHome(): void {
-    send({ type: 'arrive', desk: 'home' });
-    send({ type: 'present', number: on.cardNumber, via: on.entry });
+    send({ type: 'openAtHome' });
     goHome();
   }
 

@@ -43,7 +43,7 @@ export type CounterEvent =
   | { type: 'find'; byKey: boolean }
   | { type: 'present'; number: string; via: EntryMethod }
   | { type: 'misread'; refuse: CardInputRefusal; text: string }
-  | { type: 'anotherCard' }
+  | { type: 'anotherCard' | 'openAtHome' }
   | { type: 'pick' | 'shown'; action: DeskAction }
   | { type: 'amount'; edit: AmountEdit }
   /** Keys that passed for typing were the start of a scan. */
@@ -239,6 +239,8 @@ export function step(before: Counter, event: CounterEvent, numbering: Numbering)
       const entry = isSeeking && isSlip ? { ...counter.entry, digits } : counter.entry;
       return refuse({ ...counter, entry }, event.refuse, true);
     }
+    case 'openAtHome':
+      return { ...nextGuest(counter, 'home'), card: counter.card, via: counter.via };
     case 'anotherCard':
       return {
         ...withErrand(counter, null),

@@ -110,6 +110,13 @@ test('the keypad does not stop at a card that may be the start of another, and a
   expect(opened(desk)).toEqual([A]);
 });
 
+test('a card that was typed twice is not asked for again on its way to Home', () => {
+  const desk = deskAfter({ type: 'arrive', desk: 'sell' });
+  tapOut(desk, SHORT + SHORT);
+  desk.send({ type: 'openAtHome' });
+  expect(desk.counter).toMatchObject({ desk: 'home', card: SHORT, via: 'typed' });
+});
+
 test('a first entry closes the open card, so that the wrong one is not charged', () => {
   const desk = deskAfter(...PLACES['an amount']).keys(`${SHORT}\r`, 140);
   expect([desk.counter.card, desk.amount]).toEqual([null, '25.00']);
