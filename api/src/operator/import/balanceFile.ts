@@ -7,10 +7,11 @@ import type { OnProgress } from '../taskContext';
 import { EXPORT_AS_TEXT, SPREADSHEET_DIGITS, wordOf, type ImportTerms } from './cells';
 import { openCsv } from './csvRows';
 import { findLayout, type Layout, type NamedColumns } from './layout';
-import { badCard, BadLines, pack, unpack, type Opening, type OpeningBatch } from './openings';
+import { badCard, BadLines, numberOfPacked, pack, phonesIn, unpack } from './openings';
+import type { Opening, OpeningBatch } from './openings';
 import { rowReader } from './rowReader';
 
-export const MAX_IMPORT_ROWS = 2_000_000;
+const MAX_IMPORT_ROWS = 2_000_000;
 const CARDS_PER_BATCH = 2000;
 /** Real numbers end in this many zeros, and no other digit, once in ten thousand files. */
 const TELLING_ZEROS = 4;
@@ -58,50 +59,57 @@ function roundingWatch(terms: ImportTerms): {
 }
 
 /** A number that stands for "none given" would let anyone who types it spend all of those cards. */
-function checkPhones(phones: number[], lineOf: (phone: string) => number, bad: BadLines): void {
-  const sorted = Float64Array.from(phones).sort();
-  for (const [at, digits] of sorted.entries()) {
-    if (sorted[at - 1] === digits || sorted[at + MAX_GUEST_CARDS] !== digits) continue;
-    const phone = `+${digits}`;
-    const cause = `the phone number ${maskPhone(phone.slice(-4))} is on over ${MAX_GUEST_CARDS} cards; clear it from them`;
-    return bad.add({ line: lineOf(phone), cause });
-  }
+function checkPhones({ batches, bad }: BalanceFile): void {
+  const sorted = Float64Array.from(batches.flatMap((batch) => phonesIn(batch).map(Number))).sort();
+  const common = sorted.find((digits, at) => sorted[at + MAX_GUEST_CARDS] === digits);
+  if (common === undefined) return;
+  const phone = `+${common}`;
+  const cards = unpack(batches.find((batch) => batch.includes(phone)) ?? '');
+  const cause = `the phone number ${maskPhone(phone.slice(-4))} is on over ${MAX_GUEST_CARDS} cards; clear it from them`;
+  bad.add(badCard(cards.find((card) => card.phone === phone) as Opening, cause));
 }
 
-/** Sorts the cards, drops rows that only repeat another, and adds up the rest. */
-function gather(packed: string[], file: BalanceFile, { maxBalance }: ImportTerms): void {
-  const { batches, byState, counts, bad } = file;
-  const phones: number[] = [];
-  let last: Opening | undefined;
+/** With a `sign` of -1, takes the card out again. */
+function addUp(
+  { byState, counts }: BalanceFile,
+  card: Opening,
+  sign: 1 | -1,
+  terms: ImportTerms,
+): void {
+  const total = byState[card.state];
+  total.cards += sign;
+  total.balance += sign * card.balance;
+  total.points += sign * card.points;
+  if (card.balance > terms.maxBalance) counts.aboveLimit += sign;
+  if (card.phone && card.state !== 'inactive') counts.phones += sign;
+}
+
+/** Sorts the cards into batches, and leaves out any row whose card is in another. */
+function gather(packed: string[], file: BalanceFile, terms: ImportTerms): void {
+  let last = '';
+  function isFirstOfItsCard(text: string): boolean {
+    if (numberOfPacked(text) !== numberOfPacked(last)) {
+      last = text;
+      return true;
+    }
+    const [kept, card] = unpack(`${last},${text}`) as [Opening, Opening];
+    const [earlier, later] = card.line < kept.line ? [card, kept] : [kept, card];
+    const what = card.balance === kept.balance ? 'other details' : 'another balance';
+    if (pack({ ...card, line: kept.line }) === last) file.counts.repeated++;
+    else file.bad.add(badCard(later, `line ${earlier.line} has this card too, with ${what}`));
+    addUp(file, card, -1, terms);
+    return false;
+  }
   packed.sort();
   for (let from = 0; from < packed.length; from += CARDS_PER_BATCH) {
-    const texts = packed.slice(from, from + CARDS_PER_BATCH);
+    file.batches.push(
+      packed
+        .slice(from, from + CARDS_PER_BATCH)
+        .filter(isFirstOfItsCard)
+        .join(),
+    );
     packed.fill('', from, from + CARDS_PER_BATCH);
-    const isNew = unpack(texts.join()).map((card) => {
-      if (card.number === last?.number) {
-        const [earlier, later] = card.line < last.line ? [card, last] : [last, card];
-        const what = card.balance === last.balance ? 'other details' : 'another balance';
-        if (pack({ ...card, line: last.line }) === pack(last)) counts.repeated++;
-        else bad.add(badCard(later, `line ${earlier.line} has this card too, with ${what}`));
-        return false;
-      }
-      last = card;
-      const total = byState[card.state];
-      total.cards++;
-      total.balance += card.balance;
-      total.points += card.points;
-      if (card.balance > maxBalance) counts.aboveLimit++;
-      if (card.phone && card.state !== 'inactive') phones.push(Number(card.phone));
-      return true;
-    });
-    batches.push(texts.filter((_, at) => isNew[at]).join());
   }
-  counts.phones = phones.length;
-  const lineOf = (phone: string): number =>
-    unpack(batches.find((batch) => batch.includes(phone)) ?? '').find(
-      (card) => card.phone === phone,
-    )?.line ?? 0;
-  checkPhones(phones, lineOf, bad);
 }
 
 export function totalOf({ byState }: BalanceFile, figure: 'cards' | 'balance' | 'points'): number {
@@ -140,6 +148,7 @@ export async function readBalanceFile(
     const reading = read(row);
     if ('card' in reading) {
       packed.push(pack(reading.card));
+      addUp(file, reading.card, 1, terms);
       file.byState[reading.card.state].words.add(reading.stateWord);
       rounding.see(reading.card);
     } else if ('bad' in reading) {
@@ -150,6 +159,7 @@ export async function readBalanceFile(
     }
   });
   gather(packed, file, terms);
+  checkPhones(file);
 
   const rounded = file.bad.count === 0 && rounding.suspect();
   if (rounded) {

@@ -35,7 +35,7 @@ export const EXPORT_AS_TEXT = 'export the file again, with the numbers as text';
 
 /** Without the marks that keep it as text in a spreadsheet, or characters that do not show. */
 export function plainText(cell = ''): string {
-  if (/^[\w.]*$/.test(cell)) return cell;
+  if (cell === '' || /^[\w.-]*$/.test(cell)) return cell;
   const text = cell.normalize('NFKC').replace(/\p{Cf}/gu, '');
   return text.replace(/^\s*(?:=?"([^]*)"|'([^]*?)'?)\s*$/, '$1$2').trim();
 }
@@ -47,7 +47,7 @@ export function quoted(text: string): string {
 
 /** Letters and digits alone, so that "NOT_ACTIVE" and "Not active" are one word. */
 export function wordOf(text: string): string {
-  return text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+  return /^[a-z]*$/.test(text) ? text : text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
 }
 
 const digitsOf = (text: string): string => text.replace(/[\s\p{Pd}]/gu, '');
@@ -134,6 +134,7 @@ function scaled(figure: string, decimals: 0 | 2, what: () => string): number | B
 }
 
 export function centsIn(text: string, currency: string, inCents: boolean): number | BadCell {
+  if (!inCents && /^\d{1,5}\.\d\d$/.test(text)) return Number(text.replace('.', ''));
   const what = (): string => `the balance ${quoted(text)}`;
   if (NEGATIVE.test(text)) return new BadCell(`${what()} is negative`);
   // A dash after the currency's sign is how the accounting format writes 0.
@@ -150,7 +151,7 @@ export function centsIn(text: string, currency: string, inCents: boolean): numbe
 }
 
 export function pointsIn(text: string): number | BadCell {
-  if (text === '') return 0;
+  if (/^\d{0,9}$/.test(text)) return Number(text);
   const what = (): string => `the points figure ${quoted(text)}`;
   if (NEGATIVE.test(text)) return new BadCell(`${what()} is negative`);
   const points = scaled(text, 0, what);
@@ -160,7 +161,7 @@ export function pointsIn(text: string): number | BadCell {
 
 /** How databases and spreadsheets write a cell that holds nothing. */
 export function isNothing(text: string): boolean {
-  return /^(|-+|null|none|#?n\/?a|\\N)$/i.test(text);
+  return text === '' || /^(-+|null|none|#?n\/?a|\\N)$/i.test(text);
 }
 
 export function phoneIn(text: string): string | null | BadCell {

@@ -89,7 +89,11 @@ export async function checkOpenings(
       select amount, points_delta from entries
       where c.revision > 0 and merchant_id = c.merchant_id and card_number = c.number
         and revision = 1 and type = 'opening' limit 1
-    ) opening on true`.execute(database);
+    ) opening on true
+    where (select true from cards
+      where number between ${rows[0]?.number} and ${rows.at(-1)?.number} order by number limit 1)`.execute(
+    database,
+  );
   const known = new Map(found.map((card) => [card.number, card]));
   const checked: CheckedBatch = { bad: [], rest: null, before: { cards: 0, balance: 0 } };
   const rest = rows.filter((row) => {

@@ -37,9 +37,10 @@ async function newCardsOf(
   };
   for (const [at, batch] of file.batches.entries()) {
     if (at > 0) onProgress(`Checking the cards: ${Math.floor((100 * at) / file.batches.length)}%`);
+    if (batch === '') continue;
     const { bad, rest, before } = await run('checkOpenings', { terms, batch });
     for (const line of bad) file.bad.add(line);
-    if ((rest ?? batch) !== '') fresh.batches.push(rest ?? batch);
+    if (rest !== '') fresh.batches.push(rest ?? batch);
     fresh.cards -= before.cards;
     fresh.balance -= before.balance;
   }

@@ -28,20 +28,29 @@ export function pack({
 export type OpeningBatch = string;
 
 export function unpack(batch: OpeningBatch): Opening[] {
-  return (batch === '' ? [] : batch.split(',')).map((packed) => {
-    const [number = '', balance, points, state, phone, kind, exists, line] = packed.split(' ');
-    return {
-      number,
-      balance: Number(balance),
-      points: Number(points),
-      state: state as CardState,
-      phone: phone || null,
-      kind: kind as CardKind,
-      exists: exists !== '',
-      line: Number(line),
-    };
-  });
+  // One split for the whole batch is several times faster than one for each card.
+  const fields = batch === '' ? [] : batch.replaceAll(',', ' ').split(' ');
+  let at = 0;
+  const next = (): string => fields[at++] ?? '';
+  const cards: Opening[] = [];
+  while (at < fields.length) {
+    cards.push({
+      number: next(),
+      balance: Number(next()),
+      points: Number(next()),
+      state: next() as CardState,
+      phone: next() || null,
+      kind: next() as CardKind,
+      exists: next() !== '',
+      line: Number(next()),
+    });
+  }
+  return cards;
 }
+
+export const numberOfPacked = (packed: string): string => packed.slice(0, packed.indexOf(' '));
+
+export const phonesIn = (batch: OpeningBatch): string[] => batch.match(/\+\d+/g) ?? [];
 
 export interface BadLine {
   line: number;

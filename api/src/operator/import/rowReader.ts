@@ -26,7 +26,10 @@ export function rowReader(
   givenStates: ReadonlyMap<string, CardState>,
 ): (row: CsvRow) => RowReading {
   const { currency } = terms;
-  const textIn = (cells: string[], field: Field): string => plainText(cells[columns[field] ?? -1]);
+  function textIn(cells: string[], field: Field): string {
+    const at = columns[field];
+    return at === undefined ? '' : plainText(cells[at]);
+  }
   const isHeaderAgain = (cells: string[]): boolean =>
     header !== null && cells.every((cell, at) => wordOf(cell) === wordOf(header.cells[at] ?? ''));
   let usualWidth: number | undefined;
