@@ -1,1 +1,1 @@
-export { CounterScreen as default } from '@/components/counter/CounterScreen';
+export { DeskRoute as default } from '@/components/shell/DeskRoute';

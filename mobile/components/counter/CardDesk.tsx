@@ -4,15 +4,12 @@ import { CardSearch } from '@/components/cards/CardSearch';
 import { OpenCard } from '@/components/cards/OpenCard';
 import { OPERATION_ICONS } from '@/components/cards/operationIcons';
 import { HomeTiles } from '@/components/home/HomeTiles';
-import { Page } from '@/components/shell/Page';
 import { Notice, Pane, Panes, Placeholder } from '@/components/ui';
 import { useOnline } from '@/lib/api/connection';
 import { centsOf } from '@/lib/counter/amount';
-import { amountOf, fixedAction, hasEntered, type DeskAction } from '@/lib/counter/state';
-import { send, useCounter } from '@/lib/counter/store';
+import { amountOf, awaitedAction, type DeskAction } from '@/lib/counter/state';
+import { useCounter } from '@/lib/counter/store';
 import { useMoney } from '@/lib/display';
-import { useGoHome } from '@/lib/session/navigation';
-import { useWorkplace } from '@/lib/session/workplace';
 import { BillBar } from './BillBar';
 
 function Waiting({ action }: { action: DeskAction }): ReactElement {
@@ -31,35 +28,20 @@ function Waiting({ action }: { action: DeskAction }): ReactElement {
 }
 
 /** The search for a card beside what is waiting for it; then the card beside what can be done with it. */
-export function CardDesk({ desk }: { desk: DeskAction | 'home' }): ReactElement {
-  const { t } = useTranslation();
-  const { program } = useWorkplace();
-  const goHome = useGoHome();
+export function CardDesk(): ReactElement {
   const card = useCounter((counter) => counter.card);
-  const awaited = useCounter((counter) =>
-    counter.desk !== 'home' || hasEntered(counter) ? fixedAction(counter) : null,
-  );
-  const atHome = desk === 'home';
+  const awaited = useCounter(awaitedAction);
+  if (card !== null) return <OpenCard number={card} />;
   return (
-    <Page
-      title={atHome ? program.name : t(`desk.title.${desk}`)}
-      landing={card === null && awaited === null}
-      onBack={atHome ? () => send({ type: 'back' }) : goHome}
-    >
-      {card === null ? (
-        <Panes
-          main="first"
-          first={<CardSearch />}
-          second={
-            <>
-              <BillBar />
-              {awaited ? <Waiting action={awaited} /> : <HomeTiles />}
-            </>
-          }
-        />
-      ) : (
-        <OpenCard number={card} />
-      )}
-    </Page>
+    <Panes
+      main="first"
+      first={<CardSearch />}
+      second={
+        <>
+          <BillBar />
+          {awaited ? <Waiting action={awaited} /> : <HomeTiles />}
+        </>
+      }
+    />
   );
 }

@@ -3,8 +3,7 @@
 
 import { Navigator, Slot, Stack } from 'expo-router';
 import { useLayoutEffect, type ReactElement } from 'react';
-import { ReceiptScreen } from '@/components/receipt/ReceiptScreen';
-import { nameOf } from '@/lib/counter/state';
+import { CounterScreen } from '@/components/counter/CounterScreen';
 import { deskAt, send, useCounter } from '@/lib/counter/store';
 import { useAccess, type Access } from '@/lib/session/workplace';
 
@@ -28,10 +27,11 @@ const GROUPS: { folder: string; needs: Access; routes: string[] }[] = [
   { folder: '(public)', needs: 'signedOut', routes: ['sign-in'] },
 ];
 
-function ReceiptOrRoute(): ReactElement {
-  const { signedIn } = useAccess();
-  const result = useCounter((counter) => signedIn && counter.result);
-  return result ? <ReceiptScreen key={nameOf(result)} result={result} /> : <Slot />;
+/** The counter is drawn outside the router's slot, which would build it anew at each address. */
+function CounterOrRoute({ atDesk }: { atDesk: boolean }): ReactElement {
+  const { signedIn, shift } = useAccess();
+  const hasResult = useCounter((counter) => counter.result !== null);
+  return (signedIn && hasResult) || (shift && atDesk) ? <CounterScreen /> : <Slot />;
 }
 
 /** Only the screen in front is mounted: it alone hears the reader, and no guest lingers behind. */
@@ -42,7 +42,7 @@ function FrontScreen(): ReactElement {
   useLayoutEffect(() => desk && send({ type: 'arrive', desk }), [desk]);
   return (
     <NavigationContent>
-      <ReceiptOrRoute />
+      <CounterOrRoute atDesk={desk !== undefined} />
     </NavigationContent>
   );
 }

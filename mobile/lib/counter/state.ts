@@ -86,6 +86,11 @@ export function fixedAction(counter: Counter): DeskAction | null {
   return unpaid(bill) ? 'redeem' : null;
 }
 
+/** The action that waits for a card, in place of Home's tiles. */
+export function awaitedAction(counter: Counter): DeskAction | null {
+  return counter.desk !== 'home' || hasEntered(counter) ? fixedAction(counter) : null;
+}
+
 /** What has been entered, or else what is left of the bill. */
 export function amountOf(counter: Counter): AmountDraft {
   const bill = fixedAction(counter) === 'redeem' && unpaid(counter.bill);

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams, usePathname } from 'expo-router';
 import { useState } from 'react';
 import { useAccess, useWorkplace } from './workplace';
 
@@ -10,7 +10,8 @@ export function useLanding(): '/' | '/shift' | '/stores' | '/sign-in' {
 
 export function useGoHome(): () => void {
   const landing = useLanding();
-  return () => router.dismissTo(landing);
+  const isThere = usePathname() === landing;
+  return () => void (isThere || router.dismissTo(landing));
 }
 
 /** After a deep link there is no screen behind this one. */

@@ -46,7 +46,7 @@ function free(line: Queued[], running: Queued[]): Queued[] {
   return line.filter((queued) => !busy.has(subjectOf(queued)));
 }
 
-/** The only way into the ledger, for the counter and the operator alike. */
+/** The way into the ledger, for the counter and the operator alike. Only `openings.ts` has its own. */
 export function createPost(context: Context): Post {
   const waiting = pLimit(MOST_WAITING);
   const merchants = new Map<string, MerchantTurns>();

@@ -11,7 +11,6 @@ import { CounterKeys } from '@/components/counter/CounterKeys';
 import { Remark } from '@/components/counter/Remark';
 import { VoidBatchButton, VoidButton } from '@/components/history/VoidButtons';
 import { StaleMark } from '@/components/shell/Loaded';
-import { Page } from '@/components/shell/Page';
 import { ActionButton, AppText, CommitButton, IconDisc, Pane, Panes } from '@/components/ui';
 import type { NoticeProps } from '@/components/ui';
 import { unpaid } from '@/lib/counter/bill';
@@ -26,7 +25,7 @@ import { PrintButton } from './PrintButton';
 import { SlipView } from './SlipView';
 
 /** Stands in for whichever screen made the change, with Home beneath it. */
-export function ReceiptScreen({ result }: { result: Result }): ReactElement {
+export function Receipt({ result }: { result: Result }): ReactElement {
   const { t } = useTranslation();
   const { tight } = useFormFactor();
   const canTrade = useAccess().shift;
@@ -91,7 +90,7 @@ export function ReceiptScreen({ result }: { result: Result }): ReactElement {
     );
 
   return (
-    <Page title={t('receipt.title')} onBack={() => send({ type: 'back' })}>
+    <>
       {canTrade && <CounterKeys to="scans" />}
       <Panes
         main="first"
@@ -123,6 +122,6 @@ export function ReceiptScreen({ result }: { result: Result }): ReactElement {
           </Pane>
         }
       />
-    </Page>
+    </>
   );
 }
