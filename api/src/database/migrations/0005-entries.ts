@@ -74,7 +74,7 @@ create unique index one_void_per_transaction on entries (merchant_id, voids_txn_
   where voids_txn_id is not null;
 -- An open shift's totals are summed from this index alone.
 create index entries_by_shift on entries (merchant_id, shift_id, type, seq)
-  include (voids_type, amount) where shift_id is not null;
+  include (voids_type, amount);
 create index loyalty_by_card on entries (merchant_id, card_number, revision)
   where balance_delta = 0;
 create index entries_by_batch on entries (merchant_id, batch_id) where batch_id is not null;

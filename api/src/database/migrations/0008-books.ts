@@ -19,6 +19,11 @@ alter table entries drop constraint entries_merchant_id_card_number_fkey;
 create trigger never_removed before update of merchant_id, number or delete or truncate on cards
   for each statement execute function refuse_change();
 
+-- An import writes a million entries that are on no shift.
+drop index entries_by_shift;
+create index entries_by_shift on entries (merchant_id, shift_id, type, seq)
+  include (voids_type, amount) where shift_id is not null;
+
 alter table shifts add note text;
 create index shifts_by_day on shifts
   (merchant_id, store_id, coalesce(closed_at, 'infinity'), opened_at);
