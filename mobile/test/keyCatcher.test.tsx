@@ -62,6 +62,15 @@ test('a hardware Backspace, which arrives only as shorter text, erases in a fres
   expect(erase).toHaveBeenCalledTimes(3);
 });
 
+test('a key that replaces the selected text erases nothing', () => {
+  render(<KeyCatcher />);
+  const erase = jest.spyOn(keyStream, 'erase');
+  const type = jest.spyOn(keyStream, 'type').mockImplementation(() => {});
+  fireEvent.changeText(screen.getByTestId('key-catcher', { includeHiddenElements: true }), '6');
+  expect([erase.mock.calls, type.mock.calls]).toEqual([[], [['6']]]);
+  for (const spy of [erase, type]) spy.mockRestore();
+});
+
 test('a scan is heard as sent, wherever the cursor began', () => {
   render(<KeyCatcher />);
   const onScan = jest.fn();

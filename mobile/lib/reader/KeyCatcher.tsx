@@ -54,10 +54,11 @@ function CatchingField({ onFocus, onSpent }: FieldProps): ReactElement {
 
   function hear(text: string): void {
     noteActivity();
-    for (let lost = heard.current.length - text.length; lost > 0; lost--) keyStream.erase();
-    // The filler is left out, so that it makes no difference which side of it the cursor began.
-    const known = heard.current.replaceAll(FILLER, '').length;
-    for (const key of text.replaceAll(FILLER, '').slice(known)) keyStream.type(key);
+    // The filler is left out: keys may come on either side of it, or replace it if it was selected.
+    const keys = text.replaceAll(FILLER, '').slice(heard.current.replaceAll(FILLER, '').length);
+    const erased = keys === '' ? heard.current.length - text.length : 0;
+    for (let count = 0; count < erased; count++) keyStream.erase();
+    for (const key of keys) keyStream.type(key);
     heard.current = text;
   }
 
