@@ -101,8 +101,8 @@ export const hasStack = ({ stack }: Counter): boolean => cardsOf(stack).length >
 
 /** Whether anything of a guest is in hand: a card, a bill, a receipt, or the start of one. */
 export function hasGuest(counter: Counter): boolean {
-  const { card, entry, bill, result } = counter;
-  const held = card ?? entry.phone ?? bill ?? result;
+  const { card, entry, errand, bill, result } = counter;
+  const held = card ?? entry.phone ?? errand ?? bill ?? result;
   return held !== null || entry.digits !== '' || hasEntered(counter) || hasStack(counter);
 }
 
