@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { beforeAll, describe, expect, inject, test } from 'vitest';
 import { checkLedger } from '../../src/operator/verify/verifyLedger';
+import { ok, tabletOnShift } from '../support/tablet';
 import { tradeADay } from '../support/tradingDay';
 import { useWorld } from '../support/world';
 
@@ -31,6 +32,16 @@ async function afterPlanting(statements: string) {
 beforeAll(async () => {
   const merchant = await world.server.addMerchant();
   card = merchant.card;
+  const till = await tabletOnShift(world.server.url, merchant.login('manager1'));
+  await ok(till.sell(card(20), 5000));
+  const [small, large] = [
+    await ok(till.redeem(card(20), 100)),
+    await ok(till.redeem(card(20), 900)),
+  ];
+  await ok(till.replace(card(20), card(21)));
+  await ok(till.refund(small, 100));
+  await ok(till.refund(large, 900));
+  await ok(till.cashOut(card(21), 5000));
   await tradeADay(world.server.url, merchant);
 });
 
@@ -44,6 +55,9 @@ const impossibleVoid = () => `
     type = 'void', voids_type = 'sell', reason = 'Forged', batch_id = null, line = 1, revision = 5,
     balance_delta = -1000, balance_after = 1500;
   insert into entries select * from forged`;
+
+const refunding = (redeem: string) => `update entries set refunds_txn_id =
+  (select id from entries where type = 'redeem' and ${redeem}) where type = 'refund' and amount = 100`;
 
 test('a real day has no difference', async () => {
   expect(await afterPlanting('select')).toBe('');
@@ -97,6 +111,21 @@ test.each<[string, () => string, RegExp]>([
     /void \S+: it undoes a sale that later transactions stand on/,
   ],
   [
+    'a redeem refunded twice',
+    () => refunding(`card_number = '${card(20)}' and amount = 900`),
+    /refund \S+: its redeem is refunded by more than it took/,
+  ],
+  [
+    "a refund of another card's voided redeem",
+    () => refunding(`card_number = '${card(0)}'`),
+    /both voided and refunded[^]*on neither its redeem's card/,
+  ],
+  [
+    'a replacement pointed at another card',
+    () => `update cards set replaced_by = '${card(22)}' where replaced_by is not null`,
+    /replacement \S+: its old card does not name its new one/,
+  ],
+  [
     'the append-only trigger dropped',
     () => 'drop trigger append_only on entries',
     /guard: CREATE TRIGGER append_only .* ON entries/,
@@ -132,6 +161,7 @@ const UNWITNESSED: Record<string, string> = {
   'cards.link_pinned': 'true',
   'cards.activated_at': 'true',
   'shifts.seq': 'true',
+  'entries.id': "type = 'replace' and line = 2",
   'entries.seq': 'true',
   'entries.user_name': 'true',
   'entries.reason': 'true',

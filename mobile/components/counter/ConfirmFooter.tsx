@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CommitButton, Notice } from '@/components/ui';
 import type { Plan } from '@/lib/counter/plans';
@@ -18,11 +18,13 @@ interface Props {
 export function ConfirmFooter({ plan, label, awayFromCounter }: Props): ReactElement {
   const { t } = useTranslation();
   const { submit, busy, blocked, refusal } = useChange();
+  const [tried, setTried] = useState<string>();
   const store = useChosenStore();
   const obstacle = store?.active === false ? t('banners.inactive', { store: store.name }) : blocked;
   const { note, tone, offer }: Plan = obstacle === null ? plan : { note: obstacle, tone: 'danger' };
 
   async function confirm(): Promise<void> {
+    setTried(offer?.label);
     const message =
       offer && (await submit(offer.change, { what: `${offer.label} ${offer.detail}` }));
     if (message && !awayFromCounter) send({ type: 'refused', message });
@@ -32,7 +34,7 @@ export function ConfirmFooter({ plan, label, awayFromCounter }: Props): ReactEle
     <>
       {!awayFromCounter ? (
         <Remark usual={{ text: note, tone }} />
-      ) : refusal === null ? (
+      ) : refusal === null || tried !== offer?.label ? (
         <Notice steady text={note} tone={tone} />
       ) : (
         <Notice steady text={refusal} advice={t('writes.nothingChanged')} />

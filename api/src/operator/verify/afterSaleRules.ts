@@ -36,8 +36,12 @@ export const REPLACEMENTS = brokenRules(
   `${side(1)} old full join ${side(2)} fresh using (merchant_id, client_ref)
   left join cards c on c.number = old.card_number`,
   [
-    agrees('the card that took over', 'c.replaced_by', 'fresh.card_number'),
+    wrongIf(
+      'c.replaced_by is distinct from fresh.card_number or c.number is null',
+      'its old card does not name its new one',
+    ),
     agrees('the amount', 'fresh.amount', 'old.amount', 'the old card'),
+    agrees('the time', 'fresh.created_at', 'old.created_at', 'the old card'),
     agrees('the points', 'fresh.points_delta', '-old.points_delta', 'the old card'),
     wrongIf('old.balance_after + old.points_after > 0', 'it left something on the old card'),
     wrongIf('c.revision > old.revision', 'the old card was used after it'),
