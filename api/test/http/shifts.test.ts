@@ -62,13 +62,16 @@ test('totals count each type as booked, the voids, and the nets', async () => {
   await ok(till.visit(card(0), 6000));
   await ok(till.reward(card(0), (await till.program()).rewards[0]!.id));
   const none = { count: 0, amount: 0 };
+  const unused = { refund: none, cashOut: none, replace: none };
   expect((await till.shift()).totals).toEqual({
+    ...unused,
     sell: { count: 3, amount: 4500 },
     load: { count: 1, amount: 1500 },
     redeem: { count: 2, amount: 900 },
     visit: { count: 1, amount: 6000 },
     rewardRedeem: { count: 1, amount: 0 },
     void: {
+      ...unused,
       count: 2,
       sell: none,
       load: { count: 1, amount: 1500 },

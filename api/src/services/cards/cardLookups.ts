@@ -6,7 +6,7 @@ import type { Caller } from '../auth/caller';
 import { countLookup } from '../auth/lookupLimit';
 import type { Context } from '../context';
 import { asId } from '../ids';
-import { ACTIVITY, toActivity, type ActivityRow } from '../ledger/activity';
+import { ACTIVITY, toActivity, type PlacedEntry } from '../ledger/activity';
 import { CARD_STATE } from '../ledger/facts';
 import { ROWS_PER_PAGE, toPage, unknownCursor } from '../paging';
 import { invalidField, Refused } from '../refused';
@@ -36,13 +36,13 @@ const latest = (list: string, filter: string): string => `(
 
 const MOVES_NO_MONEY = 'e.balance_delta = 0';
 
-const readRecent = statement<CardKey, ActivityRow & { list: string }>(`
+const readRecent = statement<CardKey, PlacedEntry & { list: string }>(`
   ${latest('all', '')}
   union all ${latest('visits', `and ${MOVES_NO_MONEY} and e.type = 'visit'`)}
   union all ${latest('loyalty', `and ${MOVES_NO_MONEY}`)}
   order by revision desc`);
 
-const readPage = statement<CardKey & { before: number }, ActivityRow>(`
+const readPage = statement<CardKey & { before: number }, PlacedEntry>(`
   select ${ACTIVITY} from entries e
   where e.merchant_id = $merchantId and e.card_number = $number and e.revision < $before
   order by e.revision desc limit ${ROWS_PER_PAGE + 1}`);

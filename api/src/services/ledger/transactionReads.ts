@@ -10,7 +10,7 @@ import type { Context } from '../context';
 import { asId } from '../ids';
 import { ROWS_PER_PAGE } from '../paging';
 import { invalidField, notFound, Refused } from '../refused';
-import { ACTIVITY, toActivity, type ActivityRow } from './activity';
+import { ACTIVITY, toActivity, type PlacedEntry } from './activity';
 import { SHOWN_ENTRY, toTransaction, type ShownEntry } from './entries';
 import { factsFor, readView } from './facts';
 import { WHOLE_BATCH } from './history';
@@ -30,7 +30,7 @@ const bound = (filler: string): string =>
 
 const readByReference = statement<
   { merchantId: string; reference: string },
-  ActivityRow & { whole_batch: HistoryRow['wholeBatch'] | null }
+  PlacedEntry & { whole_batch: HistoryRow['wholeBatch'] | null }
 >(`
   select ${ACTIVITY}, case when is_batch then ${WHOLE_BATCH} end as whole_batch from (
     select id, false as is_batch from generate_series(${period('asc')}, ${period('desc')}) period,
