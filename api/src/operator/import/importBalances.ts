@@ -38,6 +38,8 @@ async function newCardsOf(
   for (const [at, batch] of file.batches.entries()) {
     if (at > 0) onProgress(`Checking the cards: ${Math.floor((100 * at) / file.batches.length)}%`);
     if (batch === '') continue;
+    // Or the cards would be held twice.
+    file.batches[at] = '';
     const { bad, rest, before } = await run('checkOpenings', { terms, batch });
     for (const line of bad) file.bad.add(line);
     if (rest !== '') fresh.batches.push(rest ?? batch);
