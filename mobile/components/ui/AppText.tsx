@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
-import { palette, type Colour } from '@/lib/theme';
+import { INKS, type Colour } from '@/lib/theme';
 
 const SIZES = {
   small: 'text-small',
@@ -27,7 +27,7 @@ export function AppText({
   return (
     <Text
       className={`${SIZES[size]} ${strong ? 'font-strong' : 'font-plain'} ${className}`}
-      style={{ color: palette[colour] }}
+      style={INKS[colour]}
       maxFontSizeMultiplier={size === 'figure' || size === 'hero' ? 1.2 : 2}
       {...rest}
     />

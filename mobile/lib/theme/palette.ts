@@ -34,5 +34,3 @@ export const TONES: Record<Tone, { ink: Colour; ground: Colour }> = {
   danger: { ink: 'danger', ground: 'danger-tint' },
   neutral: { ink: 'ink-soft', ground: 'well' },
 };
-
-export const PANEL_SHADOW = { boxShadow: '0 2px 8px rgba(0, 0, 0, 0.04)' } as const;
