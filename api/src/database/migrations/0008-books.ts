@@ -12,13 +12,6 @@ update merchants set timezone = (
 -- As its import file gave it. Only such a card can be outside every range.
 alter table cards add imported_state text;
 
--- These two keys took half of an import's time. An entry is written only by the statement that writes
--- its card, so it is enough that no card is ever removed; "verify" checks both references.
-alter table cards drop constraint cards_merchant_id_fkey;
-alter table entries drop constraint entries_merchant_id_card_number_fkey;
-create trigger never_removed before update of merchant_id, number or delete or truncate on cards
-  for each statement execute function refuse_change();
-
 -- An import writes a million entries that are on no shift.
 drop index entries_by_shift;
 create index entries_by_shift on entries (merchant_id, shift_id, type, seq)

@@ -50,20 +50,16 @@ const REFERENCES = sql<Reference>`
   group by c.oid, 1, 3`;
 
 /** References that no foreign key guards. */
-const UNGUARDED: Reference[] = [
-  { from: 'cards', columns: ['merchant_id'], to: 'merchants', keys: ['id'] },
-  ...[
-    ['card_number', 'cards', 'number'],
-    ['user_id', 'staff', 'id'],
-    ['approved_by', 'staff', 'id'],
-    ['batch_id', 'batches', 'id'],
-  ].map(([column = '', to = '', key = '']) => ({
-    from: 'entries',
-    columns: ['merchant_id', column],
-    to,
-    keys: ['merchant_id', key],
-  })),
-];
+const UNGUARDED = [
+  ['entries', 'user_id', 'staff'],
+  ['entries', 'approved_by', 'staff'],
+  ['entries', 'batch_id', 'batches'],
+].map(([from = '', column = '', to = '']): Reference => ({
+  from,
+  columns: ['merchant_id', column],
+  to,
+  keys: ['merchant_id', 'id'],
+}));
 
 async function guardsOf(database: Database): Promise<string[]> {
   return (await GUARDS.execute(database)).rows.map((row) => row.guard);
