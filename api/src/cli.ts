@@ -1,4 +1,5 @@
 #!/usr/bin/env node
+import { scrubNumbers } from '@giftcards/rules';
 import { Command, CommanderError } from 'commander';
 import { version } from '../../package.json';
 import { adjustCommand } from './commands/adjust';
@@ -24,6 +25,8 @@ const program = new Command('giftcards')
   .addOption(dataOption())
   .configureHelp({ showGlobalOptions: true })
   .showHelpAfterError('Add --help to see how it is used.')
+  // Commander repeats a refused argument, which may be a card number in the wrong place.
+  .configureOutput({ outputError: (text, write) => write(scrubNumbers(text)) })
   .exitOverride();
 
 for (const command of [

@@ -112,6 +112,11 @@ test.each<[string, string | Buffer, Partial<ReadingOptions>?]>([
     'a sum of every column',
     `id,number,balance\n1,${A},25\n2,${B},8.45\nGrand total,12071435400009124,33.45`,
   ],
+  [
+    'a rival, once the column is named',
+    `number,Amount,Balance Left\n${A},50,25\n${B},50,8.45`,
+    { columns: { balance: 'Balance Left' } },
+  ],
   ['a repeated row', `number,balance\n${A},25\n${B},8.45\n${A},25.00`],
 ])('a file with %s', async (_, content, options) => {
   expect(await read(content, options)).toBe(TWO);
@@ -148,6 +153,14 @@ test.each([
   ],
   [`number,balance,Current Balance\n${A},5,6`, 'More than one column could hold the balance'],
   [`number,Initial Balance\n${A},5`, 'No column is known to hold the balance'],
+  [`number,Amount,Unredeemed Balance\n${A},100,5`, '3 "Unredeemed Balance" may hold the balance'],
+  [`number,Balance,Balance Left\n${A},100,5`, 'may hold the balance'],
+  [`number,Amount,Amount Redeemed\n${A},100,5`, 'may change what the balance is'],
+  [`number,Account Status,Balance\n${A},STOLEN,5`, 'with --state-column'],
+  [`number,Card Currency,Balance\n${A},CAD,5`, 'the currency "CAD" is not USD'],
+  [`number,Balance (pts)\n${A},850`, 'No column is known to hold the balance'],
+  [`number,Balance (cts)\n${A},8.50`, 'is not a whole number'],
+  [`number,balance,note\n${A},5\n${B},1,250.00`, 'Line 3, card •••• 9116: its balance runs on'],
   [`${A},2500`, 'The file has no header'],
   [`number,balance\n`, 'The file lists no cards'],
   [`PK\x03\x04\0`, 'is not text'],

@@ -6,7 +6,7 @@ import { withTasks } from '../operator/relay/reachDatabase';
 import { existingLedger, signedAmount } from './settings';
 import { progress, say } from './terminal';
 
-const NAMEABLE = ['number', 'balance', 'points', 'phone', 'state'] satisfies Field[];
+const NAMEABLE = ['number', 'balance', 'points', 'phone', 'state', 'currency'] satisfies Field[];
 
 type StateMeaning = [word: string, state: CardState];
 type Options = Partial<Record<`${(typeof NAMEABLE)[number]}Column`, string>> & {

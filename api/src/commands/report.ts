@@ -6,7 +6,8 @@ import { salesReport } from '../operator/reports/salesReport';
 import { checkedBy, existingLedger } from './settings';
 import { pour } from './terminal';
 
-const day = checkedBy(z.iso.date('must be a date written as YYYY-MM-DD'));
+const A_DATE = 'must be a date written as YYYY-MM-DD';
+const day = checkedBy(z.iso.date(A_DATE).regex(/^[^0]/, A_DATE));
 const fromOption = (): Option =>
   new Option('--from <date>', "the first day, as YYYY-MM-DD in each store's time zone").argParser(
     day,

@@ -14,6 +14,31 @@ const cents = (text = '') => Number(text.replace('.', ''));
 const sum = (rows: Record<string, string>[], column: string) =>
   rows.reduce((total, row) => total + cents(row[column]), 0);
 
+test("the events give away no clientRef, for which `settle` would tell a card's number", async () => {
+  const clientRef = crypto.randomUUID();
+  const approval = { userCode: 'manager1', password: world.merchant.password };
+  const clerk = await world.onShift();
+  await ok(clerk.link(world.card(0, 'loyalty'), '3125550199', { clientRef, approval }));
+  expect(await books().csv('events')).toContain('phone_linked');
+  expect(await books().csv('events')).not.toContain(clientRef);
+});
+
+test('a card that replaces a loyalty card is held by the store that issued it', async () => {
+  await world.change((program) => (program.staff[1]!.displayName = '007'));
+  const manager = await world.onShift('manager1');
+  await ok(manager.replace(world.card(0, 'loyalty'), world.card(0)));
+  await ok(manager.load(world.card(0), 5000));
+  expect(await books().export('settlement')).toEqual([]);
+  const sold = (await books().export('balances')).find(({ balance }) => balance === '50.00');
+  expect(sold).toMatchObject({ selling_store: 'downtown' });
+  expect((await books().export('transactions'))[0]).toMatchObject({ clerk: "'007" });
+});
+
+test('stolen stock is among the balances, so that it stays frozen after a move', async () => {
+  await world.server.freeze(world.card(7));
+  expect(await books().export('balances')).toMatchObject([{ balance: '0.00', state: 'frozen' }]);
+});
+
 test('a row of each export says who did what, and no cell is a formula or a whole number', async () => {
   world.server.setClock('2027-03-10T07:30:00Z');
   await world.change((program) => (program.staff[0]!.displayName = '=Ann; "Lee"'));

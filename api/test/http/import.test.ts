@@ -86,6 +86,14 @@ test("the ledger's objections are listed with the file's own, and nothing lands"
   expect((await tablet.get(`/cards/${old(1)}`)).code).toBe('card_not_in_program');
 });
 
+test('a file takes no card from the phone number that it is under', async () => {
+  const linked = world.card(0, 'loyalty');
+  expect(await refusal(books().import(file(`${linked},0,5,312-555-0199,`)))).toContain(
+    'it is under another phone number here',
+  );
+  await books().import(file(`${linked},0,5,${world.merchant.phone},`));
+});
+
 test('a card that is sold after the check undoes the batches before it', async () => {
   const tablet = await world.onShift();
   const last = world.card(0, 'gift');

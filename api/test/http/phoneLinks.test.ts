@@ -72,6 +72,17 @@ test("a voided sale sheds its buyer's number, which would find the next buyer's 
   expect(await cardsOf(clerk, PHONE)).toEqual([]);
 });
 
+test("apply does not give a removed link back to a card's next buyer", async () => {
+  await world.change(({ guests }) => guests[0]!.cardNumbers.push(card(0)));
+  const manager = await world.onShift('manager1');
+  const sale = await ok(manager.sell(card(0), 1000));
+  await ok(manager.link(card(0), null));
+  await ok(manager.void(sale));
+  await ok(manager.sell(card(0), 9000));
+  await world.change(() => {});
+  expect(await cardsOf(manager, world.merchant.phone)).not.toContain(card(0));
+});
+
 test('apply undoes its own links only', async () => {
   const manager = await world.onShift('manager1');
   const [removed, own, added, claimed] = [0, 1, 5, 6].map((n) => card(n, 'loyalty'));

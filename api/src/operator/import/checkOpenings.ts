@@ -37,6 +37,7 @@ interface KnownCard {
   state: CardState;
   revision: number;
   importedState: CardState | null;
+  phone: string | null;
   /** Its opening entry's figures, or 0. */
   balance: number;
   points: number;
@@ -60,6 +61,9 @@ function fateOf(
     }
   }
   if (row.state === 'inactive' && known?.state === 'inactive') return null;
+  if (row.phone && known?.phone && row.phone !== known.phone) {
+    return { cause: 'it is under another phone number here' };
+  }
   const card = known ?? { kind: row.kind, state: 'inactive', balance: 0, points: 0 };
   const verdict = judgeOpening({ cardNumber: '', amount: row.balance, points: row.points }, card);
   if (verdict.ok) return null;
@@ -82,7 +86,8 @@ export async function checkOpenings(
   const { rows: found } = await sql<KnownCard>`
     select c.number, c.merchant_id as "merchantId", kind, state, revision,
       imported_state as "importedState", coalesce(amount, 0) as balance,
-      coalesce(points_delta, 0) as points
+      coalesce(points_delta, 0) as points,
+      (select phone from guest_accounts where merchant_id = c.merchant_id and id = account_id)
     from string_to_table(${rows.map((row) => row.number).join()}, ',') listed,
     lateral (select * from cards where number = listed limit 1) c
     left join lateral (

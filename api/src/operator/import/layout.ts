@@ -4,7 +4,8 @@ import { isCardLike, namesCurrency, plainText, quoted, wordOf, type ImportTerms 
 import type { CsvHead, CsvRow } from './csvRows';
 
 const OF_CARD = '(?:gift)?(?:card)?';
-const UNIT = '(?:in)?(?:cents|dollars|[a-z]{3})?';
+const CURRENCIES = Intl.supportedValuesOf('currency');
+const UNIT = `(?:in)?(?:cents|cts|dollars|${CURRENCIES.join('|').toLowerCase()})?`;
 
 /** Each field's usual headings, surest first. The first pattern that matches anything decides. */
 const HEADINGS = {
@@ -20,7 +21,7 @@ const HEADINGS = {
   points: ['(?:current|loyalty|rewards?)?points?(?:balance)?'],
   phone: ['(?:customer|guest)?(?:phone|telephone|mobile|cell)(?:phone)?(?:number|no)?'],
   state: [`${OF_CARD}(?:state|status)`, '(?:is)?(?:active|enabled|disabled|frozen|blocked)'],
-  currency: ['currency(?:code)?'],
+  currency: ['currency(?:code)?', '.*currency.*'],
   kind: ['cardkind'],
 };
 
@@ -104,10 +105,40 @@ function evidentColumns({ header, firstCard }: Reading, terms: ImportTerms): Nam
   return { number: String(card + 1), balance: String(2 - card) };
 }
 
+const ANOTHER_FIGURE = /initial|original|opening|start|previous|points|date|updated/;
+
+/** A column that would go unread, and whose heading says that it matters, is the operator's to decide. */
+function refuseDoubt(headings: string[], columns: Layout['columns'], named: NamedColumns): void {
+  const words = headings.map(wordOf);
+  function refuse(field: Field, pattern: RegExp, doubt: string, advice: string): void {
+    const at = words.findIndex(
+      (word, place) =>
+        pattern.test(word) && !ANOTHER_FIGURE.test(word) && !Object.values(columns).includes(place),
+    );
+    if (at < 0 || named[field] !== undefined) return;
+    throw new OperatorError(
+      `Column ${at + 1} ${quoted(headings[at] ?? '')} ${doubt}. Name ${advice} with --${field}-column.`,
+    );
+  }
+  const whatIsLeft = /balance|remaining|unredeemed|left|outstanding|current(amount|value|$)/;
+  const rightOne = 'the column that holds what is left on the card';
+  refuse('balance', whatIsLeft, 'may hold the balance', rightOne);
+  if (!whatIsLeft.test(words[columns.balance ?? -1] ?? ''))
+    refuse('balance', /redeemed|spent|amountused/, 'may change what the balance is', rightOne);
+  if (columns.state === undefined)
+    refuse(
+      'state',
+      /status|frozen|blocked|disabled|deactivated|stolen/,
+      'may hold the state',
+      'it, or "none",',
+    );
+}
+
 /** "Balance (EUR)" and "Balance €" say what the amounts are in. */
 function refuseOtherCurrency(heading: string, currency: string): void {
-  const known = Intl.supportedValuesOf('currency');
-  const codes = (heading.toUpperCase().match(/[A-Z]+/g) ?? []).filter((it) => known.includes(it));
+  const codes = (heading.toUpperCase().match(/[A-Z]+/g) ?? []).filter((it) =>
+    CURRENCIES.includes(it),
+  );
   const marks = [...codes, ...(heading.match(/\p{Sc}/gu) ?? [])];
   if (marks.every((mark) => namesCurrency(mark, currency))) return;
   throw new OperatorError(`The column ${quoted(heading)} is not in ${currency}.`);
@@ -136,9 +167,10 @@ export function findLayout(
       throw new OperatorError(`Column ${at + 1} cannot hold the ${other} and the ${field}.`);
     columns[field] = at;
   }
+  refuseDoubt(headingsOf(header), columns, named);
   const balanceHeading = headingsOf(header)[columns.balance ?? -1] ?? '';
   refuseOtherCurrency(balanceHeading, terms.currency);
-  return { delimiter, header, columns, inCents: cents ?? /cents$/.test(wordOf(balanceHeading)) };
+  return { delimiter, header, columns, inCents: cents ?? /c(en)?ts$/.test(wordOf(balanceHeading)) };
 }
 
 /** For the operator to check: what was read from where, and what was not read. */

@@ -21,7 +21,7 @@ function sound<Value>(reading: Value | BadCell): Value {
 }
 
 export function rowReader(
-  { header, columns, inCents }: Layout,
+  { delimiter, header, columns, inCents }: Layout,
   terms: ImportTerms,
   givenStates: ReadonlyMap<string, CardState>,
 ): (row: CsvRow) => RowReading {
@@ -41,6 +41,10 @@ export function rowReader(
     const isPadded = cells.length === usualWidth && cells.slice(width).join('').trim() === '';
     if (cells.length > width && !isPadded) {
       throw new BadCell(`it has ${cells.length} cells, not ${width}; is a comma outside quotes?`);
+    }
+    const fromBalance = cells.slice(columns.balance ?? cells.length).join(delimiter);
+    if (cells.length > usualWidth && /^\D*\d{1,3},\d{2,3}(\.\d\d)?(,|$)/.test(fromBalance)) {
+      throw new BadCell('its balance runs on into the next cell; is a comma outside quotes?');
     }
     if (cells.length <= (columns.state ?? -1) && cells.length < usualWidth) {
       throw new BadCell('it ends before its state; is the file cut short?');

@@ -38,9 +38,13 @@ export function csvHeader(columns: string[]): string {
   return stringify([columns], { bom: true });
 }
 
-export function csvRows(columns: string[], records: CsvRecord[]): string {
+export function csvRows(
+  columns: string[],
+  records: CsvRecord[],
+  asCell = (text: string): string => text,
+): string {
   return stringify(
     records.map((record) => columns.map((column) => record[column])),
-    OPTIONS,
+    { ...OPTIONS, cast: { ...OPTIONS.cast, string: asCell } },
   );
 }

@@ -62,7 +62,7 @@ function linkChange(
   card: StoredCard,
 ): Pick<CardUpdate, 'account_id' | 'link_pinned'> | undefined {
   if (accountId !== undefined) return { account_id: accountId, link_pinned: true };
-  if (stateAfter === 'inactive' && card.linkPinned) return { account_id: null, link_pinned: false };
+  if (stateAfter === 'inactive' && card.linkPinned) return { account_id: null, link_pinned: true };
 }
 
 /** Judges each operation in turn, on the cards as the ones before it leave them. */

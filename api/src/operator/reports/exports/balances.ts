@@ -17,7 +17,7 @@ function phoneCell(phone: string, fullNumbers = false): string {
   return phone.replace(/^\+1(\d{3})(\d{3})/, '$1-$2-');
 }
 
-/** Each card with an entry, as of the end of the last day. `import` reads it back. */
+/** Each card with an entry, a freeze or a link made at the counter, as of the end of the last day. `import` reads it back. */
 export const BALANCES: Sheet<Found> = {
   columns: `number balance points phone state card_kind currency selling_store sold_on last_used
     replaced_by`.split(/\s+/),
@@ -31,6 +31,10 @@ export const BALANCES: Sheet<Found> = {
       select card_number, sum(balance_delta) as balance, sum(points_delta) as points,
         max(revision) as revision, max(local) filter (where store is not null) as last_used
       from ${datedEntries(period)} dated where ${isWithin({ ...period, from: undefined })} group by 1
+      union all
+      select number, 0, 0, 0, null from cards
+      where merchant_id = ${period.merchant.id} and revision = 0
+        and (frozen or link_pinned and account_id is not null)
     ) e
     join cards c on c.merchant_id = ${period.merchant.id} and c.number = e.card_number
     left join guest_accounts a on a.merchant_id = c.merchant_id and a.id = c.account_id

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { counted } from '../../provisioning/applyEntries';
 import { inSnapshot, pagesOf } from '../../snapshot';
 import { merchantByCode, type TaskContext } from '../../taskContext';
-import { csvHeader, csvRows } from '../csv';
+import { csvHeader, csvRows, keptAsText } from '../csv';
 import { BALANCES } from './balances';
 import { EVENTS } from './events';
 import { SETTLEMENT } from './settlement';
@@ -50,7 +50,7 @@ export function exportCsv(
         const records = page.map((found) =>
           Object.assign(found, shared, sheet.cells(found, wishes)),
         );
-        yield csvRows(sheet.columns, records);
+        yield csvRows(sheet.columns, records, keptAsText);
         written += page.length;
       }
     }

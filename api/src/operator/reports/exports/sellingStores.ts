@@ -3,7 +3,8 @@ import { datedEntries, type Period } from '../period';
 
 /**
  * A query of which store holds each card's money, and since which day, over a span of the card's
- * revisions. A card can be sold again after a void, and a replacement takes over from its old card.
+ * revisions. A card can be sold again after a void, and a replacement takes over from its old card,
+ * unless that was never sold, as a loyalty card is not.
  */
 function sellingStores(period: Period): RawBuilder<unknown> {
   return sql`(
@@ -17,6 +18,9 @@ function sellingStores(period: Period): RawBuilder<unknown> {
       where type = 'replace'
     ), held as (
       select card_number, first, next, store, since from spans where type <> 'replace'
+      union all
+      select card_number, first, next, store, since from heirs
+      where not exists (select from spans where spans.card_number = old_number)
       union all
       select heirs.card_number, heirs.first, heirs.next, held.store, held.since
       from held join heirs on old_number = held.card_number and held.next is null

@@ -1,6 +1,6 @@
 import { maskCard } from '@giftcards/rules';
 import type { RawBuilder } from 'kysely';
-import { keptAsText, type CsvRecord } from '../csv';
+import type { CsvRecord } from '../csv';
 import type { Period } from '../period';
 
 export interface Wishes extends Period {
@@ -15,5 +15,5 @@ export interface Sheet<Found> {
 }
 
 export function cardCell(number: string | null, { fullNumbers }: Wishes): string | null {
-  return number && (fullNumbers ? keptAsText(number) : maskCard(number.slice(-4)));
+  return number && (fullNumbers ? number : maskCard(number.slice(-4)));
 }

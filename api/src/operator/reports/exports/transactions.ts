@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { referenceOf } from '../../../services/ids';
 import { isoTime } from '../../verify/findings';
-import { keptAsText, money } from '../csv';
+import { money } from '../csv';
 import { DATE_AND_TIME, datedEntries, isWithin } from '../period';
 import { cardCell, type Sheet } from './sheet';
 
@@ -15,7 +15,7 @@ interface Found {
   batch_id: string | null;
 }
 
-const referenceCell = (id: string | null): string | null => id && keptAsText(referenceOf(id));
+const referenceCell = (id: string | null): string | null => id && referenceOf(id);
 
 export const TRANSACTIONS: Sheet<Found> = {
   columns: `date time store store_name type voids_type card amount balance_change balance_after
