@@ -34,6 +34,7 @@ test("a receipt from another store is found and refunded in part, on a manager's
   await counter.sees('Enter on the register as a refund to a gift card');
   await expect(counter.slip).toContainText(/Card balance\$38\.00ReasonReturned.*Approved by/);
   await expect(counter.slip).toContainText(`Refund of${redeem.reference}`);
+  await expect(counter.button('New transaction')).toBeHidden();
   await counter.done();
 
   await openReceipt();
@@ -42,6 +43,7 @@ test("a receipt from another store is found and refunded in part, on a manager's
   await expect(counter.rows).toHaveText([/^Refund.*\+\$6\.00/]);
   await counter.visit('/report');
   await expect(counter.slip).toContainText(/Refunds \(1\)\$6\.00.*Net redemptions−\$6\.00/);
+  await expect(counter.slip).toContainText(/Demo Clerk.*Refunds \(1\)\$6\.00/);
   await expect(counter.slip).not.toContainText(/Cash-outs|Replacements/);
 });
 
@@ -146,6 +148,9 @@ test('a phone is linked by a tap, never by Enter, and a restart tells of a link 
   await counter.sees('is linked to (•••) •••-0177');
 
   await counter.errand('Change phone');
+  await counter.keys('2');
+  await expect(counter.button('Remove the phone number')).toBeDisabled();
+  await counter.tap('Clear');
   await counter.tap('Remove the phone number');
   await counter.sees("changing or removing a card's phone number");
   const lost = server.fault(
@@ -176,4 +181,50 @@ test("a redeem's receipt records the visit for the whole bill in two taps, and o
   await counter.scan(second);
   await counter.confirm('Confirm redeeming $17.50');
   await expect(counter.button('Earn points')).toBeHidden();
+});
+
+test('a bill earns once whatever its visit came to, and Done on that visit ends it', async ({
+  counter,
+  merchant,
+  otherTill,
+}) => {
+  await ok(
+    otherTill.batch(
+      [0, 1, 2, 3].map((n) => merchant.card(n)),
+      2500,
+    ),
+  );
+  await counter.start();
+  async function payPartAndEarn(number: string) {
+    await counter.openCard(number);
+    await counter.keys('40');
+    await counter.confirm(/^Redeem full balance/);
+    await counter.tap('Earn points');
+    await counter.keys('36');
+    await counter.confirm('Confirm visit of $36.00');
+  }
+  await payPartAndEarn(merchant.card(0));
+  await counter.tap('Pay the rest with another card');
+  await counter.openCard(merchant.card(1));
+  await counter.confirm('Confirm redeeming $15.00');
+  await expect(counter.button('Earn points')).toBeHidden();
+  await counter.done();
+
+  await payPartAndEarn(merchant.card(2));
+  await counter.done();
+  await expect(counter.bill).toBeHidden();
+});
+
+test("a refund of a bill's payment is owed again", async ({ counter, merchant, otherTill }) => {
+  await ok(otherTill.sell(merchant.card(0), 2500));
+  await counter.start();
+  await counter.openCard(merchant.card(0));
+  await counter.keys('30');
+  await counter.confirm(/^Redeem full balance/);
+  const [payment] = await (await counter.sameTill()).history();
+  const refund = { type: 'refund', refundsTxnId: payment!.id, amount: 2000, reason: 'Error' };
+  const refunded = await ok(otherTill.book(refund));
+  await expect(counter.bill).toContainText('$25.00 remaining to collect');
+  await ok(otherTill.void(refunded));
+  await expect(counter.bill).toContainText('$5.00 remaining to collect');
 });

@@ -24,7 +24,7 @@ test("a manager notes a variance, and prints the store's day for a chosen date",
 
   await counter.tap('Store shifts');
   await counter.sees('Sales $25.00 · Redemptions $0.00');
-  await counter.field('Go to a date').fill('2031-05-04');
+  await counter.field('Go to a date').pressSequentially('05042031');
   await counter.sees('No shift on this day');
   await counter.tap('The day after');
   await expect(counter.slip).toContainText('Monday, May 5, 2031');

@@ -13,7 +13,9 @@ test('docs/openapi.json is current (npm run docs:openapi)', () => {
 });
 
 test('docs/api.md names every route and every refusal', () => {
-  const routes = ENDPOINTS.map(({ method, path }) => `${method} ${path.replace(/:(\w+)/, '{$1}')}`);
+  const routes = ENDPOINTS.map(
+    ({ method, path }) => `${method} ${path.replace(/:(\w+)/g, '{$1}')}`,
+  );
   const page = doc('api.md');
   const names = [...routes, ...Object.keys(REFUSAL_STATUS)];
   expect(names.filter((name) => !page.includes(`\`${name}\``))).toEqual([]);

@@ -66,6 +66,8 @@ export class Books {
       const together = fresh.filter(({ clientRef }) => clientRef === row.clientRef);
       for (const { id } of together) this.seen.add(id);
       if (row.voidsTxnId) this.bill?.payments.delete(row.voidsTxnId);
+      const refund = history.find(({ id }) => id === (row.voidsTxnId ?? row.id));
+      this.giveBack(refund?.refundsTxnId, row.voidsTxnId ? -row.amount : row.amount);
       if (row.deviceId !== deviceId) continue;
       const at = this.taps.findLastIndex((tap) => matches(tap, row, together.length));
       expect(at, `a tap for ${JSON.stringify([row, this.taps.slice(-3)])}`).not.toBe(-1);
@@ -76,6 +78,11 @@ export class Books {
       this.rowCount++;
       if (row.type === 'redeem') this.pay(row, tap!);
     }
+  }
+
+  private giveBack(paymentId: string | null | undefined, cents: number) {
+    const paid = this.bill?.payments.get(paymentId ?? '');
+    if (paid !== undefined) this.bill!.payments.set(paymentId!, paid - cents);
   }
 
   private pay({ id, amount, amountDue }: Transaction, tap: MeantTap) {

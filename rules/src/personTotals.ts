@@ -1,5 +1,5 @@
 import { SALE_TYPES } from './clerkLimits';
-import { OPERATIONS, type OperationType } from './operations/table';
+import type { OperationType } from './operations/table';
 import type { PersonTotals, Tally } from './wire/objects';
 
 /** A shift's entries of one type that one person booked, with one approver or none. */
@@ -15,7 +15,9 @@ export interface PersonTallyRow extends Tally {
 
 function tallyFor(person: PersonTotals, type: OperationType): Tally | null {
   if (SALE_TYPES.includes(type)) return person.sales;
-  return OPERATIONS[type].balance === -1 ? person.redemptions : null;
+  if (type === 'cashOut') return (person.cashOuts ??= { count: 0, amount: 0 });
+  if (type === 'refund') return (person.refunds ??= { count: 0, amount: 0 });
+  return type === 'redeem' ? person.redemptions : null;
 }
 
 /** A line for each person who booked or approved anything, by name. */

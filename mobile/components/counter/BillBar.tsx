@@ -8,12 +8,15 @@ import { send, useCounter } from '@/lib/counter/store';
 import { useMoney } from '@/lib/display';
 import { useTransaction } from '@/lib/reads/records';
 
-/** A payment may be voided from another tablet. */
+/** A payment may be voided or refunded, here or on another tablet. */
 function PaymentWatch({ id }: { id: string }): null {
-  const isVoided = Boolean(useTransaction(id).data?.voidedBy);
+  const payment = useTransaction(id).data;
+  const isVoided = Boolean(payment?.voidedBy);
+  const refunded = payment?.refundable === undefined ? null : payment.amount - payment.refundable;
   useEffect(() => {
-    if (isVoided) send({ type: 'paymentVoided', id });
-  }, [id, isVoided]);
+    if (isVoided) send({ type: 'paymentUndone', id, undoing: { voided: true } });
+    else if (refunded !== null) send({ type: 'paymentUndone', id, undoing: { refunded } });
+  }, [id, isVoided, refunded]);
   return null;
 }
 

@@ -11,7 +11,8 @@ import { useKeyTarget } from '@/lib/reader/useKeyTarget';
 import { useChange } from '@/lib/writes/useChange';
 import { StepHeading } from './StepHeading';
 
-function RemoveButton({ on }: { on: OnCard }): ReactElement {
+/** It lies under the keypad, so it takes no tap while a number is being typed. */
+function RemoveButton({ on, isTyping }: { on: OnCard; isTyping: boolean }): ReactElement {
   const { t } = useTranslation();
   const { submit, busy, blocked } = useChange();
 
@@ -25,7 +26,7 @@ function RemoveButton({ on }: { on: OnCard }): ReactElement {
     <CommitButton
       look="outlined"
       label={t('afterSale.phone.remove')}
-      disabled={blocked !== null}
+      disabled={isTyping || blocked !== null}
       busy={busy}
       onPress={remove}
     />
@@ -42,7 +43,7 @@ export function PhonePane({ on }: { on: OnCard }): ReactElement {
     <Pane footer={<ConfirmFooter plan={planLink(on, digits)} />}>
       <StepHeading title={t(isLinked ? 'afterSale.phone.change' : 'afterSale.errands.phone')} />
       <DigitsPad of="phone" />
-      {isLinked && <RemoveButton on={on} />}
+      {isLinked && <RemoveButton on={on} isTyping={digits !== ''} />}
     </Pane>
   );
 }

@@ -30,6 +30,7 @@ export function Receipt({ result }: { result: Result }): ReactElement {
   const { tight } = useFormFactor();
   const canTrade = useAccess().shift;
   const billIsOpen = useCounter((counter) => unpaid(billOfResult(counter)) !== null);
+  const nextDesk = billIsOpen ? 'redeem' : deskOf(result);
   const goHome = useEffectEvent(useGoHome());
   useEffect(() => goHome(), []);
 
@@ -59,12 +60,12 @@ export function Receipt({ result }: { result: Result }): ReactElement {
       <CommitButton large label={t('common.done')} onPress={() => send({ type: 'done' })} />
       <View className="flex-row gap-2">
         <PrintButton slip={slip} className="grow" />
-        {canTrade && (
+        {canTrade && nextDesk !== 'home' && (
           <ActionButton
             look={billIsOpen ? 'tinted' : 'outlined'}
             className="shrink grow"
             label={t(billIsOpen ? 'receipt.secondCard' : 'receipt.new')}
-            onPress={() => goToDesk(deskOf(result))}
+            onPress={() => goToDesk(nextDesk)}
           />
         )}
       </View>

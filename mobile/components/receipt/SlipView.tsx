@@ -19,7 +19,7 @@ export function SlipView({ slip }: { slip: Slip }): ReactElement {
         <AppText role="heading" aria-level={2} size="lead" strong className="text-center">
           {slip.title}
         </AppText>
-        <Note text={`${slip.heading} · ${slip.subheading}`} />
+        <Note text={[slip.heading, slip.subheading].filter(Boolean).join(' · ')} />
         <Note text={slip.address} />
         {slip.marks.length > 0 && (
           <View className="flex-row flex-wrap justify-center gap-2">

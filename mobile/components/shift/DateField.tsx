@@ -9,7 +9,8 @@ import { palette } from '@/lib/theme';
 
 /** Dates are YYYY-MM-DD. */
 export interface DateFieldProps {
-  value: string;
+  /** Without it, a browser's field starts blank, and so waits for a whole date. */
+  value?: string;
   latest: string;
   onChange: (date: string) => void;
 }
@@ -18,7 +19,7 @@ export interface DateFieldProps {
 export function DateField({ value, latest, onChange }: DateFieldProps): ReactElement {
   const { t } = useTranslation();
   const choice = {
-    value: new Date(`${value}T12:00:00`),
+    value: new Date(`${value ?? latest}T12:00:00`),
     maximumDate: new Date(`${latest}T23:59:59`),
     onValueChange: (_event: unknown, date: Date) => onChange(lightFormat(date, 'yyyy-MM-dd')),
   };

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DateFieldProps } from './DateField';
 
-export function DateField({ value, latest, onChange }: DateFieldProps): ReactElement {
+export function DateField({ value = '', latest, onChange }: DateFieldProps): ReactElement {
   const { t } = useTranslation();
   // A date that is half typed stays in the field, and is not asked for.
   const [draft, setDraft] = useState<{ over: string; text: string } | null>(null);
@@ -17,7 +17,7 @@ export function DateField({ value, latest, onChange }: DateFieldProps): ReactEle
       {t('day.date')}
       <input
         type="date"
-        className="min-h-11 bg-paper font-plain text-body text-ink"
+        className="min-h-12 bg-paper font-plain text-body text-ink"
         value={draft?.over === value ? draft.text : value}
         max={latest}
         onChange={({ target }) => change(target.value)}

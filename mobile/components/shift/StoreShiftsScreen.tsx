@@ -26,7 +26,7 @@ function ShiftList({ storeId }: { storeId: string }): ReactElement {
           label={t('day.today')}
           onPress={() => openDay(today)}
         />
-        <DateField value={today} latest={today} onChange={openDay} />
+        <DateField latest={today} onChange={openDay} />
       </View>
       <Loaded read={read}>
         {(shifts) => (

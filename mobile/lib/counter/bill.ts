@@ -3,20 +3,32 @@ import { z } from 'zod';
 
 export const billSchema = z.object({
   total: z.int(),
-  /** A visit has been recorded for it. */
-  earned: z.boolean().optional(),
+  /** The visit that earned its points; null while that is being entered. */
+  visitId: z.string().nullish(),
   payments: z.array(
-    z.object({ id: z.string(), last4: z.string(), amount: z.int(), voided: z.boolean() }),
+    z.object({
+      id: z.string(),
+      last4: z.string(),
+      amount: z.int(),
+      voided: z.boolean(),
+      refunded: z.int().default(0),
+    }),
   ),
 });
 
 /** A bill that its first card did not pay in full. It holds no card number, so it can be stored. */
 export type Bill = z.infer<typeof billSchema>;
 
-type Made = Pick<Transaction, 'id' | 'type' | 'amount' | 'amountDue' | 'cardLast4' | 'voidsTxnId'>;
+type Made = Pick<
+  Transaction,
+  'id' | 'type' | 'amount' | 'amountDue' | 'cardLast4' | 'voidsTxnId' | 'refundsTxnId'
+>;
 
 export function paidOf({ payments }: Bill): number {
-  return payments.reduce((sum, { amount, voided }) => sum + (voided ? 0 : amount), 0);
+  return payments.reduce(
+    (sum, { amount, voided, refunded }) => sum + (voided ? 0 : amount - refunded),
+    0,
+  );
 }
 
 export const leftOf = (bill: Bill): number => bill.total - paidOf(bill);
@@ -26,14 +38,18 @@ export function unpaid(bill: Bill | null): Bill | null {
   return bill && leftOf(bill) > 0 ? bill : null;
 }
 
-/** Whether a transaction is one of the bill's payments, or the void of one. */
-export function isOnBill(bill: Bill | null, made: Made): boolean {
-  return bill?.payments.some(({ id }) => id === made.id || id === made.voidsTxnId) === true;
+/** Whether a transaction is one of the bill's payments or its visit, or undoes one of those. */
+export function isOnBill(bill: Bill | null, { id, voidsTxnId, refundsTxnId }: Made): boolean {
+  const own = [bill?.visitId, ...(bill?.payments ?? []).map((payment) => payment.id)];
+  return own.some((ownId) => ownId && [id, voidsTxnId, refundsTxnId].includes(ownId));
 }
 
-export function withPaymentVoided(bill: Bill, paymentId: string): Bill {
+/** How much of a payment no longer stands. */
+export type Undoing = { voided: true } | { refunded: number };
+
+export function withPaymentUndone(bill: Bill, paymentId: string, undoing: Undoing): Bill {
   const payments = bill.payments.map((one) =>
-    one.id === paymentId ? { ...one, voided: true } : one,
+    one.id === paymentId ? { ...one, ...undoing } : one,
   );
   return { ...bill, payments };
 }
@@ -41,10 +57,11 @@ export function withPaymentVoided(bill: Bill, paymentId: string): Bill {
 /** The bill after a transaction. One that a restart tells of again counts once. */
 export function billAfter(bill: Bill | null, made: Made): Bill | null {
   const { id, type, amount, amountDue, cardLast4, voidsTxnId } = made;
-  if (bill && isOnBill(bill, made)) return voidsTxnId ? withPaymentVoided(bill, voidsTxnId) : bill;
-  if (type === 'visit' && amount === bill?.total) return { ...bill, earned: true };
+  if (bill && isOnBill(bill, made))
+    return voidsTxnId ? withPaymentUndone(bill, voidsTxnId, { voided: true }) : bill;
+  if (type === 'visit' && bill?.visitId === null) return { ...bill, visitId: id };
   if (type !== 'redeem' || amountDue === null) return bill;
-  const payment = { id, last4: cardLast4, amount, voided: false };
+  const payment = { id, last4: cardLast4, amount, voided: false, refunded: 0 };
   const open = unpaid(bill);
   if (open) return { ...open, payments: [...open.payments, payment] };
   return amountDue > amount ? { total: amountDue, payments: [payment] } : null;

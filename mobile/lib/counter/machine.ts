@@ -9,7 +9,7 @@ import {
 import type { PhoneLink } from '../api/calls';
 import { isProductCode } from '../reader/codes';
 import { chosenAmount, editAmount, type AmountEdit } from './amount';
-import { billAfter, unpaid, withPaymentVoided, type Bill } from './bill';
+import { billAfter, unpaid, withPaymentUndone, type Bill, type Undoing } from './bill';
 import {
   cannotGoOn,
   fitsACard,
@@ -58,7 +58,7 @@ export type CounterEvent =
   | { type: 'discardStack' }
   | { type: 'refused'; message: string }
   | ({ type: 'booked' } & Omit<Result, 'cards'>)
-  | { type: 'paymentVoided'; id: string }
+  | { type: 'paymentUndone'; id: string; undoing: Undoing }
   /** `back` leaves the guest and keeps the bill; `done` ends the bill on screen too. */
   | { type: 'back' | 'done' }
   | { type: 'shiftChanged' | 'signedOut' }
@@ -91,6 +91,7 @@ function withErrand(counter: Counter, errand: Errand | null): Counter {
 function earn(counter: Counter): Counter {
   const cents = billToEarnOn(counter);
   if (cents === null) return counter;
+  const bill = billOfResult(counter);
   const visit = {
     action: 'loyalty',
     picked: true,
@@ -98,7 +99,7 @@ function earn(counter: Counter): Counter {
     amount: chosenAmount(cents),
   } as const;
   return {
-    ...nextGuest(counter, 'home'),
+    ...nextGuest({ ...counter, bill: bill ? { ...bill, visitId: null } : counter.bill }, 'home'),
     ...visit,
     card: counter.result?.cards[0] ?? null,
     via: counter.via,
@@ -286,8 +287,11 @@ export function step(before: Counter, event: CounterEvent, numbering: Numbering)
       return { ...counter, notice: { kind: 'refused', message: event.message } };
     case 'booked':
       return booked(counter, event);
-    case 'paymentVoided':
-      return { ...before, bill: before.bill && withPaymentVoided(before.bill, event.id) };
+    case 'paymentUndone':
+      return {
+        ...before,
+        bill: before.bill && withPaymentUndone(before.bill, event.id, event.undoing),
+      };
     case 'back':
       return nextGuest(counter);
     case 'done':

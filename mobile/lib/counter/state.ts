@@ -136,6 +136,6 @@ export function billToEarnOn(counter: Counter): number | null {
   const { written, cards = [] } = counter.result ?? {};
   const paid = written?.kind === 'transaction' ? written.transaction : null;
   const bill = billOfResult(counter);
-  if (paid?.type !== 'redeem' || cards.length === 0 || bill?.earned) return null;
+  if (paid?.type !== 'redeem' || cards.length === 0 || bill?.visitId) return null;
   return bill?.total ?? paid.amountDue ?? paid.amount;
 }

@@ -60,7 +60,10 @@ function storeTime(
   time: string,
   style: TimeStyle = 'full',
 ): string {
-  return showTime(time, style, storeTimezone ?? storeOf(workplace, storeId)?.timezone);
+  // The operator's entries are of no store.
+  const store =
+    storeOf(workplace, storeId || (workplace.shift?.storeId ?? '')) ?? workplace.identity.stores[0];
+  return showTime(time, style, storeTimezone ?? store?.timezone);
 }
 
 /** Whose register a void must be corrected on, if it is not the voider's own. */

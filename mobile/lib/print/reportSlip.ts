@@ -61,12 +61,14 @@ export function personSection(person: PersonTotals, currency: string): SlipSecti
   });
   return {
     title: person.userName,
-    lines: [
+    lines: present([
       tally(t('report.person.sales'), person.sales),
       tally(t('report.person.redemptions'), person.redemptions),
+      person.cashOuts && tally(typeLabel('cashOut', { plural: true }), person.cashOuts),
+      person.refunds && tally(typeLabel('refund', { plural: true }), person.refunds),
       { label: t('report.person.voids'), value: String(person.voids) },
       { label: t('report.person.approvals'), value: String(person.approvals) },
-    ],
+    ]),
   };
 }
 

@@ -104,7 +104,7 @@ class Shop extends Desk {
     if (!row || (elsewhere && !(isOnBill && this.owed.left > 0))) return;
     row.voided = true;
     if (isOnBill) this.owed.left += row.amount;
-    if (elsewhere) this.send({ type: 'paymentVoided', id: row.id });
+    if (elsewhere) this.send({ type: 'paymentUndone', id: row.id, undoing: { voided: true } });
     else this.book({ type: 'void', amount: row.amount, voidsTxnId: row.id }, false);
   }
 

@@ -193,7 +193,9 @@ export const shiftTotalsSchema = z.looseObject({
 export const personTotalsSchema = z.object({
   userName: z.string(),
   sales: tallySchema.describe('Sells and loads as booked, before voids.'),
-  redemptions: tallySchema.describe('Redeems and cash-outs as booked, before voids.'),
+  redemptions: tallySchema.describe('Redeems as booked, before voids.'),
+  cashOuts: added(tallySchema, 'Likewise, if there were any.'),
+  refunds: added(tallySchema, 'Likewise, if there were any.'),
   voids: z.int().describe('How many voids they booked.'),
   approvals: z.int().describe("How many of the shift's transactions and batches they approved."),
 });
