@@ -163,29 +163,32 @@ test("an approved operation is judged with a manager's rights, and names both pe
   ]);
 });
 
-test("past a merchant's bound its writes are turned away first, and another's are not put back", async () => {
-  const { till, ledger, post } = await setUp();
-  const other = await world.server.addMerchant();
-  const theirs = await tabletOnShift(world.server.url, other.login('clerk1'));
-  const stranger = await ledger.identifyCaller(theirs.token);
-  const order: string[] = [];
-  const note = (name: string, posted: Promise<unknown>) =>
-    posted.then(
-      () => order.push(name),
-      (error: unknown) => order.push(error instanceof Busy ? 'busy' : 'failed'),
-    );
-  const clientRef = randomUUID();
-  await Promise.all([
-    ...times(MOST_UNANSWERED, (n) => note('landed', post([[card(n % 3), 1]]))),
-    note('landed', post([[card(0), 1]], { clientRef })),
-    note(
-      'other',
-      ledger.post(stranger, changing([[other.card(0), 1]], { shiftId: theirs.shiftId })),
-    ),
-  ]);
-  expect(order[0]).toBe('busy');
-  expect(order.indexOf('other')).toBeLessThan(MOST_UNANSWERED / 5);
-  expect(order.filter((name) => name === 'landed')).toHaveLength(MOST_UNANSWERED);
-  await post([[card(0), 1]], { clientRef });
-  expect((await balances(till)).reduce((sum, each) => sum + each)).toBe(3001 + MOST_UNANSWERED);
-});
+test.each([3, MOST_UNANSWERED])(
+  'past its bound on %i cards, a merchant is turned away and puts no other back',
+  async (cards) => {
+    const { till, ledger, post } = await setUp();
+    const other = await world.server.addMerchant();
+    const theirs = await tabletOnShift(world.server.url, other.login('clerk1'));
+    const stranger = await ledger.identifyCaller(theirs.token);
+    const order: string[] = [];
+    const note = (name: string, posted: Promise<unknown>) =>
+      posted.then(
+        () => order.push(name),
+        (error: unknown) => order.push(error instanceof Busy ? 'busy' : 'failed'),
+      );
+    const clientRef = randomUUID();
+    await Promise.all([
+      ...times(MOST_UNANSWERED, (n) => note('landed', post([[card(n % cards), 1]]))),
+      note('landed', post([[card(0), 1]], { clientRef })),
+      note(
+        'other',
+        ledger.post(stranger, changing([[other.card(0), 1]], { shiftId: theirs.shiftId })),
+      ),
+    ]);
+    expect(order[0]).toBe('busy');
+    expect(order.indexOf('other')).toBeLessThan(MOST_UNANSWERED / 5);
+    expect(order.filter((name) => name === 'landed')).toHaveLength(MOST_UNANSWERED);
+    await post([[card(0), 1]], { clientRef });
+    expect((await till.shift()).totals.load.amount).toBe(MOST_UNANSWERED + 1);
+  },
+);

@@ -1,4 +1,5 @@
 // Another connection holds rows, as a long `apply` or a stray session in psql would.
+import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { expect, test, vi } from 'vitest';
 import { ok, tabletOnShift } from '../support/tablet';
@@ -58,6 +59,24 @@ test('with more cards held than there are connections, other cards and merchants
     return { held };
   });
   expect(countCodes(await Promise.all(held))).toEqual({ ok: 40 });
+});
+
+test('a card that is freed lands while others still hold every connection that may wait', async () => {
+  const till = await world.onShift();
+  await ok(till.batch(times(5, card), 1000));
+  const { held } = await whileHeld(times(4, card), async () => {
+    const held = times(4, (n) => till.redeem(card(n), 100));
+    await untilWaiting(4);
+    const { freed } = await whileHeld([card(4)], async () => {
+      const freed = till.redeem(card(4), 100);
+      await sleep(300);
+      return { freed };
+    });
+    await ok(freed);
+    expect(await waitingConnections()).toBe(4);
+    return { held };
+  });
+  expect(countCodes(await Promise.all(held))).toEqual({ ok: 4 });
 });
 
 test('a write that has waited for a card lands before whoever came after it', async () => {
