@@ -25,6 +25,12 @@ const TILES = [
   { name: 'shift', route: '/shift', icon: Clock },
 ] as const;
 
+/** Stacked, the tiles have only the room that the keypad leaves. */
+function useIsTight(): boolean {
+  const { tight, wide } = useFormFactor();
+  return tight || !wide;
+}
+
 interface TileProps {
   label: string;
   detail: string;
@@ -33,7 +39,8 @@ interface TileProps {
 }
 
 function Tile({ label, detail, icon, route }: TileProps): ReactElement {
-  const { phone, tight } = useFormFactor();
+  const { phone } = useFormFactor();
+  const tight = useIsTight();
   return (
     <Touchable
       aria-label={label}
@@ -58,7 +65,7 @@ function Tile({ label, detail, icon, route }: TileProps): ReactElement {
 
 export function HomeTiles(): ReactElement {
   const { t } = useTranslation();
-  const { tight } = useFormFactor();
+  const tight = useIsTight();
   const shift = useOpenShift();
   const time = useStoreTime();
   const opened = t('shift.openedBy', { time: time(shift.openedAt), name: shift.userName });

@@ -252,7 +252,7 @@ test('whatever a clerk does, the card, the amount and the bill are the ones that
 test('a parked card does not meet a bill that has changed, and a parked sale is kept', () => {
   const billOf = (total) => ({
     total,
-    payments: [{ id: 't', last4: '0018', amount: 1000, voided: false }],
+    payments: [{ id: 't', last4: '0018', amount: 1000, voided: false, refunded: 0 }],
   });
   function cardOnResuming(parked, bill) {
     const desk = new Desk();
