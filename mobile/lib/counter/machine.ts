@@ -189,9 +189,8 @@ function booked(counter: Counter, { written, earlier }: Omit<Result, 'cards'>): 
   const inBatch = written.kind === 'batch' ? written.batch.results : [];
   // A late answer may find more cards in the stack than it sold.
   const sold = stacked.filter((number, at) => inBatch[at]?.cardLast4 === number.slice(-4));
-  const rows = stacked.flatMap((number) =>
-    sold.includes(number) ? [] : { number, removed: false },
-  );
+  const gone = new Set(sold);
+  const rows = stacked.flatMap((number) => (gone.has(number) ? [] : { number, removed: false }));
   const stack = sold.length > 0 ? { ...NO_STACK, rows } : counter.stack;
   const bill =
     written.kind === 'transaction' ? billAfter(counter.bill, written.transaction) : counter.bill;
