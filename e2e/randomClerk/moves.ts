@@ -70,10 +70,14 @@ export async function shelfCode(run: Run) {
   await run.counter.scan(code, { delay: 40 });
 }
 
+const BETWEEN_SWIPES_MS = 600;
+
 async function deliver(run: Run, text: string, stalls: boolean) {
   const cut = stalls ? run.pick([2, text.length - 1, 1 + run.roll(text.length - 1)]) : 0;
   const stallMs = 500 + run.roll(1000);
   run.log.push(`scan ${text.slice(0, cut)}${stalls ? ` (${stallMs} ms) ` : ''}${text.slice(cut)}`);
+  // A track that follows another at once is of the same swipe: no hand is that quick.
+  if (text.startsWith(';')) await sleep(BETWEEN_SWIPES_MS);
   if (stalls) {
     await run.counter.type(text.slice(0, cut));
     await sleep(stallMs);
