@@ -5,7 +5,7 @@ export default defineConfig({
   outputDir: '../test-results',
   fullyParallel: true,
   forbidOnly: true,
-  workers: '100%',
+  workers: '75%',
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
