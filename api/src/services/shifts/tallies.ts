@@ -20,6 +20,9 @@ interface Sums extends Tallies {
   seq: number;
 }
 
+/** SQL to select a `TallyRow` from entries, grouped by its first two columns. */
+export const TYPE_TALLY = 'type, voids_type as "voidsType", count(*), sum(amount) as amount';
+
 /** SQL to select a `PersonTallyRow` from entries, and what to group them by. */
 export const PERSON_TALLY = {
   columns: `type, user_id as "userId", user_name as "userName", approved_by as "approverId",
@@ -38,7 +41,7 @@ const sumAfter = statement<ShiftKey & { seq: number }, Sums & { skipped: number 
   select count(*), coalesce(max(seq), $seq) as seq,
     (select count(*) from ${OF_SHIFT} and seq <= $seq) as skipped,
     (select coalesce(json_agg(tally), '[]') from (
-      select type, voids_type as "voidsType", count(*), sum(amount) as amount from later group by 1, 2
+      select ${TYPE_TALLY} from later group by 1, 2
     ) tally) as tallies,
     (select coalesce(json_agg(tally), '[]') from (
       select ${PERSON_TALLY.columns} from later group by ${PERSON_TALLY.groups}

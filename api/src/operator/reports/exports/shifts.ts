@@ -1,6 +1,7 @@
 import { totalShift, type TallyRow } from '@giftcards/rules';
 import { sql } from 'kysely';
 import { ofShiftsTablet } from '../../../services/auth/tabletNames';
+import { TYPE_TALLY } from '../../../services/shifts/tallies';
 import { isoTime } from '../../verify/findings';
 import { money } from '../csv';
 import { FIGURE_COLUMNS, figuresOf } from '../figures';
@@ -16,7 +17,7 @@ interface Found {
 
 const TALLIES = sql`coalesce(tallies, (
   select jsonb_agg(tally) from (
-    select type, voids_type as "voidsType", count(*), sum(amount) as amount from entries
+    select ${sql.raw(TYPE_TALLY)} from entries
     where merchant_id = shifts.merchant_id and shift_id = shifts.id group by 1, 2
   ) tally))`;
 
