@@ -3,8 +3,8 @@ import Fastify, { LogController, type FastifyInstance, type FastifyReply } from 
 import type { Database } from './database/connection';
 import type { ServerContext } from './http/endpoint';
 import { MAX_BODY_BYTES, sendFailure, UNKNOWN_ROUTE } from './http/failures';
-import { SECURITY_HEADERS } from './http/headers';
-import { loggerSettings, routeOf, type LogOptions } from './http/logging';
+import { API_REPLY, EVERY_REPLY } from './http/headers';
+import { loggerSettings, type LogOptions } from './http/logging';
 import { scheduleUpkeep } from './http/upkeep';
 import { ENDPOINTS } from './routes';
 import { createCallerLookup } from './services/auth/caller';
@@ -36,14 +36,15 @@ function acceptOnlyJson(app: FastifyInstance): void {
 
 function mountEndpoints(app: FastifyInstance, context: ServerContext): void {
   for (const { method, path, respond } of ENDPOINTS) {
+    const answered = { route: `${method} ${path}`, status: 200 };
     app.route({
       method,
       url: path,
       handler: async (request, reply) => {
         const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
         const body = await respond(context, token, request);
-        request.log.debug({ route: routeOf(request), status: 200 }, 'answered');
-        reply.header('cache-control', 'no-store');
+        request.log.debug(answered, 'answered');
+        reply.headers(API_REPLY);
         return body;
       },
     });
@@ -58,12 +59,14 @@ export function buildServer(options: ServerOptions): FastifyInstance {
   function stamp(reply: FastifyReply): FastifyReply {
     // Otherwise a kept-alive connection whose request was in hand would hold up the shutdown.
     if (closing) reply.header('connection', 'close');
-    return reply.headers(SECURITY_HEADERS).header('date', clock().toUTCString());
+    return reply.headers(EVERY_REPLY).header('date', clock().toUTCString());
   }
 
   const app = Fastify({
     logger: logger ? loggerSettings(logger) : false,
     logController: new LogController({ disableRequestLogging: true }),
+    // A request logs one line at most, so it needs no logger or id of its own.
+    childLoggerFactory: (shared) => shared,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 30_000,
     frameworkErrors: (error, request, reply) => sendFailure(error, request, stamp(reply)),

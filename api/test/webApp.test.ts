@@ -42,7 +42,16 @@ test.each(['/app', '/app/', '/app/sell', '/app/history?type=void.x'])(
     expect(body).toBe('the page');
     expect(headers['cache-control']).toBe('no-cache');
     expect(headers).not.toHaveProperty('etag');
-    expect(headers['content-security-policy']).toContain("default-src 'self'");
+    expect(headers).toMatchObject({
+      'x-content-type-options': 'nosniff',
+      'referrer-policy': 'no-referrer',
+      'permissions-policy': expect.stringContaining('camera=(self)'),
+    });
+    const policy = String(headers['content-security-policy']).split('; ');
+    expect(policy).toContain("default-src 'self'");
+    expect(policy).toContain("script-src 'self' 'wasm-unsafe-eval'");
+    expect(policy).toContain("frame-ancestors 'none'");
+    expect(policy).not.toContain('upgrade-insecure-requests');
   },
 );
 

@@ -23,10 +23,10 @@ export function statement<Values extends object, Result>(
     return `$${keys.indexOf(key) + 1}`;
   });
   if (!names.has(text)) names.set(text, `giftcards_${names.size}`);
-  const compiled = CompiledQuery.raw(text);
+  const { query, queryId } = CompiledQuery.raw(text);
 
   return async (database, values) => {
     const parameters = keys.map((key) => values[key]);
-    return (await database.executeQuery<Result>({ ...compiled, parameters })).rows;
+    return (await database.executeQuery<Result>({ sql: text, parameters, query, queryId })).rows;
   };
 }

@@ -2,6 +2,7 @@ import type { Refusal } from '@giftcards/rules';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { DatabaseUnavailable } from '../database/errors';
 import { Busy, invalidField, Refused } from '../services/refused';
+import { API_REPLY } from './headers';
 import { routeOf } from './logging';
 
 export const MAX_BODY_BYTES = 128 * 1024;
@@ -32,7 +33,7 @@ function asRefused(error: FastifyError): Refused | null {
 export function sendFailure(error: Error, request: FastifyRequest, reply: FastifyReply): void {
   const route = routeOf(request);
   const refused = asRefused(error as FastifyError);
-  reply.header('cache-control', 'no-store');
+  reply.headers(API_REPLY);
   if (refused) {
     request.log.info({ route, status: refused.status, code: refused.refusal.code }, 'refused');
     if (refused.retryAfterSeconds) reply.header('retry-after', refused.retryAfterSeconds);

@@ -1,4 +1,4 @@
-const CONTENT_POLICY = [
+const PAGE_POLICY = [
   "default-src 'self'",
   // The barcode decoder is WebAssembly. This keyword does not allow `eval`.
   "script-src 'self' 'wasm-unsafe-eval'",
@@ -16,12 +16,21 @@ const CONTENT_POLICY = [
 ].join('; ');
 
 /** Nothing here upgrades requests, so plain HTTP works on a LAN; browsers ignore HSTS there. */
-export const SECURITY_HEADERS = {
-  'content-security-policy': CONTENT_POLICY,
-  'permissions-policy': 'camera=(self), microphone=(), geolocation=()',
+export const EVERY_REPLY = {
   'cross-origin-resource-policy': 'same-origin',
-  'referrer-policy': 'no-referrer',
   'strict-transport-security': 'max-age=31536000',
   'x-content-type-options': 'nosniff',
+};
+
+/** JSON loads nothing, runs nothing and is framed by no one. */
+export const API_REPLY = {
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+};
+
+export const WEB_FILE = {
+  'content-security-policy': PAGE_POLICY,
+  'permissions-policy': 'camera=(self), microphone=(), geolocation=()',
+  'referrer-policy': 'no-referrer',
   'x-frame-options': 'DENY',
 };

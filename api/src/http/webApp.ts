@@ -1,6 +1,7 @@
 import { extname } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance, FastifyReply } from 'fastify';
+import { WEB_FILE } from './headers';
 
 /** Metro puts a hash of the content in the name of every bundle and asset. */
 export const HASHED_NAME = /[.-][0-9a-f]{32}[.@][^/\\]*$/;
@@ -8,6 +9,7 @@ export const HASHED_NAME = /[.-][0-9a-f]{32}[.@][^/\\]*$/;
 function sendWebFile(reply: FastifyReply, path: string): FastifyReply {
   const cacheControl = HASHED_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache';
   return reply
+    .headers(WEB_FILE)
     .header('cache-control', cacheControl)
     .header('vary', 'accept-encoding')
     .sendFile(path);

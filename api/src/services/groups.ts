@@ -21,8 +21,15 @@ export function inGroups<Item, Result>({
 }: Grouping<Waiting<Item, Result>>): (item: Item) => Promise<Result> {
   let line: Waiting<Item, Result>[] = [];
   const running = new Set<typeof line>();
+  let due: NodeJS.Immediate | null = null;
+
+  /** After this turn of the event loop, so that items that arrived together go together. */
+  function dispatchSoon(): void {
+    due ??= setImmediate(dispatch);
+  }
 
   function dispatch(): void {
+    due = null;
     while (running.size < lanes && line.length > 0) {
       const group = take(line, [...running].flat());
       if (group.length === 0) return;
@@ -33,7 +40,7 @@ export function inGroups<Item, Result>({
         .catch((error: unknown) => group.forEach(({ reject }) => reject(error)))
         .then(() => {
           running.delete(group);
-          setImmediate(dispatch);
+          dispatchSoon();
         });
     }
   }
@@ -41,7 +48,6 @@ export function inGroups<Item, Result>({
   return (item) =>
     new Promise((resolve, reject) => {
       line.push({ item, resolve, reject });
-      // After this turn of the event loop, so that items that arrived together go together.
-      setImmediate(dispatch);
+      dispatchSoon();
     });
 }

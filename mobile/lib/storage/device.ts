@@ -1,18 +1,21 @@
 import { sha256 } from '@noble/hashes/sha2';
 import { bytesToHex } from '@noble/hashes/utils';
 import { getRandomValues } from 'expo-crypto';
-import { v4 } from 'uuid';
+import { v4, v7 } from 'uuid';
 import { vaults } from './vault';
 
 /** Neither Hermes nor a plain-HTTP page has `crypto.randomUUID`. */
-export function mintUuid(): string {
-  return v4({ random: getRandomValues(new Uint8Array(16)) });
+const randomBytes = (): Uint8Array => getRandomValues(new Uint8Array(16));
+
+/** Its leading time keeps the server's newest stored results together in their index. */
+export function mintClientRef(): string {
+  return v7({ random: randomBytes() });
 }
 
 async function readOrMint(key: string): Promise<string> {
   const kept = await vaults.device.read(key);
   if (kept !== null) return kept;
-  const minted = mintUuid();
+  const minted = v4({ random: randomBytes() });
   await vaults.device.write(key, minted);
   return minted;
 }

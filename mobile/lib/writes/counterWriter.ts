@@ -6,7 +6,7 @@ import { rereadAll } from '../reads/readClient';
 import { sendAsUser } from '../session/session';
 import { useSession } from '../session/workplace';
 import { refreshWorkplace } from '../session/workplaceSync';
-import { mintUuid } from '../storage/device';
+import { mintClientRef } from '../storage/device';
 import { durable } from '../storage/durable';
 import { openJournal } from './journal';
 import { AT_REST, useWrites } from './writeState';
@@ -83,7 +83,7 @@ export function startWriter(merchantId: string, onBooked: OnBooked): () => void 
   const writer = createWriter({
     send: sendAsUser,
     journal: openJournal(durable, merchantId),
-    mintRef: mintUuid,
+    mintRef: mintClientRef,
     onPhase: (phase) => !signal.aborted && useWrites.setState({ phase }),
     signal,
   });

@@ -72,9 +72,8 @@ const writeAll = statement<AsJson, Obstacle>(`
       account_id = case when locked.link_pinned is null then cards.account_id else locked.account_id end
     from locked where cards.ctid = locked.place and not exists (select from obstacles)
   ), entered as (
-    insert into entries select numbered.*
-    from json_populate_recordset(null::entries, $entries) entry,
-      json_populate_record(entry, json_build_object('seq', nextval('entries_seq_seq'))) numbered
+    insert into entries overriding user value
+    select * from json_populate_recordset(null::entries, $entries)
     where not exists (select from obstacles)
   ), stored as (
     insert into stored_results select * from results where not exists (select from obstacles)

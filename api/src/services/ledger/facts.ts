@@ -31,13 +31,26 @@ const CARD = `c.number, c.kind, ${CARD_STATE} as state, c.balance, c.points, c.r
 
 type CardRow = StoredCard & { merchant: string };
 
+type Listing<Found> = (database: Database, wanted: object[]) => Promise<Found[]>;
+
+/** Its rows come as one JSON value, which is cheaper to send and to parse than their columns. */
+function listing<Found>(query: string): Listing<Found> {
+  const select = statement<{ wanted: string }, { found: Found[] | null }>(
+    `select json_agg(found) as found from (${query}) found`,
+  );
+  return async (database, wanted) => {
+    const [row] = await select(database, { wanted: JSON.stringify(wanted) });
+    return row?.found ?? [];
+  };
+}
+
 // Each `limit` holds the planner to one lookup a key, however small the table is today.
-const readCards = statement<{ wanted: string }, CardRow>(`
+const readCards = listing<CardRow>(`
   select merchant, card.* from json_to_recordset($wanted) as wanted (merchant uuid, key text),
   lateral (select ${CARD} from cards c where merchant_id = merchant and number = key limit 1) card`);
 
 // A row for the original's card, and one for each card that took the place of the last.
-const readOriginals = statement<{ wanted: string }, CardRow & { original: Original }>(`
+const readOriginals = listing<CardRow & { original: Original }>(`
   select merchant, card.*, json_build_object(
     'id', e.id, 'type', e.type, 'cardNumber', e.card_number, 'amount', e.amount,
     'balanceDelta', e.balance_delta, 'pointsDelta', e.points_delta, 'details', e.details,
@@ -79,13 +92,13 @@ export async function readViews(
     return view;
   }
   async function read<Found>(
-    select: (database: Database, values: { wanted: string }) => Promise<Found[]>,
+    select: Listing<Found>,
     keysIn: (subjects: Subjects) => string[],
   ): Promise<Found[]> {
     const wanted = named.flatMap(({ merchantId: merchant, subjects }) =>
       keysIn(subjects).map((key) => ({ merchant, key })),
     );
-    return wanted.length > 0 ? select(database, { wanted: JSON.stringify(wanted) }) : [];
+    return wanted.length > 0 ? select(database, wanted) : [];
   }
 
   const cards = await read(readCards, ({ cardNumbers }) => cardNumbers);

@@ -31,7 +31,7 @@ export interface Operation<Result = unknown> {
   batchId?: string;
   entry?: EntryMethod | null;
   /** Gives it a commit of its own, to which its plan can add. */
-  inTransaction?: true;
+  inTransaction?: boolean;
   subjects: Subjects;
   /** Throws `Refused`. It is asked again whenever its facts change before it lands. */
   judge(facts: Facts): Plan<Result>;

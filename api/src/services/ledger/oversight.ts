@@ -72,9 +72,9 @@ function overseen<Result>(
   const isClerk = caller.role === 'clerk';
   const isCounted = isClerk && caller.terms.clerkDailyLimit !== null && SALE_TYPES.includes(type);
   return {
-    ...operation,
     approver,
-    ...((isCounted || approver) && { inTransaction: true }),
+    ...operation,
+    inTransaction: operation.inTransaction || isCounted || approver !== undefined,
     judge(facts) {
       const plan = operation.judge(facts);
       const amount = plan.entries.reduce((sum, draft) => sum + draft.amount, 0);
