@@ -24,8 +24,10 @@ test("a receipt from another store is found and refunded in part, on a manager's
   await openReceipt();
   await expect(counter.slip).toContainText('Harbor');
   await counter.tap('Refund $18.00 refundable');
-  await counter.keys('19');
+  await counter.type('19', 150);
   await counter.tap('Returned');
+  await expect(counter.button('Returned')).toHaveAttribute('aria-pressed', 'true');
+  await expect(counter.readout('Amount to refund')).toHaveText('$19.00');
   await expect(counter.button('Confirm')).toBeDisabled();
   await counter.tap('All $18.00');
   await counter.keys('6');
@@ -227,4 +229,18 @@ test("a refund of a bill's payment is owed again", async ({ counter, merchant, o
   await expect(counter.bill).toContainText('$25.00 remaining to collect');
   await ok(otherTill.void(refunded));
   await expect(counter.bill).toContainText('$5.00 remaining to collect');
+});
+
+test("an opening balance, which is of no store, is timed by this store's clock", async ({
+  counter,
+  merchant,
+  server,
+}) => {
+  await server.importCards(merchant.code, `number,balance\n${merchant.card(0)},25.00`);
+  await counter.start();
+  await counter.openCard(merchant.card(0));
+  await counter.errand('Card history');
+  const [time] = /\d+:\d\d\s[AP]M/.exec(await counter.rows.innerText())!;
+  await counter.press(counter.rows);
+  await expect(counter.slip).toContainText(new RegExp(time.replace(/\s/, '\\s')));
 });

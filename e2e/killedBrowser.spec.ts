@@ -63,3 +63,25 @@ test('a change that the first release left in doubt is settled', async ({
   await counter.tap('Done');
   await expect.poll(counter.storage).not.toContain('unsettled');
 });
+
+test('storage that once fails to open is tried again for the next sale', async ({
+  counter,
+  merchant,
+  page,
+}) => {
+  await page.addInitScript(`
+    const open = indexedDB.open.bind(indexedDB);
+    window.storageFails = true;
+    indexedDB.open = (...args) => {
+      if (storageFails) throw new DOMException('Lost the connection', 'UnknownError');
+      return open(...args);
+    };`);
+  await counter.signIn();
+  await counter.tap(/^Downtown/);
+  await counter.tap('Open shift');
+  await counter.sees('could not save its record');
+  await page.evaluate('storageFails = false');
+  await counter.tap('Open shift');
+  await counter.transact('Sell', merchant.card(0), '25');
+  await counter.sees('Ring up');
+});

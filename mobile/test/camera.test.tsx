@@ -191,6 +191,14 @@ describe('reading', () => {
     expect(cardsTaken()).toEqual([number]);
   });
 
+  test('readings of its start do not vouch for a longer ITF number that was read once', async () => {
+    const fragment = newCard();
+    await open();
+    await show(complete(`${fragment}5`), { type: 'itf14', frames: 1 });
+    await show(fragment, { type: 'itf14', frames: 3 });
+    expect(cardsTaken()).toEqual([]);
+  });
+
   test.each([false, true])(
     'one barcode that fires many times is one card and one cue (continuous: %s)',
     async (continuous) => {

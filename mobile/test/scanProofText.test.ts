@@ -50,3 +50,15 @@ test.each([2, 13])('a scan that stalls after %i digits leaves nothing in a reaso
   });
   expect(result.current.value).toBe('');
 });
+
+test.each(['DEMO', 'Till 1', '4th Street'])(
+  'a bank card scanned over the selected text %s is dropped',
+  (text) => {
+    const { result } = renderHook(() => useScanProofText(text, holdsCard));
+    [...'4111111111111111'].forEach((key, at) => {
+      jest.advanceTimersByTime(5);
+      act(() => result.current.onChangeText(at === 0 ? key : result.current.value + key));
+    });
+    expect(result.current.value).toBe(text);
+  },
+);

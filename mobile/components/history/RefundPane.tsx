@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { createStore, useStore } from 'zustand';
 import { ConfirmFooter } from '@/components/counter/ConfirmFooter';
 import { ReasonChips } from '@/components/errands/ReasonChips';
 import { StepHeading } from '@/components/errands/StepHeading';
@@ -26,10 +27,17 @@ export function RefundPane({ redeem, shiftId, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { program } = useWorkplace();
   const money = useMoney();
-  const [draft, setDraft] = useState(NO_AMOUNT);
+  // In a store, since keys are taken back and put in again between two drawings.
+  const [typed] = useState(() => createStore(() => NO_AMOUNT));
+  const draft = useStore(typed);
   const [reason, setReason] = useState<string | null>(null);
-  const edit = (change: AmountEdit): void => setDraft((before) => editAmount(before, change));
-  useKeyTarget({ field: amountField(5, edit, () => () => setDraft(draft)) });
+  const edit = (change: AmountEdit): void =>
+    typed.setState((before) => editAmount(before, change), true);
+  function save(): () => void {
+    const saved = typed.getState();
+    return () => typed.setState(saved, true);
+  }
+  useKeyTarget({ field: amountField(5, edit, save) });
   const plan = planRefund({ program, shiftId }, redeem, draft, reason);
   return (
     <Pane footer={<ConfirmFooter plan={plan} awayFromCounter />}>

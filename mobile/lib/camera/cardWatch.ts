@@ -93,7 +93,10 @@ export class CardWatch {
         takenCards.see(number);
         frame.lingering.add(number);
       } else {
-        frame.fresh.set(number, isTrusted || frame.fresh.get(number) === true);
+        frame.fresh.set(
+          number,
+          (isTrusted && number === reading.number) || frame.fresh.get(number) === true,
+        );
       }
     }
     return frame;

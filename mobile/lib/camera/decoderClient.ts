@@ -7,6 +7,7 @@ const PATIENCE_MS = 20_000;
 
 /** One worker outlives the viewfinder, so that coming back to it costs nothing. */
 let running: Promise<Worker> | null = null;
+let latest: Worker | null = null;
 
 /** Any failure discards the worker, so that the next start is a fresh one. */
 function request(worker: Worker, message: DecoderRequest): Promise<SeenCode[]> {
@@ -17,7 +18,7 @@ function request(worker: Worker, message: DecoderRequest): Promise<SeenCode[]> {
       port1.close();
       if ('codes' in reply) return resolve(reply.codes);
       worker.terminate();
-      running = null;
+      if (worker === latest) running = null;
       reject(new Error(reply.failure));
     };
     const timer = setTimeout(() => settle({ failure: 'The decoder did not answer' }), PATIENCE_MS);
@@ -30,6 +31,7 @@ function request(worker: Worker, message: DecoderRequest): Promise<SeenCode[]> {
 async function launch(): Promise<Worker> {
   // Metro bundles the worker and the WebAssembly apart from the app, under hashed names.
   const worker = new Worker(new URL('./worker', window.location.href));
+  latest = worker;
   const wasmPath: string = require('zxing-wasm/reader/zxing_reader.wasm');
   await request(worker, { wasmUrl: new URL(wasmPath, window.location.href).href });
   return worker;

@@ -63,7 +63,8 @@ export type KeyTargets = Record<'amount' | 'number' | 'phone', KeyTarget & { fie
 
 /** What each state of the counter does with keys. A scan means the same in all of them. */
 export function keyTargetsFor({ current, send, numbering }: Machine): KeyTargets {
-  function onScan({ reading, text, byReader }: Scan): void {
+  function onScan({ reading, text, byReader, corrects }: Scan): void {
+    if (corrects) send({ type: 'stack', edit: { type: 'withdraw', number: corrects } });
     if ('number' in reading)
       send({ type: 'present', number: reading.number, via: byReader ? 'reader' : 'typed' });
     else send({ type: 'misread', refuse: reading.refuse, text });

@@ -18,6 +18,8 @@ export interface Stack {
 
 export type StackEdit =
   | { type: 'present' | 'remove' | 'putBack'; number: string }
+  /** The number last presented was only the start of a longer one. */
+  | { type: 'withdraw'; number: string }
   | { type: 'mode'; mode: StackMode }
   | { type: 'pricing'; pricing: boolean }
   | { type: 'misread' | 'dismissMisreads' };
@@ -78,6 +80,11 @@ export function editStack(stack: Stack, edit: StackEdit): Stack {
         row.number === edit.number ? { ...row, removed } : row,
       );
       return { ...withRows(stack, rows), first: stack.first === edit.number ? null : stack.first };
+    }
+    case 'withdraw': {
+      const wasAdded = stack.problem === null && stack.rows.at(-1)?.number === edit.number;
+      const first = stack.first === edit.number ? null : stack.first;
+      return { ...stack, first, rows: wasAdded ? stack.rows.slice(0, -1) : stack.rows };
     }
     case 'mode':
       return { ...stack, mode: edit.mode, first: null, problem: null };

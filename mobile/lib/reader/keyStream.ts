@@ -122,7 +122,7 @@ export function createKeyStream(): KeyStream {
     return isSoon && (number === null || number === lastTrack.number);
   }
 
-  function report(run: Burst[]): void {
+  function report(run: Burst[], corrects: string | null = null): void {
     const { text, ending } = joined(run);
     const number = numberIn(run, numbering());
     if (isLaterTrack(joined(run), number)) return;
@@ -131,8 +131,8 @@ export function createKeyStream(): KeyStream {
 
     const { onScan } = target();
     const reading = readCardOf(text, numbering());
-    if (onScan)
-      onScan({ text, ending, reading, byReader: isByReader(run), stalled: run.length > 1 });
+    const byReader = isByReader(run);
+    if (onScan) onScan({ text, ending, reading, byReader, stalled: run.length > 1, corrects });
     else untaken.setState(({ scans }) => ({ scans: scans + 1 }));
   }
 
@@ -170,8 +170,9 @@ export function createKeyStream(): KeyStream {
         ? tail.ending !== 'silence'
         : isMachineFast(tail) || tail.msPerKey <= 1.5 * head.msPerKey;
     const longer = (inTrack || keepsPace) && numberIn([head, tail], numbering());
-    if (!longer || longer === numberIn([head], numbering())) return inTrack;
-    report([head, tail]);
+    const shorter = numberIn([head], numbering());
+    if (!longer || longer === shorter) return inTrack;
+    report([head, tail], shorter);
     return true;
   }
 

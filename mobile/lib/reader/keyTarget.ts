@@ -7,6 +7,8 @@ export interface Scan extends Pick<Burst, 'text' | 'ending'> {
   byReader: boolean;
   /** It came in pieces. */
   stalled: boolean;
+  /** The number that its first digits were reported as, before the rest came. */
+  corrects: string | null;
 }
 
 /** Somewhere that a person can type: an amount, a card number, a phone number. */

@@ -16,8 +16,24 @@ export interface ScanProofText {
 
 type IsScan = (keys: string, delivery: Delivery) => boolean;
 
+/** How many characters at each end of the field were there before. */
+interface Untouched {
+  head: number;
+  tail: number;
+}
+
+/** Narrowed at each key, since keys can replace a selection, and can happen to match what they replace. */
+function untouched(before: string, after: string, soFar: Untouched): Untouched {
+  const most = Math.min(before.length, after.length - 1);
+  let [head, tail] = [0, 0];
+  while (head < Math.min(most, soFar.head) && before[head] === after[head]) head++;
+  while (tail < Math.min(most - head, soFar.tail) && before.at(-1 - tail) === after.at(-1 - tail))
+    tail++;
+  return { head, tail };
+}
+
 /** Keys with no pause between them, or the pieces of a scan. */
-interface Run {
+interface Run extends Untouched {
   /** The field's text without them. */
   before: string;
   after: string;
@@ -33,9 +49,7 @@ interface Run {
 /** The field's text with the run's scan taken back; null if the run holds none. */
 function withoutScan(run: Run, isScan: IsScan, entered: boolean): string | null {
   const { before, after } = run;
-  let start = 0;
-  while (start < before.length && before[start] === after[start]) start++;
-  const end = Math.max(start, after.length - (before.length - start));
+  const [start, end] = [run.head, after.length - run.tail];
   const keys = after.slice(start, end);
   const fast = run.keyed && run.lastKeyAt - run.firstKeyAt < READER_MS_PER_KEY * (keys.length - 1);
   // Words that a person typed just before the scan are kept.
@@ -70,7 +84,8 @@ export function useScanProofText(initial: string, isScan: IsScan): ScanProofText
     const now = keyTime();
     const run = runInHand();
     const start = run ?? { before: value, firstKeyAt: now, scanning: false };
-    judge({ ...start, after, lastKeyAt: now, keyed: run !== null, ended: false }, false);
+    const ends = untouched(start.before, after, run ?? { head: Infinity, tail: Infinity });
+    judge({ ...start, ...ends, after, lastKeyAt: now, keyed: run !== null, ended: false }, false);
   }
 
   function onEnter(): 'typed' | 'scanned' {

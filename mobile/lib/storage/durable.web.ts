@@ -24,7 +24,12 @@ async function open(): Promise<IDBPDatabase> {
   return database;
 }
 
-const connection = (): Promise<IDBPDatabase> => (opened ??= open());
+function connection(): Promise<IDBPDatabase> {
+  return (opened ??= open().catch((error: unknown) => {
+    opened = null;
+    throw error;
+  }));
+}
 
 export const durable: KeyValueStore = {
   getAllKeys: async () => (await (await connection()).getAllKeys(STORE)).map(String),

@@ -113,6 +113,23 @@ test('a stall after 16 digits that check still gives the 19', () => {
   expect([desk.counter.card, desk.amount]).toEqual([LONG, '']);
 });
 
+test.each(['list', 'range'])(
+  'in a %s, that stall adds the 19 digits and not the 16 too',
+  (mode) => {
+    const desk = new Desk();
+    desk.send({ type: 'arrive', desk: 'bulk' }, { type: 'stack', edit: { type: 'mode', mode } });
+    desk
+      .keys(LONG.slice(0, 16), 5)
+      .wait(900)
+      .keys(`${LONG.slice(16)}\r`, 5);
+    expect(desk.counter.stack).toMatchObject({
+      rows: [{ number: LONG }],
+      first: mode === 'range' ? LONG : null,
+      problem: null,
+    });
+  },
+);
+
 test('a person typing in groups is not cut short at 16 digits that check', () => {
   const desk = new Desk();
   for (const group of LONG.match(/.{1,4}/g)) desk.keys(group, 150).wait(700);
