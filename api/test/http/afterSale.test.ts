@@ -189,6 +189,8 @@ describe('a replacement', () => {
     await ok(till.visit(card(0), 1000));
     await ok(till.sell(card(1), 500));
     await ok(till.visit(card(5, 'loyalty'), 1));
+    await ok(till.sell(card(5), 500));
+    await ok(till.redeem(card(5), 500));
     await world.server.freeze(card(2));
     const stranger = (await world.server.addMerchant()).card(0);
     const refusals = [
@@ -197,6 +199,7 @@ describe('a replacement', () => {
       [card(0), card(2), 'card_frozen'],
       [card(0), card(0, 'gift'), 'wrong_card_kind'],
       [card(0), card(6, 'loyalty'), 'wrong_card_kind'],
+      [card(5), card(6, 'loyalty'), 'wrong_card_kind'],
       [card(0), stranger, 'card_not_in_program'],
       [card(2), card(3), 'card_frozen'],
       [card(3), card(4), 'card_not_active'],

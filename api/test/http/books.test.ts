@@ -34,6 +34,19 @@ test('a card that replaces a loyalty card is held by the store that issued it', 
   expect((await books().export('transactions'))[0]).toMatchObject({ clerk: "'007" });
 });
 
+test('a void that an adjustment stands in the way of sends the clerk to head office', async () => {
+  const till = await world.onShift();
+  const sale = await ok(till.sell(world.card(0), 1000));
+  const load = await ok(till.load(world.card(0), 1000));
+  await books().adjust(world.card(0), -1500);
+  for (const original of [load, sale]) {
+    expect((await till.void(original)).body).toMatchObject({
+      code: 'void_blocked_by_later_activity',
+      message: expect.stringContaining('program administrator has since adjusted'),
+    });
+  }
+});
+
 test('stolen stock is among the balances, so that it stays frozen after a move', async () => {
   await world.server.freeze(world.card(7));
   expect(await books().export('balances')).toMatchObject([{ balance: '0.00', state: 'frozen' }]);

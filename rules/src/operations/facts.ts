@@ -63,6 +63,8 @@ export interface Original {
   openShift: ShiftOpening | null;
   /** Its card has a later entry that is neither a void nor voided. */
   laterActivityStands: boolean;
+  /** The operator has since changed its card. */
+  adjustedSince: boolean;
 }
 
 /** What the program says of the reward, the products or the store that a request concerns. */

@@ -26,7 +26,8 @@ export function replacementObstacle(old: NumberedCard, fresh: NumberedCard): Ref
   }
   return unmetDemand(fresh, {
     needs: fresh.kind === 'loyalty' ? 'active' : 'inactive',
-    balance: old.balance > 0 ? 1 : 0,
+    // Even an emptied gift card may yet be refunded to.
+    balance: old.kind === 'loyalty' ? 0 : 1,
     points: old.points > 0 ? 1 : 0,
   });
 }

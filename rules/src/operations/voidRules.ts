@@ -53,6 +53,9 @@ export function voiderObstacle(
   return null;
 }
 
+/** No counter can void an adjustment, so the usual advice could not be followed. */
+const ADJUSTED = 'The program administrator has since adjusted this card. Ask them to correct it.';
+
 /** The card's side of a void: whether it can give back what the original did to it. */
 export function reverse(
   original: Original,
@@ -62,17 +65,21 @@ export function reverse(
   if (card.state === 'frozen') return deny(frozenRefusal(card));
   const blocked = (message: string): Verdict<never> =>
     deny({ code: 'void_blocked_by_later_activity', message });
+  const blockedByUse = (advice: string): Verdict<never> =>
+    blocked(original.adjustedSince ? ADJUSTED : advice);
   if (voiding === 'deactivate' && original.laterActivityStands) {
-    return blocked('This card has been used since it was sold. Void the later transactions first.');
+    return blockedByUse(
+      'This card has been used since it was sold. Void the later transactions first.',
+    );
   }
   if (original.refunded > 0) {
     return blocked('Some of this has been refunded. Void the refund first, or refund the rest.');
   }
   if (card.balance < original.balanceDelta) {
-    return blocked('Some of this money has been spent. Void the later redemptions first.');
+    return blockedByUse('Some of this money has been spent. Void the later redemptions first.');
   }
   if (card.points < original.pointsDelta) {
-    return blocked('Some of these points have been spent. Void the later rewards first.');
+    return blockedByUse('Some of these points have been spent. Void the later rewards first.');
   }
   return allow({
     stateAfter: voiding === 'deactivate' ? 'inactive' : 'active',

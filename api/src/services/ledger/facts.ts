@@ -65,7 +65,11 @@ const readOriginals = listing<CardRow & { original: Original }>(`
     'laterActivityStands', exists (
       select from entries later
       where later.merchant_id = merchant and later.card_number = e.card_number
-        and later.revision > e.revision and later.type <> 'void' and ${voidOf('later')} is null)
+        and later.revision > e.revision and later.type <> 'void' and ${voidOf('later')} is null),
+    'adjustedSince', exists (
+      select from entries later
+      where later.merchant_id = merchant and later.card_number = e.card_number
+        and later.revision > e.revision and later.type = 'adjust')
   ) as original
   from json_to_recordset($wanted) as wanted (merchant uuid, key uuid),
   lateral (select * from entries where merchant_id = merchant and id = key limit 1) e,
