@@ -5,6 +5,7 @@ import { useWorkplace } from '@/lib/session/workplace';
 
 interface Props {
   label: string;
+  aside?: string;
   /** As typed so far. */
   text: string;
   /** Shown while nothing is typed, where that is not the same as zero. */

@@ -10,6 +10,7 @@ import { changes } from '@/lib/api/calls';
 import type { AmountEdit } from '@/lib/counter/amount';
 import { amountField } from '@/lib/counter/keyTargets';
 import { figuresOf, SIGNED, type PosLine, type PosTotals } from '@/lib/counter/posTotals';
+import { useMoney } from '@/lib/display';
 import { describeDifference } from '@/lib/print/reportSlip';
 import { holdsScan } from '@/lib/reader/typedOrScanned';
 import { useKeyTarget } from '@/lib/reader/useKeyTarget';
@@ -20,6 +21,7 @@ import { CloseSheet, type Nets } from './CloseSheet';
 import { VarianceNotice } from './VarianceNotice';
 
 const LINES = ['posSales', 'posRedeems'] as const;
+const NETS = { posSales: 'netSales', posRedeems: 'netRedeems' } as const;
 
 interface Props {
   shift: Shift;
@@ -32,6 +34,7 @@ interface Props {
 export function Reconciliation({ shift, posTotals, change, onClosing }: Props): ReactElement {
   const { t } = useTranslation();
   const { identity, program } = useWorkplace();
+  const money = useMoney();
   const isManager = identity.role === 'manager';
   const { drafts } = posTotals;
   const [line, setLine] = useState<PosLine>('posSales');
@@ -73,6 +76,7 @@ export function Reconciliation({ shift, posTotals, change, onClosing }: Props): 
         <Touchable className="flex-1 rounded-xl" aria-label={label} onPress={() => setLine(name)}>
           <AmountReadout
             label={label}
+            aside={t('report.ownNet', { amount: money(shift.totals[NETS[name]]) })}
             text={drafts[name].text}
             blank={t('report.fromRegister')}
             active={name === line}

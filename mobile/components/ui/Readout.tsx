@@ -5,6 +5,8 @@ import { AppText } from './AppText';
 
 interface Props {
   label: string;
+  /** Follows the label: a figure to compare with. */
+  aside?: string;
   text: string;
   /** Drawn faintly after `text`: a hint, or the cents still to be typed. */
   ghost?: string;
@@ -17,6 +19,7 @@ interface Props {
 /** Shows what the keypad has entered. It is no text field, so it never raises the keyboard. */
 export function Readout({
   label,
+  aside,
   text,
   ghost = '',
   large,
@@ -31,7 +34,7 @@ export function Readout({
       className={`justify-center rounded-xl border-2 bg-paper px-4 ${tight ? 'py-0.5' : 'py-2'} ${border}`}
     >
       <AppText size="small" colour="ink-muted" numberOfLines={1}>
-        {label}
+        {aside === undefined ? label : `${label} · ${aside}`}
       </AppText>
       <AppText
         role="status"
