@@ -231,3 +231,17 @@ test("an amount typed while a card loads is for that card's own action", async (
   await slow.release();
   await expect(counter.readout('Amount to redeem')).toHaveText('$20.00');
 });
+
+test('a tap on Home in the midst of a scan lapses when the card takes the screen', async ({
+  counter,
+  merchant,
+}) => {
+  await counter.start();
+  const number = merchant.card(0);
+  await counter.type(number.slice(0, 10), 5);
+  await counter.button('History').click();
+  await counter.scan(number.slice(10), { delay: 5 });
+  await counter.tap('$25');
+  await counter.confirm();
+  await counter.sees('Ring up');
+});

@@ -1,13 +1,15 @@
 import { maskCard } from '@giftcards/rules';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import X from 'lucide-react-native/icons/x';
 import { memo, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ActionButton, AppText, Chip, Notice, Panel, RoundButton } from '@/components/ui';
+import { ActionButton, AppText, Chip, List, Notice, Panel, RoundButton } from '@/components/ui';
 import { cardsOf, type Stack } from '@/lib/counter/stack';
 import { send } from '@/lib/counter/store';
+import { i18n } from '@/lib/i18n';
 import { useFormFactor } from '@/lib/theme';
+
+const { t } = i18n;
 
 const REFUSALS_NAMED = 6;
 
@@ -20,7 +22,6 @@ interface Row {
 }
 
 const BulkRow = memo(function BulkRow({ number, position, obstacle }: Row): ReactElement {
-  const { t } = useTranslation();
   const card = maskCard(number.slice(-4));
   const removed = position === null;
   const ground = removed ? 'bg-well' : obstacle ? 'bg-danger-tint' : 'bg-paper';
@@ -65,7 +66,6 @@ function numbered(rows: Stack['rows'], obstacles: Map<string, string | undefined
 
 /** Names the cards that cannot be sold, which may be far down the list. */
 function Refusals({ rows }: { rows: Row[] }): ReactElement {
-  const { t } = useTranslation();
   const named = rows.slice(0, REFUSALS_NAMED).map(({ position }) => `#${position}`);
   const places = [...named, ...(rows.length > named.length ? ['…'] : [])].join(', ');
   const reasons = [...new Set(rows.map((row) => row.obstacle))];
@@ -81,7 +81,6 @@ interface Props {
 
 /** The batch's cards, the newest first. Nothing but a new card moves a row. */
 export function BulkList({ rows, obstacles, emptyAdvice, footer }: Props): ReactElement {
-  const { t } = useTranslation();
   const { tight } = useFormFactor();
   const list = useRef<FlashListRef<Row>>(null);
   const all = numbered(rows, obstacles).reverse();
@@ -118,12 +117,10 @@ export function BulkList({ rows, obstacles, emptyAdvice, footer }: Props): React
             {`${t('bulk.empty')}. ${emptyAdvice}`}
           </AppText>
         ) : (
-          <FlashList
+          <List
             ref={list}
             testID="bulk-list"
             tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{ disabled: true }}
             data={only ? all.filter((row) => only.has(row.number)) : all}
             keyExtractor={(row) => row.number}
             renderItem={({ item }) => <BulkRow {...item} />}

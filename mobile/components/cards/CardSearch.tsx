@@ -1,11 +1,11 @@
 import type { EntryMethod } from '@giftcards/rules';
-import type { ReactElement, ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Viewfinder } from '@/components/camera';
 import { CounterKeys } from '@/components/counter/CounterKeys';
 import { Remark } from '@/components/counter/Remark';
-import { ActionButton, Pane, Segments } from '@/components/ui';
+import { ActionButton, InSight, Pane, Segments } from '@/components/ui';
 import type { EntryTab } from '@/lib/counter/cardEntry';
 import { send, useCounter } from '@/lib/counter/store';
 import { noteActivity } from '@/lib/platform/activity';
@@ -41,8 +41,11 @@ export function CardSearch({ nextCard, inHand, heading }: Props): ReactElement {
   const { tight, wide } = useFormFactor();
   const { program } = useWorkplace();
   const cameraFirst = usePreferences((preferences) => preferences.cameraFirst);
-  const tab = useCounter(({ entry }) => entry.tab) ?? (cameraFirst ? 'camera' : 'number');
-  const phone = useCounter(({ entry }) => entry.phone);
+  // Out of sight it keeps only its keypad, and so reads no card.
+  const inSight = use(InSight);
+  const firstTab = cameraFirst ? 'camera' : 'number';
+  const tab = useCounter(({ entry }) => (inSight ? (entry.tab ?? firstTab) : 'number'));
+  const phone = useCounter(({ entry }) => (inSight ? entry.phone : null));
   const continuous = nextCard !== undefined;
 
   const footer =
@@ -62,8 +65,8 @@ export function CardSearch({ nextCard, inHand, heading }: Props): ReactElement {
     );
 
   return (
-    <Pane footer={footer}>
-      <CounterKeys to={tab === 'phone' ? 'phone' : 'number'} />
+    <Pane footer={inSight && footer}>
+      {inSight && <CounterKeys to={tab === 'phone' ? 'phone' : 'number'} />}
       {heading}
       <Segments
         label={t('entry.tabs')}

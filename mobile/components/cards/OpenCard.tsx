@@ -8,7 +8,7 @@ import { Remark } from '@/components/counter/Remark';
 import { ErrandPane } from '@/components/errands/ErrandPane';
 import { MoreButton } from '@/components/errands/MoreButton';
 import { NotLoaded, StaleMark } from '@/components/shell/Loaded';
-import { ActionButton, Pane, Panes, Scroller } from '@/components/ui';
+import { ActionButton, Later, Pane, Panes, Scroller } from '@/components/ui';
 import { useOnline } from '@/lib/api/connection';
 import { usualAction } from '@/lib/counter/actions';
 import { fixedAction } from '@/lib/counter/state';
@@ -65,10 +65,12 @@ export function OpenCard({ number }: { number: string }): ReactElement {
                 <MoreButton card={card} />
               </View>
               {!isStatement && (
-                <RecentActivity
-                  title={t(visits ? 'card.recentVisits' : 'card.recent')}
-                  transactions={visits ? (card.recentLoyalty ?? card.recentVisits) : card.recent}
-                />
+                <Later>
+                  <RecentActivity
+                    title={t(visits ? 'card.recentVisits' : 'card.recent')}
+                    transactions={visits ? (card.recentLoyalty ?? card.recentVisits) : card.recent}
+                  />
+                </Later>
               )}
             </Scroller>
           )}

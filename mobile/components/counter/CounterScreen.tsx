@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BulkSellScreen } from '@/components/bulk/BulkSellScreen';
+import { OpenCard } from '@/components/cards/OpenCard';
 import { Receipt } from '@/components/receipt/Receipt';
 import { Page } from '@/components/shell/Page';
 import { awaitedAction, hasStack, nameOf } from '@/lib/counter/state';
 import { send, useCounter } from '@/lib/counter/store';
 import { useGoHome } from '@/lib/session/navigation';
-import { useWorkplace } from '@/lib/session/workplace';
-import { CardDesk } from './CardDesk';
+import { useAccess, useWorkplace } from '@/lib/session/workplace';
+import { SearchDesk } from './SearchDesk';
 
 const back = (): void => send({ type: 'back' });
 
@@ -19,21 +20,24 @@ export function CounterScreen(): ReactElement {
   const result = useCounter((counter) => counter.result);
   const desk = useCounter((counter) => (hasStack(counter) ? 'bulk' : counter.desk));
   const isIdle = useCounter((counter) => counter.card === null && !awaitedAction(counter));
-  if (result)
-    return (
-      <Page title={t('receipt.title')} onBack={back}>
-        <Receipt key={nameOf(result)} result={result} />
-      </Page>
-    );
-  if (desk === 'bulk') return <BulkSellScreen />;
-  const atHome = desk === 'home';
+  const card = useCounter((counter) => counter.card);
+  const canTrade = useAccess().shift;
+  if (desk === 'bulk' && !result) return <BulkSellScreen />;
+  const frame =
+    result || desk === 'bulk'
+      ? { title: t('receipt.title'), onBack: back }
+      : desk === 'home'
+        ? { title: program.name, onBack: back, landing: isIdle }
+        : { title: t(`desk.title.${desk}`), onBack: goHome };
+  const guest = result ? (
+    <Receipt key={nameOf(result)} result={result} />
+  ) : (
+    card !== null && <OpenCard number={card} />
+  );
   return (
-    <Page
-      title={atHome ? program.name : t(`desk.title.${desk}`)}
-      landing={isIdle}
-      onBack={atHome ? back : goHome}
-    >
-      <CardDesk />
+    <Page {...frame}>
+      {guest}
+      {canTrade && <SearchDesk shown={!guest} />}
     </Page>
   );
 }

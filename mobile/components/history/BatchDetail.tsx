@@ -1,12 +1,11 @@
 import type { BatchReply } from '@giftcards/rules';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PrintButton } from '@/components/receipt/PrintButton';
 import { SlipView } from '@/components/receipt/SlipView';
 import { NotLoaded, StaleMark } from '@/components/shell/Loaded';
-import { Pane, Panel, Scroller, Segments } from '@/components/ui';
+import { List, Pane, Panel, Scroller, Segments } from '@/components/ui';
 import { useOnline } from '@/lib/api/connection';
 import { useMoney } from '@/lib/display';
 import { batchSlip, batchVoidSlip, showPlacedCard } from '@/lib/print/batchSlips';
@@ -24,7 +23,7 @@ function BatchCards({ batch, onSale }: { batch: BatchReply; onSale: OpenSale }):
   const money = useMoney();
   return (
     <View className="flex-1">
-      <FlashList
+      <List
         testID="batch-cards"
         data={batch.sales}
         keyExtractor={(sale) => sale.id}

@@ -1,10 +1,9 @@
 import type { HistoryRow } from '@giftcards/rules';
-import { FlashList } from '@shopify/flash-list';
 import History from 'lucide-react-native/icons/history';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { NotLoaded } from '@/components/shell/Loaded';
-import { Panel, Placeholder } from '@/components/ui';
+import { List, Panel, Placeholder } from '@/components/ui';
 import type { Read } from '@/lib/reads/read';
 import { TransactionRow, type RowView } from './TransactionRow';
 
@@ -25,10 +24,8 @@ export function TransactionList({ read, view, empty, chosenId, onOpen }: Props):
         <Placeholder icon={History} {...empty} />
       ) : (
         <View className="-mt-px flex-1">
-          <FlashList
+          <List
             testID="history-list"
-            keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{ disabled: true }}
             data={read.data}
             extraData={chosenId}
             keyExtractor={(row) => row.id}

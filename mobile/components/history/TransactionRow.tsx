@@ -6,8 +6,8 @@ import {
   type HistoryRow,
 } from '@giftcards/rules';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { showTime, useMoney, useStoreTime } from '@/lib/display';
+import { i18n } from '@/lib/i18n';
 import {
   showPointsChange,
   showPointsOf,
@@ -27,6 +27,8 @@ interface Props {
   onOpen?: (row: HistoryRow) => void;
 }
 
+const { t } = i18n;
+
 const dotted = (parts: (string | false | null | undefined)[]): string => present(parts).join(' · ');
 const unbroken = (text: string): string => text.replaceAll(' ', '\u00a0');
 
@@ -36,7 +38,6 @@ export const TransactionRow = memo(function TransactionRow({
   view = 'shift',
   onOpen,
 }: Props): ReactElement {
-  const { t } = useTranslation();
   const money = useMoney();
   const time = useStoreTime(row.storeId);
   const { wholeBatch, items, createdAt, storeTimezone, replacedByLast4, replacesLast4 } = row;

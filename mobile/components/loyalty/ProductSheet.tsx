@@ -1,12 +1,11 @@
 import { MAX_ITEM_QUANTITY, type Product } from '@giftcards/rules';
-import { FlashList } from '@shopify/flash-list';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, RoundButton, Sheet, TextField } from '@/components/ui';
+import { AppText, List, RoundButton, Sheet, TextField } from '@/components/ui';
 import type { Quantities } from '@/lib/counter/state';
 import { productSearch } from '@/lib/counter/productSearch';
 import { holdsCard } from '@/lib/reader/typedOrScanned';
@@ -70,10 +69,9 @@ export function ProductSheet({ products, quantities, onChange, onClose }: Props)
         />
       )}
       <View className="shrink" style={{ height }}>
-        <FlashList
+        <List
           key={search.value}
           testID="product-list"
-          keyboardShouldPersistTaps="handled"
           data={matches}
           extraData={quantities}
           keyExtractor={({ id }) => id}

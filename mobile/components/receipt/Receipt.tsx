@@ -11,7 +11,7 @@ import { CounterKeys } from '@/components/counter/CounterKeys';
 import { Remark } from '@/components/counter/Remark';
 import { VoidBatchButton, VoidButton } from '@/components/history/VoidButtons';
 import { StaleMark } from '@/components/shell/Loaded';
-import { ActionButton, AppText, CommitButton, IconDisc, Pane, Panes } from '@/components/ui';
+import { ActionButton, AppText, CommitButton, IconDisc, Later, Pane, Panes } from '@/components/ui';
 import type { NoticeProps } from '@/components/ui';
 import { unpaid } from '@/lib/counter/bill';
 import { billOfResult, billToEarnOn, deskOf, nameOf, type Result } from '@/lib/counter/state';
@@ -118,7 +118,9 @@ export function Receipt({ result }: { result: Result }): ReactElement {
           <Pane footer={voiding}>
             <StaleMark read={read} />
             <View className="my-auto">
-              <SlipView slip={slip} />
+              <Later>
+                <SlipView slip={slip} />
+              </Later>
             </View>
           </Pane>
         }

@@ -1,5 +1,5 @@
 import Delete from 'lucide-react-native/icons/delete';
-import { memo, useId, type ReactElement } from 'react';
+import { useId, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { keyStream } from '@/lib/reader/keyStream';
@@ -21,16 +21,21 @@ interface Props {
 }
 
 /** Our own keys, because a paired reader hides the system's keyboard. */
-export const Keypad = memo(function Keypad(props: Props): ReactElement {
+export function Keypad({ cornerFace, cornerName, ...handlers }: Props): ReactElement {
   const { t } = useTranslation();
   const { tight, wide, phone } = useFormFactor();
   const run = useId();
+  // Through a ref, so that a new handler redraws no key.
+  const latest = useRef(handlers);
+  useLayoutEffect(() => {
+    latest.current = handlers;
+  });
   const gap = tight ? 'gap-1' : 'gap-2';
   // Side by side the keys grow to fill their pane; stacked, the pane is as tall as they ask.
   const least = wide || phone ? 'min-h-12' : tight ? 'min-h-14' : 'min-h-[72px]';
   const row = `max-h-24 ${least} grow flex-row ${gap}`;
   const digitKey = (digit: string): ReactElement => (
-    <Touchable key={digit} run={run} className={KEY} onPress={() => props.onDigit(digit)}>
+    <Touchable key={digit} run={run} className={KEY} onPress={() => latest.current.onDigit(digit)}>
       <AppText size="title">{digit}</AppText>
     </Touchable>
   );
@@ -42,9 +47,14 @@ export const Keypad = memo(function Keypad(props: Props): ReactElement {
         </View>
       ))}
       <View className={row}>
-        <Touchable run={run} aria-label={props.cornerName} className={KEY} onPress={props.onCorner}>
-          <AppText size={props.cornerFace.length > 1 ? 'body' : 'title'} strong colour="ink-soft">
-            {props.cornerFace}
+        <Touchable
+          run={run}
+          aria-label={cornerName}
+          className={KEY}
+          onPress={() => latest.current.onCorner()}
+        >
+          <AppText size={cornerFace.length > 1 ? 'body' : 'title'} strong colour="ink-soft">
+            {cornerFace}
           </AppText>
         </Touchable>
         {digitKey('0')}
@@ -52,12 +62,12 @@ export const Keypad = memo(function Keypad(props: Props): ReactElement {
           run={run}
           aria-label={t('keypad.erase')}
           className={KEY}
-          onPress={props.onErase}
-          onLongPress={() => keyStream.afterKeys(props.onClear)}
+          onPress={() => latest.current.onErase()}
+          onLongPress={() => keyStream.afterKeys(() => latest.current.onClear())}
         >
           <Delete color={palette['ink-soft']} size={26} />
         </Touchable>
       </View>
     </View>
   );
-});
+}

@@ -1,8 +1,9 @@
-import { useLayoutEffect, useRef, type ReactElement } from 'react';
+import { use, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { Platform, Pressable, type GestureResponderEvent, type PressableProps } from 'react-native';
 import { noteActivity } from '@/lib/platform/activity';
 import { keyStream } from '@/lib/reader/keyStream';
 import { admitTap } from '@/lib/reader/tapGuard';
+import { InSight } from './Kept';
 
 const FOCUS_RING =
   'web:focus-visible:outline web:focus-visible:outline-[3px] web:focus-visible:outline-offset-2 web:focus-visible:outline-ink';
@@ -16,7 +17,7 @@ export interface TouchableProps extends Omit<PressableProps, 'onPress'> {
 /** Anything that can be tapped: it has a role, a focus ring and a pressed look. */
 export function Touchable({ className = '', onPress, run, ...rest }: TouchableProps): ReactElement {
   const says = rest['aria-label'];
-  const enabled = !rest.disabled;
+  const enabled = use(InSight) && !rest.disabled;
   const current = useRef<{ says?: string; onPress: () => void }>(null);
   useLayoutEffect(() => {
     current.current = enabled ? { says, onPress } : null;

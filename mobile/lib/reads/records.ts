@@ -1,4 +1,5 @@
 import type { BatchReply, BatchVoid, HistoryRow, TransactionType } from '@giftcards/rules';
+import { useDeferredValue } from 'react';
 import { calls, type Booked } from '../api/calls';
 import {
   fetchOrThrow,
@@ -79,5 +80,13 @@ async function fetchAgain(written: Booked): Promise<Booked> {
 /** What a change came to, as it stands now: it may since have been voided from another tablet. */
 export function useStandingOf(name: string, written: Booked): Read<Booked> {
   const queryFn = (): Promise<Booked> => fetchAgain(written);
-  return useRead({ ...UNSTORED, queryKey: ['written', name], queryFn, initialData: written });
+  // The receipt is drawn first.
+  const enabled = useDeferredValue(true, false);
+  return useRead({
+    ...UNSTORED,
+    queryKey: ['written', name],
+    queryFn,
+    initialData: written,
+    enabled,
+  });
 }

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import type { Answer, Failure } from '../api/http';
 import { reportProblem } from '../crash';
 import { i18n } from '../i18n';
+import { UNNOTICED_MS } from '../theme/motion';
 
 const { t } = i18n;
 
@@ -57,9 +58,10 @@ export function useAttempt(subject = ''): Attempt {
   async function run(work: () => Promise<Answer<unknown>>): Promise<boolean> {
     if (inHand.current || wait !== null) return false;
     inHand.current = true;
-    setBusy(true);
+    const spinner = setTimeout(() => setBusy(true), UNNOTICED_MS);
     const answer = await work().catch((error: unknown) => void reportProblem(error));
     inHand.current = false;
+    clearTimeout(spinner);
     setBusy(false);
     if (answer?.kind === 'ok') return true;
     const answeredAt = Date.now();

@@ -14,10 +14,17 @@ import { acknowledge, startWriter } from '../writes/counterWriter';
 import { useWrites } from '../writes/writeState';
 import { parkWork, resumeWork } from './parkedWork';
 
-/** Long enough for the receipt to be drawn first. */
+/** Long enough for the screen to be drawn first. */
 const READ_AHEAD_DELAY_MS = 400;
 
 const openShiftId = (): string | undefined => useSession.getState().workplace?.shift?.id;
+
+export function readOpenShiftSoon(): void {
+  setTimeout(() => {
+    const shiftId = openShiftId();
+    if (shiftId) readShiftAhead(shiftId);
+  }, READ_AHEAD_DELAY_MS);
+}
 
 function onBooked(written: WriteResult, earlier: boolean): void {
   noteLateEffect();
@@ -43,10 +50,7 @@ function onBooked(written: WriteResult, earlier: boolean): void {
     mendSavedCards(written, earlier ? null : card);
     rereadAll();
   });
-  setTimeout(() => {
-    const shiftId = openShiftId();
-    if (shiftId) readShiftAhead(shiftId);
-  }, READ_AHEAD_DELAY_MS);
+  readOpenShiftSoon();
 }
 
 /** Joins the counter to the session of whoever is at the tablet: their work, the bill and the changes. */

@@ -12,14 +12,13 @@ import { otherTabs } from '../platform/otherTabs';
 import { keyStream, NO_NUMBERING } from '../reader/keyStream';
 import { rereadAll } from '../reads/readClient';
 import { keepCacheSaved } from '../reads/savedReads';
-import { readShiftAhead } from '../reads/shifts';
 import { dropPeople } from '../session/people';
 import { deliverLocks, forgetSession, lock, sendAsUser, yieldTo } from '../session/session';
 import { useSession, type Workplace } from '../session/workplace';
 import { refreshWorkplace, WORKPLACE_READ } from '../session/workplaceSync';
 import { useWrites } from '../writes/writeState';
 import { noteAddress } from './parkedWork';
-import { runCounter } from './runCounter';
+import { readOpenShiftSoon, runCounter } from './runCounter';
 import { useTabletUpkeep } from './useTabletUpkeep';
 
 onlineManager.setEventListener(onOnlineChange);
@@ -95,7 +94,7 @@ export function useUpkeep(): void {
   useEffect(() => keyStream.state.setState({ numbering }), [numbering]);
   const shiftId = useSession(({ workplace }) => workplace?.shift?.id);
   useEffect(() => {
-    if (shiftId) readShiftAhead(shiftId);
+    if (shiftId) readOpenShiftSoon();
   }, [shiftId]);
   useEffect(() => {
     const { workplace } = useSession.getState();

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardSearch } from '@/components/cards/CardSearch';
-import { OpenCard } from '@/components/cards/OpenCard';
 import { OPERATION_ICONS } from '@/components/cards/operationIcons';
 import { HomeTiles } from '@/components/home/HomeTiles';
-import { Notice, Pane, Panes, Placeholder } from '@/components/ui';
+import { Kept, Notice, Pane, Panes, Placeholder } from '@/components/ui';
 import { useOnline } from '@/lib/api/connection';
 import { centsOf } from '@/lib/counter/amount';
 import { amountOf, awaitedAction, type DeskAction } from '@/lib/counter/state';
@@ -27,21 +26,24 @@ function Waiting({ action }: { action: DeskAction }): ReactElement {
   );
 }
 
-/** The search for a card beside what is waiting for it; then the card beside what can be done with it. */
-export function CardDesk(): ReactElement {
-  const card = useCounter((counter) => counter.card);
+/** The search for a card, beside Home's tiles or the action that is waiting. Every guest ends here. */
+export function SearchDesk({ shown }: { shown: boolean }): ReactElement {
   const awaited = useCounter(awaitedAction);
-  if (card !== null) return <OpenCard number={card} />;
   return (
-    <Panes
-      main="first"
-      first={<CardSearch />}
-      second={
-        <>
-          <BillBar />
-          {awaited ? <Waiting action={awaited} /> : <HomeTiles />}
-        </>
-      }
-    />
+    <Kept shown={shown} className="flex-1">
+      <Panes
+        main="first"
+        first={<CardSearch />}
+        second={
+          <>
+            {shown && <BillBar />}
+            {shown && awaited && <Waiting action={awaited} />}
+            <Kept shown={!awaited} className="shrink grow">
+              <HomeTiles />
+            </Kept>
+          </>
+        }
+      />
+    </Kept>
   );
 }
