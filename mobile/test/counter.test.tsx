@@ -29,7 +29,11 @@ const drawPage = Platform.select({ ios: Print.printAsync, android: Print.printTo
 
 let stopServer;
 beforeAll(async () => void (stopServer = await startServer()));
-afterAll(() => stopServer());
+afterAll(() => {
+  stopServer();
+  // Each read has a timer that would outlive the test.
+  require('@/lib/api/freshness').distrust();
+});
 
 async function signIn(userCode) {
   fireEvent.changeText(await seesField('User ID'), userCode);

@@ -105,6 +105,28 @@ test('what is written alongside lands with the entries, or takes them back', asy
   expect(await till.card(card(0))).toMatchObject({ balance: 1005, state: 'frozen' });
 });
 
+test('small operations that come together share a commit, and a larger one holds up none of them', async () => {
+  const { post } = await setUp();
+  const posted = await Promise.all([
+    post([[card(0), 1]]),
+    post([[card(1), 1]]),
+    post([[card(2), 1]], { inTransaction: true }),
+    post([
+      [card(3), 1],
+      [card(4), 1],
+    ]),
+  ]);
+  const { rows } = await sql<{ cards: string[] }>`
+    select array_agg(card_number order by card_number) as cards from entries
+    where client_ref = any(${posted.map(({ clientRef }) => clientRef)}::uuid[])
+    group by xmin::text order by 1`.execute(world.server.database);
+  expect(rows.map(({ cards }) => cards)).toEqual([
+    [card(0), card(1)],
+    [card(2)],
+    [card(3), card(4)],
+  ]);
+});
+
 test('an operation that breaks does not fail those that shared its commit', async () => {
   const { till, post } = await setUp();
   const outside = changing([[card(2), 1]]).judge;
