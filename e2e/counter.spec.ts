@@ -279,3 +279,17 @@ test('the rest of a bill moves to whichever card is scanned last', async ({
   expect((await otherTill.card(card(1))).balance).toBe(3000);
   expect((await otherTill.card(card(2))).balance).toBe(1300);
 });
+
+test("the next guest finds Home's tiles at their top, on a screen where they scroll", async ({
+  counter,
+  merchant,
+  page,
+}) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await counter.start();
+  await counter.button('Shift').scrollIntoViewIfNeeded();
+  await expect(counter.button('Sell')).not.toBeInViewport();
+  await counter.openCard(merchant.card(0));
+  await counter.tap('Back');
+  await expect(counter.button('Sell')).toBeInViewport();
+});

@@ -296,3 +296,11 @@ test("a batch's void is not confirmed on figures that can no longer be read", as
   await counter.tap('Cancel');
   await counter.sees('Stale');
 });
+
+test('the chosen filter stays in view when the tablet turns', async ({ counter, page }) => {
+  await counter.start();
+  await counter.tap('History');
+  await counter.tap('Voids');
+  await page.setViewportSize({ width: 820, height: 1180 });
+  await expect(counter.button('Voids')).toBeInViewport({ ratio: 1 });
+});

@@ -1,5 +1,5 @@
 import { useRef, type ReactElement } from 'react';
-import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Chip } from './Chip';
 
 /** Enough of the chip before to show that there are more. */
@@ -15,8 +15,8 @@ interface Props<Value> {
 /** One choice out of more than fit in a row. */
 export function ChipStrip<Value>({ label, options, value, onChange }: Props<Value>): ReactElement {
   const strip = useRef<ScrollView>(null);
-  const reveal = ({ nativeEvent }: LayoutChangeEvent): void =>
-    strip.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - PEEK), animated: false });
+  const reveal = (x: number): void =>
+    strip.current?.scrollTo({ x: Math.max(0, x - PEEK), animated: false });
   return (
     <View role="group" aria-label={label} className="-m-1">
       <ScrollView
@@ -32,7 +32,7 @@ export function ChipStrip<Value>({ label, options, value, onChange }: Props<Valu
             label={option.label}
             chosen={option.value === value}
             onPress={() => onChange(option.value)}
-            onLayout={option.value === value ? reveal : undefined}
+            onLayout={({ nativeEvent }) => option.value === value && reveal(nativeEvent.layout.x)}
           />
         ))}
       </ScrollView>

@@ -5,7 +5,7 @@ import { AppText } from './AppText';
 
 interface Props {
   label: string;
-  /** Follows the label: a figure to compare with. */
+  /** A figure to compare with. Short of room, the label is cut and not this. */
   aside?: string;
   text: string;
   /** Drawn faintly after `text`: a hint, or the cents still to be typed. */
@@ -33,9 +33,16 @@ export function Readout({
     <View
       className={`justify-center rounded-xl border-2 bg-paper px-4 ${tight ? 'py-0.5' : 'py-2'} ${border}`}
     >
-      <AppText size="small" colour="ink-muted" numberOfLines={1}>
-        {aside === undefined ? label : `${label} · ${aside}`}
-      </AppText>
+      <View className="flex-row justify-between gap-2">
+        <AppText size="small" colour="ink-muted" numberOfLines={1} className="shrink">
+          {label}
+        </AppText>
+        {aside !== undefined && (
+          <AppText size="small" colour="ink-soft" className="shrink-0">
+            {aside}
+          </AppText>
+        )}
+      </View>
       <AppText
         role="status"
         aria-label={`${label}: ${text}${ghost}`}
