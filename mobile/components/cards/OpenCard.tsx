@@ -60,18 +60,18 @@ export function OpenCard({ number }: { number: string }): ReactElement {
           <StaleMark read={read} />
           {card && (wide || !isStatement) && (
             <Scroller>
-              <View className="flex-row gap-2">
-                {another}
-                <MoreButton card={card} />
-              </View>
-              {!isStatement && (
-                <Later>
+              <Later>
+                <View className="flex-row gap-2">
+                  {another}
+                  <MoreButton card={card} />
+                </View>
+                {!isStatement && (
                   <RecentActivity
                     title={t(visits ? 'card.recentVisits' : 'card.recent')}
                     transactions={visits ? (card.recentLoyalty ?? card.recentVisits) : card.recent}
                   />
-                </Later>
-              )}
+                )}
+              </Later>
             </Scroller>
           )}
         </>
