@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { LandingRedirect } from '@/components/shell/LandingRedirect';
 import { StaleMark } from '@/components/shell/Loaded';
 import { Page } from '@/components/shell/Page';
-import { ChipStrip, Pane, Placeholder } from '@/components/ui';
+import { ChipStrip, Later, Pane, Placeholder } from '@/components/ui';
 import { useHistory, useReferenced } from '@/lib/reads/records';
 import { useShiftInView } from '@/lib/session/navigation';
 import { useFormFactor } from '@/lib/theme';
@@ -38,7 +38,13 @@ function ListAndDetail({
   );
   const prompt = wide && rows?.length !== 0 && (
     <Pane>
-      <Placeholder icon={ReceiptText} title={t('history.pick')} advice={t('history.pickAdvice')} />
+      <Later>
+        <Placeholder
+          icon={ReceiptText}
+          title={t('history.pick')}
+          advice={t('history.pickAdvice')}
+        />
+      </Later>
     </Pane>
   );
   return (
@@ -73,7 +79,7 @@ type Filter = TransactionType | null | { reference: string };
 
 function ShiftHistory({ shiftId }: { shiftId: string }): ReactElement {
   const { t } = useTranslation();
-  const { wide } = useFormFactor();
+  const { wide, tight } = useFormFactor();
   const [filter, setFilter] = useState<Filter>(null);
   const [chosen, setChosen] = useState<HistoryRow | null>(null);
   const isSearch = filter !== null && typeof filter === 'object';
@@ -96,16 +102,18 @@ function ShiftHistory({ shiftId }: { shiftId: string }): ReactElement {
 
   return (
     <Page title={t('history.title')} onBack={backToList}>
-      <View className="flex-row items-center gap-3">
-        <FindReceipt onFind={find} />
-        <View className="flex-1">
-          <ChipStrip
-            label={t('history.filter')}
-            options={options}
-            value={filter}
-            onChange={filterBy}
-          />
-        </View>
+      <View className={`flex-row items-center gap-3 ${tight ? 'min-h-12' : 'min-h-14'}`}>
+        <Later>
+          <FindReceipt onFind={find} />
+          <View className="flex-1">
+            <ChipStrip
+              label={t('history.filter')}
+              options={options}
+              value={filter}
+              onChange={filterBy}
+            />
+          </View>
+        </Later>
       </View>
       {isSearch ? (
         <OfReference reference={filter.reference} chosen={chosen} onOpen={setChosen} />

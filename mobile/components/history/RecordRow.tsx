@@ -30,15 +30,22 @@ export function RecordRow({
   onPress,
 }: Props): ReactElement {
   const className = `min-h-16 flex-row items-center gap-3 border-t border-line px-5 py-2 web:focus-visible:-outline-offset-4 ${chosen ? 'bg-accent-tint' : 'bg-paper'}`;
+  const heading = (
+    <AppText strong numberOfLines={2} className="shrink">
+      {title}
+    </AppText>
+  );
   const content = (
     <>
       <View className="flex-1">
-        <View className="flex-row flex-wrap items-center gap-x-2">
-          <AppText strong numberOfLines={2} className="shrink">
-            {title}
-          </AppText>
-          {tag && <Tag {...tag} />}
-        </View>
+        {tag ? (
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            {heading}
+            <Tag {...tag} />
+          </View>
+        ) : (
+          heading
+        )}
         {details.map((detail, line) => (
           <AppText key={line} size="small" colour="ink-muted" numberOfLines={2}>
             {detail}
