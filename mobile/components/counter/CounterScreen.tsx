@@ -4,6 +4,7 @@ import { BulkSellScreen } from '@/components/bulk/BulkSellScreen';
 import { OpenCard } from '@/components/cards/OpenCard';
 import { Receipt } from '@/components/receipt/Receipt';
 import { Page } from '@/components/shell/Page';
+import type { TitleBarProps } from '@/components/shell/TitleBar';
 import { awaitedAction, hasStack, nameOf } from '@/lib/counter/state';
 import { send, useCounter } from '@/lib/counter/store';
 import { useGoHome } from '@/lib/session/navigation';
@@ -22,22 +23,23 @@ export function CounterScreen(): ReactElement {
   const isIdle = useCounter((counter) => counter.card === null && !awaitedAction(counter));
   const card = useCounter((counter) => counter.card);
   const canTrade = useAccess().shift;
-  if (desk === 'bulk' && !result) return <BulkSellScreen />;
-  const frame =
-    result || desk === 'bulk'
-      ? { title: t('receipt.title'), onBack: back }
-      : desk === 'home'
-        ? { title: program.name, onBack: back, landing: isIdle }
-        : { title: t(`desk.title.${desk}`), onBack: goHome };
-  const guest = result ? (
-    <Receipt key={nameOf(result)} result={result} />
-  ) : (
-    card !== null && <OpenCard number={card} />
-  );
-  return (
-    <Page {...frame}>
-      {guest}
-      {canTrade && <SearchDesk shown={!guest} />}
-    </Page>
-  );
+
+  function framed(titleBar: TitleBarProps, guest: ReactElement | false): ReactElement {
+    return (
+      <Page {...titleBar}>
+        {guest}
+        {canTrade && <SearchDesk shown={!guest} />}
+      </Page>
+    );
+  }
+
+  if (result) {
+    const receipt = <Receipt key={nameOf(result)} result={result} />;
+    return framed({ title: t('receipt.title'), onBack: back }, receipt);
+  }
+  if (desk === 'bulk') return <BulkSellScreen />;
+  const openCard = card !== null && <OpenCard number={card} />;
+  if (desk === 'home')
+    return framed({ title: program.name, onBack: back, landing: isIdle }, openCard);
+  return framed({ title: t(`desk.title.${desk}`), onBack: goHome }, openCard);
 }

@@ -1,5 +1,6 @@
-import { createContext, use, useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsDrawn } from '@/lib/theme/useIsDrawn';
 
 /** False inside a `Kept` that is out of sight, where nothing may take a tap, a key or the camera. */
 export const InSight = createContext(true);
@@ -15,10 +16,10 @@ interface Props {
 /** Keeps its children built while they are not shown, since building is most of the wait for them. */
 export function Kept({ shown, className, children }: Props): ReactElement {
   const inSight = use(InSight) && shown;
-  const hasHadTime = useDeferredValue(true, false);
+  const isDrawn = useIsDrawn();
   return (
     <View className={className} style={shown ? null : HIDDEN}>
-      <InSight value={inSight}>{(shown || hasHadTime) && children}</InSight>
+      <InSight value={inSight}>{(shown || isDrawn) && children}</InSight>
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { BatchReply, BatchVoid, HistoryRow, TransactionType } from '@giftcards/rules';
-import { useDeferredValue } from 'react';
 import { calls, type Booked } from '../api/calls';
+import { useIsDrawn } from '../theme/useIsDrawn';
 import {
   fetchOrThrow,
   pagedQuery,
@@ -80,13 +80,11 @@ async function fetchAgain(written: Booked): Promise<Booked> {
 /** What a change came to, as it stands now: it may since have been voided from another tablet. */
 export function useStandingOf(name: string, written: Booked): Read<Booked> {
   const queryFn = (): Promise<Booked> => fetchAgain(written);
-  // The receipt is drawn first.
-  const enabled = useDeferredValue(true, false);
   return useRead({
     ...UNSTORED,
     queryKey: ['written', name],
     queryFn,
     initialData: written,
-    enabled,
+    enabled: useIsDrawn(),
   });
 }

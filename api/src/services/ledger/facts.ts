@@ -49,6 +49,9 @@ const readCards = listing<CardRow>(`
   select merchant, card.* from json_to_recordset($wanted) as wanted (merchant uuid, key text),
   lateral (select ${CARD} from cards c where merchant_id = merchant and number = key limit 1) card`);
 
+const LATER_ENTRIES = `entries later where later.merchant_id = merchant
+  and later.card_number = e.card_number and later.revision > e.revision`;
+
 // A row for the original's card, and one for each card that took the place of the last.
 const readOriginals = listing<CardRow & { original: Original }>(`
   select merchant, card.*, json_build_object(
@@ -63,13 +66,8 @@ const readOriginals = listing<CardRow & { original: Original }>(`
         'openedAt', to_char(opened_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')))
       from shifts where merchant_id = merchant and id = e.shift_id and state <> 'closed'),
     'laterActivityStands', exists (
-      select from entries later
-      where later.merchant_id = merchant and later.card_number = e.card_number
-        and later.revision > e.revision and later.type <> 'void' and ${voidOf('later')} is null),
-    'adjustedSince', exists (
-      select from entries later
-      where later.merchant_id = merchant and later.card_number = e.card_number
-        and later.revision > e.revision and later.type = 'adjust')
+      select from ${LATER_ENTRIES} and later.type <> 'void' and ${voidOf('later')} is null),
+    'adjustedSince', exists (select from ${LATER_ENTRIES} and later.type = 'adjust')
   ) as original
   from json_to_recordset($wanted) as wanted (merchant uuid, key uuid),
   lateral (select * from entries where merchant_id = merchant and id = key limit 1) e,

@@ -17,7 +17,7 @@ import { proveApproval, recordApproval, type ProvenApprover } from '../auth/appr
 export type CounterContext = LedgerContext & SecretContext;
 
 /** An operation whose answer can name its approver. */
-type Draw<Result> = (approver: ProvenApprover | undefined) => Operation<Result>;
+type Draw<Result> = (approver: ProvenApprover | undefined) => Omit<Operation<Result>, 'approver'>;
 
 type LimitName = 'clerkDailyLimit' | 'approvalWithoutCardAbove';
 
@@ -65,7 +65,7 @@ async function dailyObstacle(
 /** The operation with its limits and records. The card's own rules answer before any limit does. */
 function overseen<Result>(
   caller: Caller,
-  operation: Operation<Result>,
+  operation: ReturnType<Draw<Result>>,
   approver: ProvenApprover | undefined,
 ): Operation<Result> {
   const { type, clientRef, entry } = operation;
